@@ -1,1 +1,5 @@
-export {};
+export * from './colors';
+export * from './css-variables';
+export * from './metrics';
+export * from './seal';
+export * from './text';
