@@ -39,6 +39,7 @@ module.exports = {
 			...sharedOptions,
 			displayName: 'mobile',
 			preset: '@react-native/jest-preset',
+			setupFilesAfterEnv: ['<rootDir>/apps/mobile/src/testing/setup.ts'],
 			testMatch: ['<rootDir>/apps/mobile/**/*.test.{ts,tsx}'],
 			transform: {
 				'\\.[jt]sx?$': ['babel-jest', { configFile: './apps/mobile/babel.config.js' }],

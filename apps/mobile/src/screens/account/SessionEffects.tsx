@@ -1,0 +1,3 @@
+export function SessionEffects(): null {
+	return null;
+}

@@ -1,0 +1,3 @@
+export function DraftSync(): null {
+	return null;
+}

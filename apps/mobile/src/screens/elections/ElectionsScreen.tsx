@@ -1,0 +1,3 @@
+export function ElectionsScreen(): null {
+	return null;
+}

@@ -1,0 +1,3 @@
+export function PollsScreen(): null {
+	return null;
+}

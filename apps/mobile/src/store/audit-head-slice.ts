@@ -1,0 +1,3 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const auditHeadSlice = createSlice({ name: 'auditHead', initialState: {}, reducers: {} });

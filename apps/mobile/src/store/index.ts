@@ -1,0 +1,81 @@
+import {
+	configureStore,
+	type Middleware,
+	type Store,
+	type ThunkAction,
+	type ThunkDispatch,
+	type UnknownAction,
+} from '@reduxjs/toolkit';
+import { api, type ApiContext, invalidateServerData } from '@tallyseal/api';
+import { useDispatch, useSelector, useStore } from 'react-redux';
+import { type Persistor, persistReducer, persistStore } from 'redux-persist';
+import type { Services } from '../services';
+import { PERSISTED_SLICE_NAMES, rootReducer, type RootState } from './root-reducer';
+import { selectSessionToken } from './session-slice';
+
+export type { RootState };
+
+const STORAGE_FORMAT_VERSION = 1;
+
+export interface ThunkContext extends ApiContext {
+	services: Services;
+	/** Resolves when the persisted slices are in storage. */
+	flushStorage: () => Promise<void>;
+}
+
+export type AppDispatch = ThunkDispatch<RootState, ThunkContext, UnknownAction>;
+export type AppThunk<Result = Promise<void>> = ThunkAction<
+	Result,
+	RootState,
+	ThunkContext,
+	UnknownAction
+>;
+export type AppStore = Store<RootState> & { dispatch: AppDispatch };
+
+/** Keeps every mounted screen current after a change, including those lower in the stack. */
+const refetchAfterMutation: Middleware = (store) => (next) => (action) => {
+	const result = next(action);
+	if ((action as UnknownAction).type === `${api.reducerPath}/executeMutation/fulfilled`) {
+		store.dispatch(invalidateServerData());
+	}
+	return result;
+};
+
+export function createAppStore(services: Services): { store: AppStore; persistor: Persistor } {
+	const context: ThunkContext = {
+		services,
+		serverUrl: services.serverUrl,
+		getSessionToken: (): string | null => selectSessionToken(store.getState()),
+		flushStorage: async (): Promise<void> => {
+			await persistor.flush();
+		},
+	};
+	const store = configureStore({
+		reducer: persistReducer(
+			{
+				key: 'tallyseal',
+				version: STORAGE_FORMAT_VERSION,
+				storage: services.storage,
+				whitelist: PERSISTED_SLICE_NAMES,
+				// After a timeout, redux-persist would overwrite the stored drafts with empty state.
+				timeout: 0,
+			},
+			rootReducer,
+		),
+		middleware: (getDefaultMiddleware) =>
+			getDefaultMiddleware({
+				thunk: { extraArgument: context },
+				serializableCheck: false,
+				immutableCheck: false,
+			}).concat(api.middleware, refetchAfterMutation),
+		enhancers: (getDefaultEnhancers) => getDefaultEnhancers({ autoBatch: { type: 'tick' } }),
+		// Actions carry passwords, credentials and ballots.
+		devTools: false,
+	});
+	const persistor = persistStore(store);
+	return { store, persistor };
+}
+
+export const useAppDispatch = useDispatch.withTypes<AppDispatch>();
+export const useAppSelector = useSelector.withTypes<RootState>();
+export const useAppStore = useStore.withTypes<AppStore>();

@@ -1,0 +1,24 @@
+import { combineSlices } from '@reduxjs/toolkit';
+import { api } from '@tallyseal/api';
+import { auditHeadSlice } from './audit-head-slice';
+import { ceremonySlice } from './ceremony-slice';
+import { draftsSlice } from './drafts-slice';
+import { languageSlice } from './language-slice';
+import { pollDeviceSlice } from './poll-device-slice';
+import { receiptsSlice } from './receipts-slice';
+import { sessionSlice } from './session-slice';
+
+const PERSISTED_SLICES = [
+	auditHeadSlice,
+	ceremonySlice,
+	draftsSlice,
+	languageSlice,
+	pollDeviceSlice,
+	receiptsSlice,
+] as const;
+
+export const PERSISTED_SLICE_NAMES = PERSISTED_SLICES.map((slice) => slice.name);
+
+export const rootReducer = combineSlices(api, sessionSlice, ...PERSISTED_SLICES);
+
+export type RootState = ReturnType<typeof rootReducer>;

@@ -1,0 +1,3 @@
+import type { StandInRoutes } from '../route';
+
+export const pollsRoutes: StandInRoutes = {};

@@ -1,0 +1,7 @@
+import { defineConfig } from '@playwright/test';
+import baseConfig from './playwright.config';
+
+export default defineConfig({
+	...baseConfig,
+	projects: [{ name: 'screenshots', testDir: 'screenshots' }],
+});

@@ -1,0 +1,55 @@
+import { createAction } from '@reduxjs/toolkit';
+import {
+	type BaseQueryFn,
+	createApi,
+	type FetchArgs,
+	fetchBaseQuery,
+} from '@reduxjs/toolkit/query/react';
+import { type RequestError, toRequestError } from './request-error';
+
+const REQUEST_TIMEOUT_MS = 20_000;
+
+/** The store supplies this as the thunk middleware's extra argument. */
+export interface ApiContext {
+	serverUrl: string;
+	getSessionToken: () => string | null;
+}
+
+/** Dispatched when the server answers 401 to a request that carried the current session token. */
+export const sessionRejected = createAction<RequestError>('api/sessionRejected');
+
+const sendRequest: BaseQueryFn<FetchArgs, unknown, RequestError> = async (request, queryApi) => {
+	const { serverUrl, getSessionToken } = queryApi.extra as ApiContext;
+	const token = getSessionToken();
+	const result = await fetchBaseQuery({
+		baseUrl: serverUrl,
+		timeout: REQUEST_TIMEOUT_MS,
+		prepareHeaders: (headers) => {
+			if (token !== null && !headers.has('Authorization')) {
+				headers.set('Authorization', `Bearer ${token}`);
+			}
+		},
+	})(request, queryApi, {});
+	if (result.error === undefined) {
+		return { data: result.data };
+	}
+	const error = toRequestError(result.error);
+	if (result.error.status === 401 && token !== null && token === getSessionToken()) {
+		queryApi.dispatch(sessionRejected(error));
+	}
+	return { error };
+};
+
+export const baseApi = createApi({
+	baseQuery: sendRequest,
+	tagTypes: ['ServerData'],
+	refetchOnMountOrArgChange: true,
+	refetchOnReconnect: true,
+	refetchOnFocus: true,
+	endpoints: () => ({}),
+});
+
+/** Creates the action that refetches every query in use and drops the cached rest. */
+export function invalidateServerData(): ReturnType<typeof baseApi.util.invalidateTags> {
+	return baseApi.util.invalidateTags(['ServerData']);
+}
