@@ -19,7 +19,7 @@ export function useIncomingLinks(): () => void {
 		if (
 			target &&
 			navigationRef.isReady() &&
-			navigationRef.getRootState().routeNames.includes(target.name)
+			navigationRef.getRootState()?.routeNames.includes(target.name)
 		) {
 			pendingTarget.current = null;
 			navigationRef.dispatch(StackActions.push(target.name, target.params));

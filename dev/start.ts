@@ -1,0 +1,91 @@
+// `npm run dev`: starts the server, its workers, the mail inbox, Metro and the preview.
+import concurrently from 'concurrently';
+import { mkdir } from 'node:fs/promises';
+import path from 'node:path';
+import { waitUntil } from './scenarios/wait-until';
+import { describeLogins } from './seed/logins';
+import { seedOnce } from './seed/seed';
+import {
+	type Command,
+	getPagesBuildCommand,
+	getPreviewCommand,
+	getServerCommands,
+	MIGRATE_COMMAND,
+} from './stack/commands';
+import { createDatabaseIfMissing } from './stack/database';
+import { ROOT_DIRECTORY } from './stack/paths';
+import { findMissingPrerequisites } from './stack/prerequisites';
+import { runCommand } from './stack/processes';
+import { createEnvironment, DATABASE_URL, getLocalUrl, type StackConfig } from './stack/settings';
+
+const METRO_PORT = 8081;
+
+const config: StackConfig = {
+	ports: { api: 8000, smtp: 1025, inbox: 8025, preview: 5173 },
+	databaseUrl: DATABASE_URL,
+	redisKeyPrefix: 'tallyseal_dev:',
+	stateDirectory: path.join(ROOT_DIRECTORY, 'dev/.state'),
+};
+const environment = createEnvironment(config);
+const backend = {
+	serverUrl: getLocalUrl(config.ports.api),
+	inboxUrl: getLocalUrl(config.ports.inbox),
+};
+
+const problems = await findMissingPrerequisites();
+if (problems.length > 0) {
+	console.error(problems.join('\n'));
+	process.exit(1);
+}
+
+await mkdir(config.stateDirectory, { recursive: true });
+await createDatabaseIfMissing(config.databaseUrl);
+await Promise.all([
+	runCommand(MIGRATE_COMMAND, environment),
+	runCommand(getPagesBuildCommand(config), environment),
+]);
+
+const serverCommands = getServerCommands(config);
+const commands: Record<string, Command> = {
+	...serverCommands,
+	api: [...serverCommands.api, '--reload', '--reload-dir=server/src'],
+	pages: [...getPagesBuildCommand(config), '--watch', '--no-emptyOutDir'],
+	preview: getPreviewCommand('dev', config),
+	metro: [
+		'npm',
+		'start',
+		'--silent',
+		'--workspace=apps/mobile',
+		'--',
+		`--port=${METRO_PORT}`,
+		'--no-interactive',
+	],
+};
+const { result } = concurrently(
+	Object.entries(commands).map(([name, command]) => ({
+		name,
+		command: command.map((part) => `'${part}'`).join(' '),
+		env: environment,
+	})),
+	{ cwd: ROOT_DIRECTORY, killOthersOn: ['failure'], prefixColors: ['auto'] },
+);
+void result.then(
+	() => process.exit(0),
+	() => process.exit(1),
+);
+
+for (const url of [`${backend.serverUrl}/health`, backend.inboxUrl]) {
+	await waitUntil(url, () => fetch(url).catch(() => null));
+}
+await seedOnce(backend, config.databaseUrl, environment);
+
+console.log(`
+Tallyseal is running. Ctrl-C stops it.
+
+  App preview           ${getLocalUrl(config.ports.preview)}
+  Mail inbox            ${backend.inboxUrl}
+  API and public pages  ${backend.serverUrl}
+  Metro                 ${getLocalUrl(METRO_PORT)}
+
+${describeLogins()}
+`);
