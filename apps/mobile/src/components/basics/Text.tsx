@@ -1,0 +1,55 @@
+import type { ReactElement, ReactNode, Ref } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from 'react-native';
+
+import { type ColorName, MONOSPACE_FONT, type TextVariant, TYPOGRAPHY } from '../../theme';
+import { useSurfaceColor } from './header-surface';
+
+const MAX_FONT_SCALE = 2;
+
+export interface TextProps extends NativeTextProps {
+	variant?: TextVariant;
+	color?: ColorName;
+	align?: 'left' | 'center' | 'right';
+	monospace?: boolean;
+	ref?: Ref<NativeText>;
+}
+
+export function Text({
+	variant = 'body',
+	color = 'text',
+	align,
+	monospace,
+	style,
+	...props
+}: TextProps): ReactElement {
+	const colorValue = useSurfaceColor(color);
+	return (
+		<NativeText
+			maxFontSizeMultiplier={MAX_FONT_SCALE}
+			{...props}
+			style={[
+				TYPOGRAPHY[variant],
+				{ color: colorValue, textAlign: align },
+				monospace && styles.monospace,
+				style,
+			]}
+		/>
+	);
+}
+
+/** Emphasises a span inside a `Text`, whose size it inherits. */
+export function Strong({
+	color = 'text',
+	children,
+}: {
+	color?: ColorName;
+	children?: ReactNode;
+}): ReactElement {
+	const colorValue = useSurfaceColor(color);
+	return <NativeText style={[styles.strong, { color: colorValue }]}>{children}</NativeText>;
+}
+
+const styles = StyleSheet.create({
+	monospace: { fontFamily: MONOSPACE_FONT },
+	strong: { fontWeight: '600' },
+});

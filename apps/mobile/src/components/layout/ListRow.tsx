@@ -1,0 +1,125 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { type ColorName, SPACING, type Tone } from '../../theme';
+import { Icon } from '../basics/Icon';
+import type { IconName } from '../basics/icons';
+import { IconTile } from '../basics/IconTile';
+import { Text } from '../basics/Text';
+import { Touchable } from '../controls/Touchable';
+
+export interface ListRowContentProps {
+	title: string;
+	titleColor?: ColorName;
+	subtitle?: ReactNode;
+	error?: string;
+	/** Drawn as an `IconTile`; `leading` takes any other element. */
+	icon?: IconName;
+	iconTone?: Tone;
+	leading?: ReactNode;
+	/** Grey text at the end of the row. */
+	value?: string;
+	trailing?: ReactNode;
+	showsChevron?: boolean;
+}
+
+export function ListRowContent({
+	title,
+	titleColor,
+	subtitle,
+	error,
+	icon,
+	iconTone,
+	leading,
+	value,
+	trailing,
+	showsChevron,
+}: ListRowContentProps): ReactElement {
+	return (
+		<View style={styles.row}>
+			{icon ? <IconTile icon={icon} tone={iconTone} /> : leading}
+			<View style={styles.content}>
+				<View style={styles.texts}>
+					<Text variant="rowTitle" color={titleColor}>
+						{title}
+					</Text>
+					{subtitle ? (
+						<Text variant="supporting" color="textSecondary">
+							{subtitle}
+						</Text>
+					) : null}
+					{error ? (
+						<Text variant="label" color="error">
+							{error}
+						</Text>
+					) : null}
+				</View>
+				{value ? (
+					<Text variant="supporting" color="textSecondary" style={styles.value}>
+						{value}
+					</Text>
+				) : null}
+				{trailing}
+			</View>
+			{showsChevron && <Icon name="chevron-right" size={13} color="outline" />}
+		</View>
+	);
+}
+
+export interface ListRowProps extends ListRowContentProps {
+	/** Makes the row a button with a chevron. `trailing` must then hold no control. */
+	onPress?: () => unknown;
+	disabled?: boolean;
+	'aria-label'?: string;
+	testID?: string;
+}
+
+/** A row for a `RowGroup`, `Card` or grouped list, which supplies the horizontal padding. */
+export function ListRow({
+	onPress,
+	disabled,
+	'aria-label': label,
+	testID,
+	...content
+}: ListRowProps): ReactElement {
+	if (onPress === undefined) {
+		return (
+			<View testID={testID}>
+				<ListRowContent {...content} />
+			</View>
+		);
+	}
+	return (
+		<Touchable
+			aria-label={label}
+			testID={testID}
+			disabled={disabled}
+			onPress={() => onPress()}
+			style={disabled && styles.disabled}
+		>
+			<ListRowContent showsChevron {...content} />
+		</Touchable>
+	);
+}
+
+const styles = StyleSheet.create({
+	row: {
+		minHeight: 52,
+		flexDirection: 'row',
+		alignItems: 'center',
+		gap: SPACING.md,
+		paddingVertical: 10,
+	},
+	// A trailing element wraps under the texts when it would leave them less than half of the row.
+	content: {
+		flex: 1,
+		flexDirection: 'row',
+		flexWrap: 'wrap',
+		alignItems: 'center',
+		columnGap: SPACING.sm,
+		rowGap: SPACING.xs,
+	},
+	texts: { flexGrow: 1, flexShrink: 1, flexBasis: '45%' },
+	value: { flexShrink: 1 },
+	disabled: { opacity: 0.5 },
+});
