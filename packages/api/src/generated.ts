@@ -1,3 +1,40 @@
-import { baseApi } from './base-api';
-export const api = baseApi;
-export type ErrorCode = 'invalid_input';
+import { baseApi as api } from './base-api';
+const injectedRtkApi = api.injectEndpoints({
+	endpoints: (build) => ({
+		getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
+			query: () => ({ url: `/health` }),
+			providesTags: ['ServerData'],
+		}),
+		getReadiness: build.query<GetReadinessApiResponse, GetReadinessApiArg>({
+			query: () => ({ url: `/ready` }),
+			providesTags: ['ServerData'],
+		}),
+	}),
+	overrideExisting: false,
+});
+export { injectedRtkApi as api };
+export type GetHealthApiResponse = /** status 200 Successful Response */ Health;
+export type GetHealthApiArg = void;
+export type GetReadinessApiResponse = /** status 200 Successful Response */ Readiness;
+export type GetReadinessApiArg = void;
+export type Health = {
+	status: 'ok';
+};
+export type ErrorBody = {
+	/** Each domain lists its codes in a subclass; OpenAPI shows their union. */
+	code;
+	message: string;
+	params: {
+		[key: string]: unknown;
+	};
+};
+export type Readiness = {
+	status: 'ok';
+	isRedisAvailable: boolean;
+};
+export const {
+	useGetHealthQuery,
+	useLazyGetHealthQuery,
+	useGetReadinessQuery,
+	useLazyGetReadinessQuery,
+} = injectedRtkApi;

@@ -1,0 +1,1 @@
+"""Who is calling: organisations, accounts, session tokens and roles."""

@@ -1,0 +1,84 @@
+"""The engine, sessions and transaction hooks."""
+
+from collections.abc import AsyncIterator, Callable, Iterator
+from contextlib import contextmanager
+from datetime import datetime
+from functools import cache
+from typing import Annotated
+
+from fastapi import Depends, Request
+from fastapi.concurrency import contextmanager_in_threadpool
+from sqlalchemy import Engine, create_engine, event, func, make_url, select
+from sqlalchemy.orm import Session, SessionTransaction
+
+from tallyseal.core.settings import get_settings
+
+_CALLBACKS_KEY = "after_commit_callbacks"
+
+
+def create_database_engine(url: str, pool_size: int = 1) -> Engine:
+    return create_engine(
+        make_url(url).set(drivername="postgresql+psycopg"),
+        # Parameters hold credential hashes and ballots, which must not reach a log.
+        hide_parameters=True,
+        pool_pre_ping=True,
+        pool_size=pool_size,
+        # For streamed replies and WebSockets, which open sessions of their own.
+        max_overflow=pool_size,
+        connect_args={"options": "-c timezone=UTC"},
+    )
+
+
+@cache
+def get_engine() -> Engine:
+    settings = get_settings()
+    return create_database_engine(settings.database_url, settings.database_pool_size)
+
+
+@contextmanager
+def open_session() -> Iterator[Session]:
+    """Yield a session that commits on exit, or rolls back on an exception."""
+    with Session(get_engine(), expire_on_commit=False) as session:
+        yield session
+        session.commit()
+
+
+async def _open_request_session(request: Request) -> AsyncIterator[Session]:
+    # Requests queue on the semaphore, not on the connection pool: threads blocked on the pool
+    # would starve the requests that hold a connection and need a thread to finish.
+    async with (
+        request.app.state.database_semaphore,
+        contextmanager_in_threadpool(open_session()) as session,
+    ):
+        yield session
+
+
+# The "function" scope commits before the reply is sent, so a failed commit is an error reply.
+DatabaseSession = Annotated[Session, Depends(_open_request_session, scope="function")]
+
+
+def get_database_time(session: Session) -> datetime:
+    """Return the database's wall clock, the one clock that all processes share."""
+    now: datetime = session.execute(select(func.clock_timestamp())).scalar_one()
+    return now
+
+
+def run_after_commit(session: Session, callback: Callable[[], object]) -> None:
+    """Call `callback` once the current transaction commits, and never if it rolls back."""
+    if not session.in_transaction():
+        session.begin()
+    session.info.setdefault(_CALLBACKS_KEY, []).append(callback)
+
+
+@event.listens_for(Session, "after_commit")
+def _run_callbacks(session: Session) -> None:
+    # The event also fires when a savepoint is released.
+    if not session.in_nested_transaction():
+        for callback in session.info.pop(_CALLBACKS_KEY, []):
+            callback()
+
+
+@event.listens_for(Session, "after_transaction_end")
+def _discard_callbacks(session: Session, transaction: SessionTransaction) -> None:
+    if transaction.parent is None:
+        session.info.pop(_CALLBACKS_KEY, None)

@@ -1,0 +1,1 @@
+"""Events that tell open apps to refetch."""
