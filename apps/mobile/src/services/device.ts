@@ -18,7 +18,8 @@ export interface DeviceLocale {
 export interface ScreenPrivacy {
 	/**
 	 * Hides the app's content in the app switcher until the returned function is called. Calls
-	 * nest: the content stays hidden until each one is released.
+	 * nest: the content stays hidden until each one is released. Android also blocks screenshots
+	 * meanwhile; iOS hides every screen in any case.
 	 */
 	hideInAppSwitcher: () => () => void;
 }

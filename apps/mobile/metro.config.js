@@ -1,0 +1,10 @@
+const path = require('node:path');
+
+const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
+
+const workspaceRoot = path.resolve(__dirname, '../..');
+
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+	// dev/ is left out on purpose: Metro cannot resolve a file outside these directories.
+	watchFolders: [path.join(workspaceRoot, 'node_modules'), path.join(workspaceRoot, 'packages')],
+});
