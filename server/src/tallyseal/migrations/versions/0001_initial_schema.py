@@ -2,6 +2,7 @@
 
 import sqlalchemy as sa
 from alembic import op
+from sqlalchemy.dialects import postgresql
 
 revision = "0001"
 down_revision = None
@@ -112,3 +113,193 @@ def upgrade() -> None:
             "organisation_id", "seq", name=op.f("uq_audit_entry_organisation_id_seq")
         ),
     )
+    op.create_table(
+        "election",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("organisation_id", sa.Uuid(), nullable=True),
+        sa.Column("revision", sa.Integer(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("time_zone", sa.Text(), nullable=False),
+        sa.Column("local_opens_at", sa.DateTime(), nullable=True),
+        sa.Column("local_closes_at", sa.DateTime(), nullable=True),
+        sa.Column("opens_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("closes_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("allow_write_ins", sa.Boolean(), nullable=False),
+        sa.Column("allow_self_registration", sa.Boolean(), nullable=False),
+        sa.Column("random_candidate_order", sa.Boolean(), nullable=False),
+        sa.Column(
+            "quorum", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
+        ),
+        sa.Column("board_threshold", sa.Integer(), nullable=True),
+        sa.Column("board_size", sa.Integer(), nullable=True),
+        sa.Column(
+            "created_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("clock_timestamp()"),
+            nullable=False,
+        ),
+        sa.Column(
+            "edited_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("clock_timestamp()"),
+            nullable=False,
+        ),
+        sa.Column("published_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("tallied_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("certified_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("cancelled_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("configuration", sa.Text(), nullable=True),
+        sa.Column("public_key", sa.Text(), nullable=True),
+        sa.Column("config_seal", sa.Text(), nullable=True),
+        sa.Column("roll_seal", sa.Text(), nullable=True),
+        sa.Column("results_hash", sa.Text(), nullable=True),
+        sa.CheckConstraint(
+            "(board_threshold IS NULL AND board_size IS NULL) OR (board_threshold BETWEEN 2 AND board_size AND board_size <= 9) IS TRUE",
+            name=op.f("ck_election_board_threshold_range"),
+        ),
+        sa.CheckConstraint(
+            "published_at IS NULL OR (opens_at < closes_at AND config_seal IS NOT NULL) IS TRUE",
+            name=op.f("ck_election_published_is_complete"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["organisation_id"],
+            ["organisation.id"],
+            name=op.f("fk_election_organisation_id"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_election")),
+    )
+    op.create_index(op.f("ix_election_closes_at"), "election", ["closes_at"], unique=False)
+    op.create_index(
+        op.f("ix_election_organisation_id"), "election", ["organisation_id"], unique=False
+    )
+    op.create_table(
+        "photo",
+        sa.Column("hash", sa.Text(), nullable=False),
+        sa.Column("organisation_id", sa.Uuid(), nullable=True),
+        sa.Column("content", sa.LargeBinary(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["organisation_id"],
+            ["organisation.id"],
+            name=op.f("fk_photo_organisation_id"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("hash", name=op.f("pk_photo")),
+    )
+    op.create_index(op.f("ix_photo_organisation_id"), "photo", ["organisation_id"], unique=False)
+    op.create_table(
+        "office",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("election_id", sa.Uuid(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("seats", sa.Integer(), nullable=False),
+        sa.Column(
+            "motion", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
+        ),
+        sa.ForeignKeyConstraint(
+            ["election_id"], ["election.id"], name=op.f("fk_office_election_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_office")),
+    )
+    op.create_index(op.f("ix_office_election_id"), "office", ["election_id"], unique=False)
+    op.create_table(
+        "registration_field",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("election_id", sa.Uuid(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("label", sa.Text(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "text",
+                "number",
+                "choice",
+                name="registrationfieldtype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("required", sa.Boolean(), nullable=False),
+        sa.Column("pattern", sa.Text(), nullable=True),
+        sa.Column("choices", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["election_id"],
+            ["election.id"],
+            name=op.f("fk_registration_field_election_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_registration_field")),
+    )
+    op.create_index(
+        op.f("ix_registration_field_election_id"),
+        "registration_field",
+        ["election_id"],
+        unique=False,
+    )
+    op.create_table(
+        "amendment",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("election_id", sa.Uuid(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "extension",
+                "withdrawal",
+                "cancellation",
+                name="amendmentkind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("reason", sa.Text(), nullable=False),
+        sa.Column(
+            "amended_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("clock_timestamp()"),
+            nullable=False,
+        ),
+        sa.Column("closes_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("office_id", sa.Uuid(), nullable=True),
+        sa.Column("option_id", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["election_id"],
+            ["election.id"],
+            name=op.f("fk_amendment_election_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["office_id"], ["office.id"], name=op.f("fk_amendment_office_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_amendment")),
+        sa.UniqueConstraint(
+            "election_id", "position", name=op.f("uq_amendment_election_id_position")
+        ),
+        sa.UniqueConstraint(
+            "office_id", "option_id", name=op.f("uq_amendment_office_id_option_id")
+        ),
+    )
+    op.create_table(
+        "candidate",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("office_id", sa.Uuid(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("statement", sa.Text(), nullable=False),
+        sa.Column("photo_hash", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["office_id"], ["office.id"], name=op.f("fk_candidate_office_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["photo_hash"],
+            ["photo.hash"],
+            name=op.f("fk_candidate_photo_hash"),
+            ondelete="RESTRICT",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_candidate")),
+    )
+    op.create_index(op.f("ix_candidate_office_id"), "candidate", ["office_id"], unique=False)
+    op.create_index(op.f("ix_candidate_photo_hash"), "candidate", ["photo_hash"], unique=False)

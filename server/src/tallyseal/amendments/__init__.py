@@ -1,0 +1,1 @@
+"""Changes to a published election: extension, withdrawal and cancellation."""

@@ -1,0 +1,1 @@
+"""Read-only summaries for the Console, gathered from the other domains."""

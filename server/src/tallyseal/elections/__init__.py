@@ -1,0 +1,1 @@
+"""Elections and their drafts: offices, motions, candidates and registration fields."""

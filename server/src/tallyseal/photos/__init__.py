@@ -1,0 +1,1 @@
+"""Candidate photos, stored under the SHA-256 of their content."""

@@ -1,0 +1,1 @@
+"""Publish: validates a draft, seals its configuration and freezes it."""
