@@ -40,7 +40,10 @@ class Settings(BaseSettings):
     smtp_username: str | None = None
     smtp_password: SecretStr | None = None
     smtp_security: Literal["starttls", "tls", "none"] = "starttls"
+    smtp_connection_count: PositiveInt = 4
     mail_from: str
+    mail_return_address: str | None = None
+    mail_retry_delay_seconds: PositiveFloat = 30
     mail_rate_per_second: PositiveInt = 10
 
     scheduler_interval_seconds: PositiveFloat = 10

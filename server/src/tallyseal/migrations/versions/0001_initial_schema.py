@@ -174,6 +174,26 @@ def upgrade() -> None:
         op.f("ix_election_organisation_id"), "election", ["organisation_id"], unique=False
     )
     op.create_table(
+        "mail_preferences",
+        sa.Column("election_id", sa.Uuid(), nullable=False),
+        sa.Column("organisation_id", sa.Uuid(), nullable=False),
+        sa.Column("reply_to", sa.Text(), nullable=False),
+        sa.Column("credential_message", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["organisation_id"],
+            ["organisation.id"],
+            name=op.f("fk_mail_preferences_organisation_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("election_id", name=op.f("pk_mail_preferences")),
+    )
+    op.create_index(
+        op.f("ix_mail_preferences_organisation_id"),
+        "mail_preferences",
+        ["organisation_id"],
+        unique=False,
+    )
+    op.create_table(
         "photo",
         sa.Column("hash", sa.Text(), nullable=False),
         sa.Column("organisation_id", sa.Uuid(), nullable=True),
@@ -187,6 +207,143 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("hash", name=op.f("pk_photo")),
     )
     op.create_index(op.f("ix_photo_organisation_id"), "photo", ["organisation_id"], unique=False)
+    op.create_table(
+        "notice",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("sequence", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("organisation_id", sa.Uuid(), nullable=True),
+        sa.Column("election_id", sa.Uuid(), nullable=True),
+        sa.Column("registrant_id", sa.Uuid(), nullable=True),
+        sa.Column("account_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "email_verification",
+                "account_exists",
+                "password_reset",
+                "password_changed",
+                "invite",
+                "credential",
+                "rejection",
+                "removal",
+                "reminder",
+                "result",
+                "address_change",
+                "lost_code",
+                "board_reminder",
+                "ceremony",
+                "write_in_alert",
+                "amendment",
+                "test",
+                name="noticekind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("recipient", sa.Text(), nullable=False),
+        sa.Column("recipient_name", sa.Text(), nullable=False),
+        sa.Column(
+            "locale",
+            sa.Enum(
+                "en",
+                "fr",
+                "es",
+                "de",
+                "it",
+                "pt",
+                "nl",
+                "pl",
+                name="locale",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("params", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "queued",
+                "sent",
+                "delivered",
+                "bounced",
+                "failed",
+                "cancelled",
+                name="noticestatus",
+                native_enum=False,
+                length=32,
+            ),
+            server_default="queued",
+            nullable=False,
+        ),
+        sa.Column(
+            "failure_reason",
+            sa.Enum(
+                "address_not_found",
+                "mailbox_full",
+                "refused",
+                "deferred",
+                "server_unreachable",
+                "internal_error",
+                name="failurereason",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("batch_index", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("attempt_count", sa.Integer(), server_default="0", nullable=False),
+        sa.Column(
+            "next_attempt_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("now()"),
+            nullable=False,
+        ),
+        sa.Column("is_resend", sa.Boolean(), server_default="false", nullable=False),
+        sa.Column("is_resolved", sa.Boolean(), server_default="false", nullable=False),
+        sa.Column(
+            "created_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("clock_timestamp()"),
+            nullable=False,
+        ),
+        sa.Column(
+            "updated_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("clock_timestamp()"),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["account_id"], ["account.id"], name=op.f("fk_notice_account_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["organisation_id"],
+            ["organisation.id"],
+            name=op.f("fk_notice_organisation_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notice")),
+    )
+    op.create_index(op.f("ix_notice_account_id"), "notice", ["account_id"], unique=False)
+    op.create_index(
+        op.f("ix_notice_batch_index_sequence"),
+        "notice",
+        ["batch_index", "sequence"],
+        unique=False,
+        postgresql_where=sa.text("status = 'queued'"),
+    )
+    op.create_index(
+        op.f("ix_notice_election_id_sequence"), "notice", ["election_id", "sequence"], unique=False
+    )
+    op.create_index(
+        op.f("ix_notice_election_id_status_sequence"),
+        "notice",
+        ["election_id", "status", "sequence"],
+        unique=False,
+        postgresql_where=sa.text("status IN ('bounced', 'failed')"),
+    )
+    op.create_index(op.f("ix_notice_organisation_id"), "notice", ["organisation_id"], unique=False)
     op.create_table(
         "office",
         sa.Column("id", sa.Uuid(), nullable=False),

@@ -1,0 +1,1 @@
+"""Sends queued notices over SMTP and tracks what became of them."""

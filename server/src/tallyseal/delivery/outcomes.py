@@ -1,0 +1,46 @@
+"""Records the result of a sending attempt, and schedules retries."""
+
+from datetime import timedelta
+
+from sqlalchemy import func, text, update
+from sqlalchemy.orm import Session
+
+from tallyseal.core.settings import get_settings
+from tallyseal.delivery.smtp import Outcome
+from tallyseal.live.events import EventKind, publish_event
+from tallyseal.notices.models import Notice, NoticeStatus
+
+MAX_ATTEMPT_COUNT = 9
+BACKOFF_FACTOR = 3
+
+
+def record_outcome(session: Session, notice: Notice, outcome: Outcome) -> NoticeStatus:
+    """Apply `outcome` and return the new status. A report or cancellation that came first wins."""
+    attempt_count = notice.attempt_count + 1
+    is_exhausted = outcome.status is NoticeStatus.QUEUED and attempt_count >= MAX_ATTEMPT_COUNT
+    status = NoticeStatus.FAILED if is_exhausted else outcome.status
+    delay_seconds = get_settings().mail_retry_delay_seconds * BACKOFF_FACTOR**notice.attempt_count
+    session.execute(
+        update(Notice)
+        .filter_by(id=notice.id, status=NoticeStatus.QUEUED)
+        .values(
+            status=status,
+            failure_reason=outcome.failure_reason,
+            attempt_count=attempt_count,
+            next_attempt_at=func.clock_timestamp() + timedelta(seconds=delay_seconds),
+        )
+        .execution_options(synchronize_session=False)
+    )
+    return status
+
+
+def commit_asynchronously(session: Session) -> None:
+    """Commit without waiting for the disk. An outcome lost in a crash only repeats one mail."""
+    session.execute(text("SET LOCAL synchronous_commit = off"))
+    session.commit()
+
+
+def publish_status_event(session: Session, notice: Notice, *, has_bounced: bool) -> None:
+    if notice.organisation_id is not None and notice.election_id is not None:
+        kind = EventKind.NOTICE_BOUNCED if has_bounced else EventKind.NOTICES_CHANGED
+        publish_event(session, notice.organisation_id, kind, notice.election_id)

@@ -1,0 +1,139 @@
+"""Rate-limited SMTP sending over a few reused connections."""
+
+import asyncio
+import time
+from collections.abc import Callable, Iterator, Sequence
+from contextlib import suppress
+from dataclasses import dataclass, field
+from uuid import UUID
+
+import structlog
+from aiosmtplib import (
+    SMTP,
+    SMTPDataError,
+    SMTPException,
+    SMTPRecipientsRefused,
+)
+
+from tallyseal.core.settings import get_settings
+from tallyseal.delivery.status_codes import classify_failure
+from tallyseal.notices.models import FailureReason, NoticeStatus
+
+TIMEOUT_SECONDS = 30
+MIN_PERMANENT_REPLY_CODE = 500
+
+logger = structlog.get_logger()
+
+
+@dataclass(frozen=True)
+class Envelope:
+    notice_id: UUID
+    return_address: str
+    recipient: str
+    content: bytes = field(repr=False)
+
+
+@dataclass(frozen=True)
+class Outcome:
+    """The result of one attempt. The status `QUEUED` means a temporary failure."""
+
+    status: NoticeStatus
+    failure_reason: FailureReason | None = None
+
+
+UNREACHABLE = Outcome(NoticeStatus.QUEUED, FailureReason.SERVER_UNREACHABLE)
+
+OutcomeHandler = Callable[[UUID, Outcome], None]
+
+
+def classify_refusal(reply_code: int, reply_text: str) -> Outcome:
+    if reply_code >= MIN_PERMANENT_REPLY_CODE:
+        return Outcome(NoticeStatus.BOUNCED, classify_failure(reply_text))
+    return Outcome(NoticeStatus.QUEUED, FailureReason.DEFERRED)
+
+
+def create_client() -> SMTP:
+    settings = get_settings()
+    return SMTP(
+        hostname=settings.smtp_host,
+        port=settings.smtp_port,
+        username=settings.smtp_username,
+        password=settings.smtp_password.get_secret_value() if settings.smtp_password else None,
+        use_tls=settings.smtp_security == "tls",
+        start_tls=settings.smtp_security == "starttls",
+        timeout=TIMEOUT_SECONDS,
+    )
+
+
+async def send_envelope(client: SMTP, envelope: Envelope) -> Outcome:
+    needs_utf8 = not envelope.recipient.isascii()
+    try:
+        if not client.is_connected:
+            await client.connect()
+            await client.ehlo()
+        if needs_utf8 and not client.supports_extension("smtputf8"):
+            return Outcome(NoticeStatus.BOUNCED, FailureReason.REFUSED)
+        supports_dsn = client.supports_extension("dsn")
+        await client.sendmail(
+            envelope.return_address,
+            [envelope.recipient],
+            envelope.content,
+            # RET=HDRS keeps the body, and with it the credential, out of reports (RFC 3461).
+            mail_options=["SMTPUTF8"] * needs_utf8 + ["RET=HDRS"] * supports_dsn,
+            rcpt_options=["NOTIFY=SUCCESS,FAILURE"] * supports_dsn,
+        )
+    except SMTPRecipientsRefused as error:
+        return classify_refusal(error.recipients[0].code, error.recipients[0].message)
+    except SMTPDataError as error:
+        return classify_refusal(error.code, error.message)
+    except (SMTPException, OSError) as error:
+        logger.warning("smtp_unavailable", error=str(error))
+        client.close()
+        return UNREACHABLE
+    return Outcome(NoticeStatus.SENT)
+
+
+class SmtpPool:
+    """Synchronous facade over `SMTP_CONNECTION_COUNT` connections, opened on first use."""
+
+    def __init__(self) -> None:
+        settings = get_settings()
+        self._runner = asyncio.Runner()
+        self._clients = [create_client() for _ in range(settings.smtp_connection_count)]
+        self._interval_seconds = 1 / settings.mail_rate_per_second
+        self._next_send_time = 0.0
+
+    def send_envelopes(self, envelopes: Sequence[Envelope], on_outcome: OutcomeHandler) -> None:
+        """Call `on_outcome` once per envelope, as soon as its outcome is known."""
+        pending = iter(envelopes)
+        self._runner.run(self._run_clients(pending, on_outcome))
+        for envelope in pending:
+            on_outcome(envelope.notice_id, UNREACHABLE)
+
+    def close(self) -> None:
+        for client in self._clients:
+            if client.is_connected:
+                with suppress(SMTPException, OSError):
+                    self._runner.run(client.quit())
+        self._runner.close()
+
+    async def _run_clients(self, pending: Iterator[Envelope], on_outcome: OutcomeHandler) -> None:
+        async with asyncio.TaskGroup() as tasks:
+            for client in self._clients:
+                tasks.create_task(self._run_client(client, pending, on_outcome))
+
+    async def _run_client(
+        self, client: SMTP, pending: Iterator[Envelope], on_outcome: OutcomeHandler
+    ) -> None:
+        for envelope in pending:
+            await self._wait_for_rate_limit()
+            outcome = await send_envelope(client, envelope)
+            on_outcome(envelope.notice_id, outcome)
+            if outcome is UNREACHABLE:
+                return
+
+    async def _wait_for_rate_limit(self) -> None:
+        now = time.monotonic()
+        send_time = max(now, self._next_send_time)
+        self._next_send_time = send_time + self._interval_seconds
+        await asyncio.sleep(send_time - now)

@@ -1,0 +1,1 @@
+"""Outgoing mail as database rows, and the contract by which domains compose it."""

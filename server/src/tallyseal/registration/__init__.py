@@ -1,0 +1,1 @@
+"""The roll of an election: registration, review and credentials."""
