@@ -1,11 +1,13 @@
 import path from 'node:path';
-import { getNodeToolPath, getPythonToolPath } from './paths';
+import { getNodeToolPath, PYTHON_PATH } from './paths';
 import type { StackConfig } from './settings';
 
 /** An executable and its arguments, run from the repository's root. */
 export type Command = [string, ...string[]];
 
-export const MIGRATE_COMMAND: Command = [getPythonToolPath('tallyseal'), 'migrate'];
+export const CLI_COMMAND: Command = [PYTHON_PATH, '-m', 'tallyseal'];
+
+export const MIGRATE_COMMAND: Command = [...CLI_COMMAND, 'migrate'];
 
 export type ServerProcessName = 'api' | 'worker' | 'beat' | 'mail';
 
@@ -13,10 +15,12 @@ export function getServerCommands({
 	ports,
 	stateDirectory,
 }: StackConfig): Record<ServerProcessName, Command> {
-	const celery: Command = [getPythonToolPath('celery'), '--quiet', '--app=tallyseal.worker'];
+	const celery: Command = [PYTHON_PATH, '-m', 'celery', '--quiet', '--app=tallyseal.worker'];
 	return {
 		api: [
-			getPythonToolPath('uvicorn'),
+			PYTHON_PATH,
+			'-m',
+			'uvicorn',
 			'--factory',
 			'tallyseal.app:create_app',
 			`--port=${ports.api}`,
@@ -24,7 +28,7 @@ export function getServerCommands({
 		],
 		worker: [...celery, 'worker', '--concurrency=2', '--without-mingle', '--without-gossip'],
 		beat: [...celery, 'beat', `--schedule=${path.join(stateDirectory, 'beat-schedule')}`],
-		mail: [getPythonToolPath('python'), 'dev/mail/server.py'],
+		mail: [PYTHON_PATH, 'dev/mail/server.py'],
 	};
 }
 

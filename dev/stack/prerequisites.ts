@@ -1,8 +1,8 @@
 import { once } from 'node:events';
-import { access } from 'node:fs/promises';
 import net from 'node:net';
 import { queryCluster } from './database';
-import { getPythonToolPath } from './paths';
+import { PYTHON_PATH } from './paths';
+import { runCommand } from './processes';
 import { DATABASE_URL, REDIS_URL } from './settings';
 
 async function connectToRedis(): Promise<void> {
@@ -15,7 +15,7 @@ async function connectToRedis(): Promise<void> {
 /** Returns one line for each missing prerequisite, with what to do about it. */
 export async function findMissingPrerequisites(): Promise<string[]> {
 	const problems = await Promise.all([
-		access(getPythonToolPath('tallyseal')).then(
+		runCommand([PYTHON_PATH, '-c', 'import tallyseal, fastapi'], {}).then(
 			() => null,
 			() => "The server's packages are missing: run `poetry -C server install`.",
 		),

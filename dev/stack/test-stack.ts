@@ -42,7 +42,7 @@ export interface TestStackOptions {
 }
 
 // Every test comes from 127.0.0.1.
-const RELAXED_RATE_LIMITS = {};
+const RELAXED_RATE_LIMITS = { IP_RATE_LIMIT_FACTOR: '10000' };
 
 async function createConfig(): Promise<StackConfig> {
 	const name = `tallyseal_test_${randomBytes(4).toString('hex')}`;
