@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import { Switch } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { useAppTheme } from '../../theme';
-import { ListRow, type ListRowProps } from '../layout/ListRow';
+import { RADII, useAppTheme } from '../../theme';
+import { ListRowContent, type ListRowProps } from '../layout/ListRow';
+import { Touchable } from './Touchable';
 
 interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon' | 'error'> {
 	value: boolean;
@@ -10,22 +11,38 @@ interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon
 	disabled?: boolean;
 }
 
+/** The whole row is the switch, which makes it one touch target and one screen reader stop. */
 export function SwitchRow({ value, onChange, disabled, ...row }: SwitchRowProps): ReactElement {
 	const { colors } = useAppTheme();
 	return (
-		<ListRow
-			{...row}
-			trailing={
-				<Switch
-					aria-label={row.title}
-					value={value}
-					onValueChange={onChange}
-					disabled={disabled}
-					hitSlop={12}
-					trackColor={{ true: colors.primary, false: colors.outline }}
-					thumbColor={colors.onHeader}
-				/>
-			}
-		/>
+		<Touchable
+			role="switch"
+			aria-checked={value}
+			disabled={disabled}
+			onPress={() => onChange(!value)}
+			style={disabled && styles.disabled}
+		>
+			<ListRowContent
+				{...row}
+				trailing={
+					<View
+						style={[
+							styles.track,
+							value && styles.checkedTrack,
+							{ backgroundColor: value ? colors.primary : colors.outline },
+						]}
+					>
+						<View style={[styles.thumb, { backgroundColor: colors.onPrimary }]} />
+					</View>
+				}
+			/>
+		</Touchable>
 	);
 }
+
+const styles = StyleSheet.create({
+	track: { width: 48, padding: 3, borderRadius: RADII.full },
+	checkedTrack: { alignItems: 'flex-end' },
+	thumb: { width: 22, height: 22, borderRadius: RADII.full },
+	disabled: { opacity: 0.5 },
+});
