@@ -13,14 +13,6 @@ import '@formatjs/intl-pluralrules/locale-data/pl.js';
 import '@formatjs/intl-pluralrules/locale-data/pt.js';
 import '@formatjs/intl-pluralrules/locale-data/pt-PT.js';
 import '@formatjs/intl-datetimeformat/polyfill-force.js';
+// English only: date-fns formats the dates that users read, and each locale slows the start.
 import '@formatjs/intl-datetimeformat/locale-data/en.js';
-import '@formatjs/intl-datetimeformat/locale-data/en-GB.js';
-import '@formatjs/intl-datetimeformat/locale-data/de.js';
-import '@formatjs/intl-datetimeformat/locale-data/es.js';
-import '@formatjs/intl-datetimeformat/locale-data/fr.js';
-import '@formatjs/intl-datetimeformat/locale-data/it.js';
-import '@formatjs/intl-datetimeformat/locale-data/nl.js';
-import '@formatjs/intl-datetimeformat/locale-data/pl.js';
-import '@formatjs/intl-datetimeformat/locale-data/pt.js';
-import '@formatjs/intl-datetimeformat/locale-data/pt-PT.js';
 import '@formatjs/intl-datetimeformat/add-all-tz.js';
