@@ -9,6 +9,10 @@ const injectedRtkApi = api.injectEndpoints({
 			query: () => ({ url: `/ready` }),
 			providesTags: ['ServerData'],
 		}),
+		getPageSettings: build.query<GetPageSettingsApiResponse, GetPageSettingsApiArg>({
+			query: () => ({ url: `/page-settings` }),
+			providesTags: ['ServerData'],
+		}),
 	}),
 	overrideExisting: false,
 });
@@ -17,6 +21,8 @@ export type GetHealthApiResponse = /** status 200 Successful Response */ Health;
 export type GetHealthApiArg = void;
 export type GetReadinessApiResponse = /** status 200 Successful Response */ Readiness;
 export type GetReadinessApiArg = void;
+export type GetPageSettingsApiResponse = /** status 200 Successful Response */ PageSettings;
+export type GetPageSettingsApiArg = void;
 export type Health = {
 	status: 'ok';
 };
@@ -32,9 +38,16 @@ export type Readiness = {
 	status: 'ok';
 	isRedisAvailable: boolean;
 };
+export type PageSettings = {
+	appLinkUrl: string;
+	appStoreUrl: string | null;
+	playStoreUrl: string | null;
+};
 export const {
 	useGetHealthQuery,
 	useLazyGetHealthQuery,
 	useGetReadinessQuery,
 	useLazyGetReadinessQuery,
+	useGetPageSettingsQuery,
+	useLazyGetPageSettingsQuery,
 } = injectedRtkApi;
