@@ -1,0 +1,8 @@
+from enum import auto
+
+from tallyseal.core.errors import ErrorCode
+
+
+class ElectionError(ErrorCode):
+    DRAFT_CONFLICT = auto()
+    ELECTION_FROZEN = auto()

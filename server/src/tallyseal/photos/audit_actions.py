@@ -1,0 +1,5 @@
+from tallyseal.audit.chain import AuditAction
+
+
+class PhotoAction(AuditAction):
+    UPLOADED = "photo.uploaded"
