@@ -70,8 +70,10 @@ class Notice(Base):
     organisation_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("organisation.id", ondelete="CASCADE"), index=True
     )
-    election_id: Mapped[UUID | None] = mapped_column()
-    registrant_id: Mapped[UUID | None] = mapped_column()
+    election_id: Mapped[UUID | None] = mapped_column(ForeignKey("election.id", ondelete="CASCADE"))
+    registrant_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("registrant.id", ondelete="CASCADE"), index=True
+    )
     account_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("account.id", ondelete="CASCADE"), index=True
     )
@@ -109,7 +111,9 @@ class MailPreferences(Base):
 
     __tablename__ = "mail_preferences"
 
-    election_id: Mapped[UUID] = mapped_column(primary_key=True)
+    election_id: Mapped[UUID] = mapped_column(
+        ForeignKey("election.id", ondelete="CASCADE"), primary_key=True
+    )
     organisation_id: Mapped[UUID] = mapped_column(
         ForeignKey("organisation.id", ondelete="CASCADE"), index=True
     )

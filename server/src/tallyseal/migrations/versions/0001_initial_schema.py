@@ -174,24 +174,57 @@ def upgrade() -> None:
         op.f("ix_election_organisation_id"), "election", ["organisation_id"], unique=False
     )
     op.create_table(
-        "mail_preferences",
-        sa.Column("election_id", sa.Uuid(), nullable=False),
+        "member",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
         sa.Column("organisation_id", sa.Uuid(), nullable=False),
-        sa.Column("reply_to", sa.Text(), nullable=False),
-        sa.Column("credential_message", sa.Text(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("membership_no", sa.Text(), nullable=True),
+        sa.Column(
+            "locale",
+            sa.Enum(
+                "en",
+                "fr",
+                "es",
+                "de",
+                "it",
+                "pt",
+                "nl",
+                "pl",
+                name="locale",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column(
+            "custom_data",
+            postgresql.JSONB(astext_type=sa.Text()),
+            server_default="{}",
+            nullable=False,
+        ),
+        sa.Column(
+            "created_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("clock_timestamp()"),
+            nullable=False,
+        ),
         sa.ForeignKeyConstraint(
             ["organisation_id"],
             ["organisation.id"],
-            name=op.f("fk_mail_preferences_organisation_id"),
+            name=op.f("fk_member_organisation_id"),
             ondelete="CASCADE",
         ),
-        sa.PrimaryKeyConstraint("election_id", name=op.f("pk_mail_preferences")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_member")),
+        sa.UniqueConstraint(
+            "organisation_id", "email", name=op.f("uq_member_organisation_id_email")
+        ),
     )
     op.create_index(
-        op.f("ix_mail_preferences_organisation_id"),
-        "mail_preferences",
-        ["organisation_id"],
-        unique=False,
+        "uq_member_organisation_id_membership_no",
+        "member",
+        ["organisation_id", sa.literal_column("lower(membership_no)")],
+        unique=True,
     )
     op.create_table(
         "photo",
@@ -207,6 +240,301 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("hash", name=op.f("pk_photo")),
     )
     op.create_index(op.f("ix_photo_organisation_id"), "photo", ["organisation_id"], unique=False)
+    op.create_table(
+        "mail_preferences",
+        sa.Column("election_id", sa.Uuid(), nullable=False),
+        sa.Column("organisation_id", sa.Uuid(), nullable=False),
+        sa.Column("reply_to", sa.Text(), nullable=False),
+        sa.Column("credential_message", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["election_id"],
+            ["election.id"],
+            name=op.f("fk_mail_preferences_election_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["organisation_id"],
+            ["organisation.id"],
+            name=op.f("fk_mail_preferences_organisation_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("election_id", name=op.f("pk_mail_preferences")),
+    )
+    op.create_index(
+        op.f("ix_mail_preferences_organisation_id"),
+        "mail_preferences",
+        ["organisation_id"],
+        unique=False,
+    )
+    op.create_table(
+        "office",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("election_id", sa.Uuid(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("seats", sa.Integer(), nullable=False),
+        sa.Column(
+            "motion", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
+        ),
+        sa.ForeignKeyConstraint(
+            ["election_id"], ["election.id"], name=op.f("fk_office_election_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_office")),
+    )
+    op.create_index(op.f("ix_office_election_id"), "office", ["election_id"], unique=False)
+    op.create_table(
+        "registrant",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("organisation_id", sa.Uuid(), nullable=False),
+        sa.Column("election_id", sa.Uuid(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=True),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column(
+            "locale",
+            sa.Enum(
+                "en",
+                "fr",
+                "es",
+                "de",
+                "it",
+                "pt",
+                "nl",
+                "pl",
+                name="locale",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "answers", postgresql.JSONB(astext_type=sa.Text()), server_default="{}", nullable=False
+        ),
+        sa.Column("membership_key", sa.Text(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending",
+                "approved",
+                "rejected",
+                "removed",
+                name="registrantstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("roll_index", sa.Integer(), nullable=True),
+        sa.Column("credential_hash", sa.Text(), nullable=True),
+        sa.Column(
+            "created_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("clock_timestamp()"),
+            nullable=False,
+        ),
+        sa.CheckConstraint(
+            "(status = 'approved') = (credential_hash IS NOT NULL)",
+            name=op.f("ck_registrant_approved_has_credential"),
+        ),
+        sa.CheckConstraint(
+            "status <> 'approved' OR roll_index IS NOT NULL",
+            name=op.f("ck_registrant_approved_on_roll"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["election_id"],
+            ["election.id"],
+            name=op.f("fk_registrant_election_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["member_id"], ["member.id"], name=op.f("fk_registrant_member_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["organisation_id"],
+            ["organisation.id"],
+            name=op.f("fk_registrant_organisation_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_registrant")),
+        sa.UniqueConstraint(
+            "election_id", "position", name=op.f("uq_registrant_election_id_position")
+        ),
+        sa.UniqueConstraint(
+            "election_id", "roll_index", name=op.f("uq_registrant_election_id_roll_index")
+        ),
+        sa.UniqueConstraint("email", "election_id", name=op.f("uq_registrant_email_election_id")),
+    )
+    op.create_index(
+        op.f("ix_registrant_credential_hash"),
+        "registrant",
+        ["credential_hash"],
+        unique=True,
+        postgresql_where=sa.text("credential_hash IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_registrant_election_id_membership_key"),
+        "registrant",
+        ["election_id", "membership_key"],
+        unique=False,
+        postgresql_where=sa.text("membership_key IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_registrant_election_id_status_position"),
+        "registrant",
+        ["election_id", "status", "position"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_registrant_member_id"), "registrant", ["member_id"], unique=False)
+    op.create_index(
+        op.f("ix_registrant_organisation_id"), "registrant", ["organisation_id"], unique=False
+    )
+    op.create_table(
+        "registration_field",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("election_id", sa.Uuid(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("label", sa.Text(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "text",
+                "number",
+                "choice",
+                name="registrationfieldtype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("required", sa.Boolean(), nullable=False),
+        sa.Column("pattern", sa.Text(), nullable=True),
+        sa.Column("choices", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["election_id"],
+            ["election.id"],
+            name=op.f("fk_registration_field_election_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_registration_field")),
+    )
+    op.create_index(
+        op.f("ix_registration_field_election_id"),
+        "registration_field",
+        ["election_id"],
+        unique=False,
+    )
+    op.create_table(
+        "amendment",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("election_id", sa.Uuid(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "extension",
+                "withdrawal",
+                "cancellation",
+                name="amendmentkind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("reason", sa.Text(), nullable=False),
+        sa.Column(
+            "amended_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("clock_timestamp()"),
+            nullable=False,
+        ),
+        sa.Column("closes_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("office_id", sa.Uuid(), nullable=True),
+        sa.Column("option_id", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["election_id"],
+            ["election.id"],
+            name=op.f("fk_amendment_election_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["office_id"], ["office.id"], name=op.f("fk_amendment_office_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_amendment")),
+        sa.UniqueConstraint(
+            "election_id", "position", name=op.f("uq_amendment_election_id_position")
+        ),
+        sa.UniqueConstraint(
+            "office_id", "option_id", name=op.f("uq_amendment_office_id_option_id")
+        ),
+    )
+    op.create_table(
+        "candidate",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("office_id", sa.Uuid(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("statement", sa.Text(), nullable=False),
+        sa.Column("photo_hash", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["office_id"], ["office.id"], name=op.f("fk_candidate_office_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["photo_hash"],
+            ["photo.hash"],
+            name=op.f("fk_candidate_photo_hash"),
+            ondelete="RESTRICT",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_candidate")),
+    )
+    op.create_index(op.f("ix_candidate_office_id"), "candidate", ["office_id"], unique=False)
+    op.create_index(op.f("ix_candidate_photo_hash"), "candidate", ["photo_hash"], unique=False)
+    op.create_table(
+        "credential_change",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("election_id", sa.Uuid(), nullable=False),
+        sa.Column("registrant_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "resend",
+                "address_change",
+                "lost_code",
+                name="credentialchangekind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "created_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("clock_timestamp()"),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["election_id"],
+            ["election.id"],
+            name=op.f("fk_credential_change_election_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["registrant_id"],
+            ["registrant.id"],
+            name=op.f("fk_credential_change_registrant_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_credential_change")),
+    )
+    op.create_index(
+        op.f("ix_credential_change_election_id"), "credential_change", ["election_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_credential_change_registrant_id"),
+        "credential_change",
+        ["registrant_id"],
+        unique=False,
+    )
     op.create_table(
         "notice",
         sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
@@ -318,9 +646,18 @@ def upgrade() -> None:
             ["account_id"], ["account.id"], name=op.f("fk_notice_account_id"), ondelete="CASCADE"
         ),
         sa.ForeignKeyConstraint(
+            ["election_id"], ["election.id"], name=op.f("fk_notice_election_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
             ["organisation_id"],
             ["organisation.id"],
             name=op.f("fk_notice_organisation_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["registrant_id"],
+            ["registrant.id"],
+            name=op.f("fk_notice_registrant_id"),
             ondelete="CASCADE",
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_notice")),
@@ -344,119 +681,4 @@ def upgrade() -> None:
         postgresql_where=sa.text("status IN ('bounced', 'failed')"),
     )
     op.create_index(op.f("ix_notice_organisation_id"), "notice", ["organisation_id"], unique=False)
-    op.create_table(
-        "office",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("election_id", sa.Uuid(), nullable=False),
-        sa.Column("position", sa.Integer(), nullable=False),
-        sa.Column("title", sa.Text(), nullable=False),
-        sa.Column("seats", sa.Integer(), nullable=False),
-        sa.Column(
-            "motion", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
-        ),
-        sa.ForeignKeyConstraint(
-            ["election_id"], ["election.id"], name=op.f("fk_office_election_id"), ondelete="CASCADE"
-        ),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_office")),
-    )
-    op.create_index(op.f("ix_office_election_id"), "office", ["election_id"], unique=False)
-    op.create_table(
-        "registration_field",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("election_id", sa.Uuid(), nullable=False),
-        sa.Column("position", sa.Integer(), nullable=False),
-        sa.Column("label", sa.Text(), nullable=False),
-        sa.Column(
-            "type",
-            sa.Enum(
-                "text",
-                "number",
-                "choice",
-                name="registrationfieldtype",
-                native_enum=False,
-                length=32,
-            ),
-            nullable=False,
-        ),
-        sa.Column("required", sa.Boolean(), nullable=False),
-        sa.Column("pattern", sa.Text(), nullable=True),
-        sa.Column("choices", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["election_id"],
-            ["election.id"],
-            name=op.f("fk_registration_field_election_id"),
-            ondelete="CASCADE",
-        ),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_registration_field")),
-    )
-    op.create_index(
-        op.f("ix_registration_field_election_id"),
-        "registration_field",
-        ["election_id"],
-        unique=False,
-    )
-    op.create_table(
-        "amendment",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("election_id", sa.Uuid(), nullable=False),
-        sa.Column("position", sa.Integer(), nullable=False),
-        sa.Column(
-            "kind",
-            sa.Enum(
-                "extension",
-                "withdrawal",
-                "cancellation",
-                name="amendmentkind",
-                native_enum=False,
-                length=32,
-            ),
-            nullable=False,
-        ),
-        sa.Column("reason", sa.Text(), nullable=False),
-        sa.Column(
-            "amended_at",
-            sa.DateTime(timezone=True),
-            server_default=sa.text("clock_timestamp()"),
-            nullable=False,
-        ),
-        sa.Column("closes_at", sa.DateTime(timezone=True), nullable=True),
-        sa.Column("office_id", sa.Uuid(), nullable=True),
-        sa.Column("option_id", sa.Text(), nullable=True),
-        sa.ForeignKeyConstraint(
-            ["election_id"],
-            ["election.id"],
-            name=op.f("fk_amendment_election_id"),
-            ondelete="CASCADE",
-        ),
-        sa.ForeignKeyConstraint(
-            ["office_id"], ["office.id"], name=op.f("fk_amendment_office_id"), ondelete="CASCADE"
-        ),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_amendment")),
-        sa.UniqueConstraint(
-            "election_id", "position", name=op.f("uq_amendment_election_id_position")
-        ),
-        sa.UniqueConstraint(
-            "office_id", "option_id", name=op.f("uq_amendment_office_id_option_id")
-        ),
-    )
-    op.create_table(
-        "candidate",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("office_id", sa.Uuid(), nullable=False),
-        sa.Column("position", sa.Integer(), nullable=False),
-        sa.Column("name", sa.Text(), nullable=False),
-        sa.Column("statement", sa.Text(), nullable=False),
-        sa.Column("photo_hash", sa.Text(), nullable=True),
-        sa.ForeignKeyConstraint(
-            ["office_id"], ["office.id"], name=op.f("fk_candidate_office_id"), ondelete="CASCADE"
-        ),
-        sa.ForeignKeyConstraint(
-            ["photo_hash"],
-            ["photo.hash"],
-            name=op.f("fk_candidate_photo_hash"),
-            ondelete="RESTRICT",
-        ),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_candidate")),
-    )
-    op.create_index(op.f("ix_candidate_office_id"), "candidate", ["office_id"], unique=False)
-    op.create_index(op.f("ix_candidate_photo_hash"), "candidate", ["photo_hash"], unique=False)
+    op.create_index(op.f("ix_notice_registrant_id"), "notice", ["registrant_id"], unique=False)
