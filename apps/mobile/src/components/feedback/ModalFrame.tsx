@@ -52,7 +52,12 @@ export function ModalFrame({
 					onAccessibilityEscape={onClose}
 					style={[
 						styles.content,
-						{ justifyContent: position, paddingTop: insets.top + SPACING.xl },
+						{
+							justifyContent: position,
+							paddingTop: insets.top + SPACING.xl,
+							paddingLeft: insets.left,
+							paddingRight: insets.right,
+						},
 					]}
 				>
 					<HeaderSurfaceContext value={false}>

@@ -113,7 +113,14 @@ export function Screen({
 		<KeyboardAvoidingView
 			behavior="padding"
 			keyboardVerticalOffset={-bottomInset}
-			style={[styles.fill, { backgroundColor: colors.background }]}
+			style={[
+				styles.fill,
+				{
+					backgroundColor: colors.background,
+					paddingLeft: insets.left,
+					paddingRight: insets.right,
+				},
+			]}
 		>
 			<StatusBar barStyle="light-content" />
 			<HeaderBar {...bar} isRounded={!hasPanel} />

@@ -34,6 +34,8 @@ export function TabBar({
 					backgroundColor: colors.card,
 					borderTopColor: colors.divider,
 					paddingBottom: insets.bottom,
+					paddingLeft: insets.left,
+					paddingRight: insets.right,
 				},
 			]}
 		>
