@@ -73,9 +73,51 @@ export type GetPhotoApiArg = {
 export type Health = {
 	status: 'ok';
 };
+export type ErrorCode =
+	| 'board_key_not_ready'
+	| 'body_too_large'
+	| 'candidate_name_missing'
+	| 'candidate_name_repeated'
+	| 'close_not_after_open'
+	| 'close_time_missing'
+	| 'close_time_passed'
+	| 'draft_conflict'
+	| 'election_frozen'
+	| 'email_not_verified'
+	| 'field_choices_invalid'
+	| 'field_label_missing'
+	| 'field_pattern_invalid'
+	| 'forbidden'
+	| 'image_too_large'
+	| 'invalid_characters'
+	| 'invalid_email'
+	| 'invalid_image'
+	| 'invalid_input'
+	| 'invalid_value'
+	| 'method_not_allowed'
+	| 'motion_rule_invalid'
+	| 'motion_text_missing'
+	| 'not_authenticated'
+	| 'not_found'
+	| 'office_missing'
+	| 'office_needs_candidates'
+	| 'office_title_missing'
+	| 'open_time_missing'
+	| 'quorum_invalid'
+	| 'rate_limited'
+	| 'required'
+	| 'service_unavailable'
+	| 'time_does_not_exist'
+	| 'title_missing'
+	| 'too_few'
+	| 'too_large'
+	| 'too_long'
+	| 'too_many'
+	| 'too_many_options'
+	| 'too_short'
+	| 'too_small';
 export type ErrorBody = {
-	/** Each domain lists its codes in a subclass; OpenAPI shows their union. */
-	code;
+	code: ErrorCode;
 	message: string;
 	params: {
 		[key: string]: unknown;

@@ -44,7 +44,9 @@ def build_openapi_document() -> dict[str, Any]:
     document = _build_api().openapi()
     import_domain_modules("errors")
     codes = {code.value for domain in ErrorCode.__subclasses__() for code in domain}
-    document["components"]["schemas"]["ErrorCode"] = {"type": "string", "enum": sorted(codes)}
+    schemas = document["components"]["schemas"]
+    schemas["ErrorCode"] = {"type": "string", "enum": sorted(codes)}
+    schemas["ErrorBody"]["properties"]["code"] = {"$ref": "#/components/schemas/ErrorCode"}
     return document
 
 
