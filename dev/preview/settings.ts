@@ -1,8 +1,14 @@
 // The simulated phone's settings. Set them in `localStorage`, from the browser console or a test.
 import type { CameraPermission } from '../../apps/mobile/src/services';
 
+const CAMERA_PERMISSION_KEY = 'preview:cameraPermission';
+
 export function getCameraPermission(): CameraPermission {
-	return (localStorage.getItem('preview:cameraPermission') as CameraPermission | null) ?? 'granted';
+	return (localStorage.getItem(CAMERA_PERMISSION_KEY) as CameraPermission | null) ?? 'granted';
+}
+
+export function grantCameraPermission(): void {
+	localStorage.removeItem(CAMERA_PERMISSION_KEY);
 }
 
 export function isPushScripted(): boolean {
