@@ -2,7 +2,7 @@
 # Fails if the OpenAPI file or the client differs from what the server's routes generate.
 set -euo pipefail
 
-generated_files=(server/openapi.json packages/api/src/generated.ts)
+generated_files=(server/openapi.json packages/api/src/generated*)
 checksums_before=$(cksum "${generated_files[@]}")
 npm run --silent generate:api
 if [[ $(cksum "${generated_files[@]}") != "$checksums_before" ]]; then

@@ -5,6 +5,7 @@ import {
 	type FetchArgs,
 	fetchBaseQuery,
 } from '@reduxjs/toolkit/query/react';
+import anonymousEndpointNames from './generated-anonymous-endpoints.json';
 import { type RequestError, toRequestError } from './request-error';
 
 const REQUEST_TIMEOUT_MS = 20_000;
@@ -20,7 +21,8 @@ export const sessionRejected = createAction<RequestError>('api/sessionRejected')
 
 const sendRequest: BaseQueryFn<FetchArgs, unknown, RequestError> = async (request, queryApi) => {
 	const { serverUrl, getSessionToken } = queryApi.extra as ApiContext;
-	const token = getSessionToken();
+	// An organiser may vote on the same phone; that request must not identify their account.
+	const token = anonymousEndpointNames.includes(queryApi.endpoint) ? null : getSessionToken();
 	const result = await fetchBaseQuery({
 		baseUrl: serverUrl,
 		timeout: REQUEST_TIMEOUT_MS,

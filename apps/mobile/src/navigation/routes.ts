@@ -4,6 +4,7 @@ import { billingRoutes } from '../screens/billing/routes';
 import { boardRoutes } from '../screens/board/routes';
 import { deliveriesRoutes } from '../screens/deliveries/routes';
 import { directoryRoutes } from '../screens/directory/routes';
+import { documentsRoutes } from '../screens/documents/routes';
 import { editorRoutes } from '../screens/editor/routes';
 import { electionsRoutes } from '../screens/elections/routes';
 import { pollsRoutes } from '../screens/polls/routes';
@@ -24,6 +25,7 @@ export const ROUTES: RouteTable<RootParamList> = {
 	...boardRoutes,
 	...deliveriesRoutes,
 	...directoryRoutes,
+	...documentsRoutes,
 	...editorRoutes,
 	...electionsRoutes,
 	...pollsRoutes,

@@ -9,6 +9,7 @@ import type { BillingParamList } from '../screens/billing/routes';
 import type { BoardParamList } from '../screens/board/routes';
 import type { DeliveriesParamList } from '../screens/deliveries/routes';
 import type { DirectoryParamList } from '../screens/directory/routes';
+import type { DocumentsParamList } from '../screens/documents/routes';
 import type { EditorParamList } from '../screens/editor/routes';
 import type { ElectionsParamList } from '../screens/elections/routes';
 import type { PollsParamList } from '../screens/polls/routes';
@@ -34,6 +35,7 @@ export type RootParamList = {
 	BoardParamList &
 	DeliveriesParamList &
 	DirectoryParamList &
+	DocumentsParamList &
 	EditorParamList &
 	ElectionsParamList &
 	PollsParamList &

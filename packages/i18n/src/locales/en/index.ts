@@ -6,6 +6,7 @@ import common from './common.json';
 import consoleStrings from './console.json';
 import deliveries from './deliveries.json';
 import directory from './directory.json';
+import documents from './documents.json';
 import editor from './editor.json';
 import formats from './formats.json';
 import navigation from './navigation.json';
@@ -26,6 +27,7 @@ export const en = {
 	console: consoleStrings,
 	deliveries,
 	directory,
+	documents,
 	editor,
 	formats,
 	navigation,

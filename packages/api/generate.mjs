@@ -1,0 +1,33 @@
+// Generates the client from server/openapi.json.
+import { generateEndpoints } from '@rtk-query/codegen-openapi';
+import { writeFile } from 'node:fs/promises';
+import { fileURLToPath } from 'node:url';
+
+const resolvePath = (relativePath) => fileURLToPath(new URL(relativePath, import.meta.url));
+
+const anonymousEndpointNames = new Set();
+
+await generateEndpoints({
+	schemaFile: resolvePath('../../server/openapi.json'),
+	apiFile: resolvePath('src/base-api.ts'),
+	apiImport: 'baseApi',
+	outputFile: resolvePath('src/generated.ts'),
+	exportName: 'api',
+	hooks: { queries: true, lazyQueries: true, mutations: true },
+	encodePathParams: true,
+	useUnknown: true,
+	filterEndpoints: (name, { operation }) => {
+		if (operation.security === undefined) {
+			anonymousEndpointNames.add(name);
+		}
+		return true;
+	},
+	endpointOverrides: [
+		{ pattern: (_name, { verb }) => verb === 'get', providesTags: ['ServerData'] },
+	],
+});
+
+await writeFile(
+	resolvePath('src/generated-anonymous-endpoints.json'),
+	`${JSON.stringify([...anonymousEndpointNames].sort(), null, '\t')}\n`,
+);
