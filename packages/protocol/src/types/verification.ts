@@ -51,7 +51,7 @@ export interface Mismatch {
 	check: CheckName;
 	/** Technical English, for logs and the command line. */
 	message: string;
-	/** The two values that differ, where the check compares hashes or counts. */
+	/** The record's value and the recomputed or expected one, where the check compares two. */
 	published?: string;
 	recomputed?: string;
 	/** The ballot at fault. */
@@ -79,7 +79,12 @@ export type Verdict =
 	/** Every check holds. Only `match` has a result; the others are named after the record's state. */
 	| { status: 'match' | 'closed' | 'cancelled'; record: CheckedRecord }
 	/** `configuration` is null unless its seal matched. */
-	| { status: 'mismatch'; mismatch: Mismatch; configuration: Configuration | null }
+	| {
+			status: 'mismatch';
+			mismatch: Mismatch;
+			header: RecordHeader;
+			configuration: Configuration | null;
+	  }
 	| { status: 'unreadable'; reason: UnreadableReason; message: string; cause: unknown }
 	| { status: 'aborted' };
 

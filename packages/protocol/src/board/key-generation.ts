@@ -1,0 +1,260 @@
+/** The three steps of dealerless key generation, on noble's FROST DKG. */
+import type { DKG_Round1, DKG_Round2, DKG_Secret } from '@noble/curves/abstract/frost.js';
+import { secp256k1, secp256k1_FROST } from '@noble/curves/secp256k1.js';
+import { bytesToNumberBE } from '@noble/curves/utils.js';
+import { bytesToHex, hexToBytes } from '@noble/hashes/utils.js';
+
+import { hasDuplicates } from '../arrays';
+import { decodeCompressedPoint, decodeScalar, encodeScalar, scalarField } from '../crypto/group';
+import { type AbortFlag, runSliced, type Sliced } from '../slices';
+import { toCanonicalJson } from '../seals';
+import type { BoardPackage, BoardTranscript, EncryptedSubShare } from '../types/board';
+import { BoardError } from './errors';
+import type { KeyShare } from './share-state';
+import { computeSharedSecret, decryptSubShare, encryptSubShare } from './sub-shares';
+import {
+	assertValidPackages,
+	computeFingerprint,
+	computeTranscriptHash,
+	deriveIdentifier,
+	matchesCommitments,
+} from './transcript';
+
+const { DKG } = secp256k1_FROST;
+
+export interface BoardSeat {
+	electionId: string;
+	attempt: number;
+	threshold: number;
+	memberCount: number;
+	accountId: string;
+}
+
+/** A member's state between steps, as plain JSON. Seal and store it before each upload. */
+export interface SetupSecrets {
+	seat: BoardSeat;
+	/** What step 1 uploads. Upload the same package again if the reply was lost. */
+	boardPackage: BoardPackage;
+	coefficients: string[];
+	transportSecretKey: string;
+	/** Set by step 2, which then answers no other transcript: that would leak the polynomial. */
+	transcriptHash: string | null;
+	/** Set by step 2: the ECDH secret with each other member, by account id. */
+	sharedSecrets: Record<string, string>;
+}
+
+function* generatePackage(seat: BoardSeat): Sliced<SetupSecrets> {
+	const transportKeys = secp256k1.keygen();
+	yield;
+	const signers = { min: seat.threshold, max: seat.memberCount };
+	const round1 = DKG.round1(deriveIdentifier(seat, seat.accountId), signers);
+	return {
+		seat,
+		boardPackage: {
+			accountId: seat.accountId,
+			commitments: round1.public.commitment.map(bytesToHex),
+			proofOfKnowledge: bytesToHex(round1.public.proofOfKnowledge),
+			transportPublicKey: bytesToHex(transportKeys.publicKey),
+		},
+		coefficients: (round1.secret.coefficients ?? []).map(encodeScalar),
+		transportSecretKey: bytesToHex(transportKeys.secretKey),
+		transcriptHash: null,
+		sharedSecrets: {},
+	};
+}
+
+/** Step 1. Store the result, then upload its `boardPackage`. */
+export function startKeyGeneration(seat: BoardSeat, signal?: AbortFlag): Promise<SetupSecrets> {
+	return runSliced(generatePackage(seat), signal);
+}
+
+/** Returns the transcript hash, after checking that `transcript` is the one for `secrets`. */
+function checkTranscript(secrets: SetupSecrets, transcript: BoardTranscript): string {
+	const { seat, boardPackage } = secrets;
+	const isSameBoard =
+		transcript.electionId === seat.electionId &&
+		transcript.attempt === seat.attempt &&
+		transcript.threshold === seat.threshold &&
+		transcript.members.length === seat.memberCount &&
+		!hasDuplicates(transcript.members.map(({ accountId }) => accountId));
+	if (!isSameBoard) {
+		throw new BoardError('wrong_board', 'the election, attempt, threshold or members differ');
+	}
+	const hasOwnPackage = transcript.members.some(
+		({ accountId, commitments, proofOfKnowledge, transportPublicKey }) =>
+			toCanonicalJson({ accountId, commitments, proofOfKnowledge, transportPublicKey }) ===
+			toCanonicalJson(boardPackage),
+	);
+	if (!hasOwnPackage) {
+		throw new BoardError('own_package_replaced', "the transcript lacks this device's package");
+	}
+	const transcriptHash = computeTranscriptHash(transcript);
+	if (secrets.transcriptHash !== null && secrets.transcriptHash !== transcriptHash) {
+		throw new BoardError('transcript_changed', 'the packages changed after step 2');
+	}
+	return transcriptHash;
+}
+
+function listPeers({ seat }: SetupSecrets, transcript: BoardTranscript): BoardPackage[] {
+	return transcript.members.filter(({ accountId }) => accountId !== seat.accountId);
+}
+
+interface Round2 {
+	dkgSecret: DKG_Secret;
+	peerPackages: DKG_Round1[];
+	subSharesByIdentifier: Record<string, DKG_Round2>;
+}
+
+/** Step 3 runs this too, because noble's `round3` needs the state that `round2` leaves in memory. */
+function* runRound2(secrets: SetupSecrets, transcript: BoardTranscript): Sliced<Round2> {
+	const { seat } = secrets;
+	const dkgSecret: DKG_Secret = {
+		identifier: decodeScalar(deriveIdentifier(seat, seat.accountId)),
+		coefficients: secrets.coefficients.map(decodeScalar),
+		commitment: secrets.boardPackage.commitments.map(hexToBytes),
+		signers: { min: seat.threshold, max: seat.memberCount },
+		step: 1,
+	};
+	const peers = listPeers(secrets, transcript);
+	const peerPackages = peers.map((peer) => ({
+		identifier: deriveIdentifier(seat, peer.accountId),
+		commitment: peer.commitments.map(hexToBytes),
+		proofOfKnowledge: hexToBytes(peer.proofOfKnowledge),
+	}));
+	yield;
+	try {
+		for (const peer of peers) decodeCompressedPoint(peer.transportPublicKey);
+		return { dkgSecret, peerPackages, subSharesByIdentifier: DKG.round2(dkgSecret, peerPackages) };
+	} catch (error) {
+		// noble does not say whose package is invalid.
+		yield* assertValidPackages(transcript);
+		throw error;
+	}
+}
+
+export interface SubShareUpload {
+	secrets: SetupSecrets;
+	subShares: EncryptedSubShare[];
+}
+
+function* generateSubShares(
+	secrets: SetupSecrets,
+	transcript: BoardTranscript,
+): Sliced<SubShareUpload> {
+	const { seat } = secrets;
+	const transcriptHash = checkTranscript(secrets, transcript);
+	const { subSharesByIdentifier } = yield* runRound2(secrets, transcript);
+	const sharedSecrets: Record<string, string> = {};
+	const subShares: EncryptedSubShare[] = [];
+	for (const { accountId, transportPublicKey } of listPeers(secrets, transcript)) {
+		yield;
+		const subShare = subSharesByIdentifier[deriveIdentifier(seat, accountId)];
+		if (!subShare) throw new Error(`round2 returned no sub-share for ${accountId}`);
+		const sharedSecret = computeSharedSecret(secrets.transportSecretKey, transportPublicKey);
+		sharedSecrets[accountId] = sharedSecret;
+		const parties = { senderAccountId: seat.accountId, recipientAccountId: accountId };
+		subShares.push(
+			encryptSubShare({ ...parties, sharedSecret, transcriptHash }, subShare.signingShare),
+		);
+	}
+	return { secrets: { ...secrets, transcriptHash, sharedSecrets }, subShares };
+}
+
+/**
+ * Step 2, once every package is in. Store the returned `secrets`, then upload `subShares`.
+ * @throws BoardError, with `accountId` if one member's package is at fault.
+ */
+export function createSubShares(
+	secrets: SetupSecrets,
+	transcript: BoardTranscript,
+	signal?: AbortFlag,
+): Promise<SubShareUpload> {
+	return runSliced(generateSubShares(secrets, transcript), signal);
+}
+
+function createInvalidSubShareError({ accountId }: BoardPackage): BoardError {
+	return new BoardError(
+		'invalid_sub_share',
+		`the sub-share from ${accountId} is invalid`,
+		accountId,
+	);
+}
+
+function openSubShare(
+	{ seat, transcriptHash, sharedSecrets }: SetupSecrets,
+	sender: BoardPackage,
+	subShares: readonly EncryptedSubShare[],
+): Uint8Array<ArrayBuffer> {
+	const sharedSecret = sharedSecrets[sender.accountId];
+	if (transcriptHash === null || sharedSecret === undefined) {
+		throw new Error('secrets must be those that createSubShares returned');
+	}
+	const subShare = subShares.find(
+		({ senderAccountId, recipientAccountId }) =>
+			senderAccountId === sender.accountId && recipientAccountId === seat.accountId,
+	);
+	if (!subShare) {
+		throw new BoardError(
+			'missing_sub_share',
+			`no sub-share from ${sender.accountId}`,
+			sender.accountId,
+		);
+	}
+	const value = decryptSubShare({ ...subShare, sharedSecret, transcriptHash }, subShare.ciphertext);
+	if (!value || !scalarField.isValid(bytesToNumberBE(value)))
+		throw createInvalidSubShareError(sender);
+	return Uint8Array.from(value);
+}
+
+function* combineSubShares(
+	secrets: SetupSecrets,
+	transcript: BoardTranscript,
+	subShares: readonly EncryptedSubShare[],
+): Sliced<string> {
+	const { seat } = secrets;
+	checkTranscript(secrets, transcript);
+	const received = listPeers(secrets, transcript).map((sender) => ({
+		sender,
+		identifier: deriveIdentifier(seat, sender.accountId),
+		signingShare: openSubShare(secrets, sender, subShares),
+	}));
+	const { dkgSecret, peerPackages } = yield* runRound2(secrets, transcript);
+	yield;
+	try {
+		return bytesToHex(DKG.round3(dkgSecret, peerPackages, received).secret.signingShare);
+	} catch (error) {
+		// noble does not say whose sub-share is invalid.
+		for (const { sender, signingShare } of received) {
+			const value = bytesToNumberBE(signingShare);
+			if (!(yield* matchesCommitments(seat, [sender], seat.accountId, value))) {
+				throw createInvalidSubShareError(sender);
+			}
+		}
+		throw error;
+	}
+}
+
+/**
+ * Step 3, once every sub-share is in. Store the result in place of `secrets`, have the member compare
+ * `state.fingerprint`, then upload `provePossession(keyShare, transcript, 'confirm')`.
+ * @throws BoardError, with the sender's `accountId` if a sub-share is missing or invalid.
+ */
+export async function completeKeyGeneration(
+	secrets: SetupSecrets,
+	transcript: BoardTranscript,
+	subShares: readonly EncryptedSubShare[],
+	signal?: AbortFlag,
+): Promise<KeyShare> {
+	return {
+		share: await runSliced(combineSubShares(secrets, transcript, subShares), signal),
+		state: {
+			electionId: secrets.seat.electionId,
+			accountId: secrets.seat.accountId,
+			fingerprint: computeFingerprint(transcript),
+			configSeal: null,
+			closesAt: null,
+			isCancelled: false,
+			encryptedTotalsHash: null,
+		},
+	};
+}

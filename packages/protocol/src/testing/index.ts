@@ -1,0 +1,4 @@
+export * from './ballots';
+export * from './documents';
+export * from './election';
+export * from './record';
