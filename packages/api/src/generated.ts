@@ -1,6 +1,41 @@
 import { baseApi as api } from "./base-api";
 const injectedRtkApi = api.injectEndpoints({
   endpoints: (build) => ({
+    getPlan: build.query<GetPlanApiResponse, GetPlanApiArg>({
+      query: () => ({ url: `/plan` }),
+      providesTags: ["ServerData"],
+    }),
+    listOffers: build.query<ListOffersApiResponse, ListOffersApiArg>({
+      query: (queryArg) => ({
+        url: `/offers`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+      providesTags: ["ServerData"],
+    }),
+    acceptOffer: build.mutation<AcceptOfferApiResponse, AcceptOfferApiArg>({
+      query: (queryArg) => ({
+        url: `/offers/${encodeURIComponent(String(queryArg.offerId))}/accept`,
+        method: "POST",
+      }),
+    }),
+    declineOffer: build.mutation<DeclineOfferApiResponse, DeclineOfferApiArg>({
+      query: (queryArg) => ({
+        url: `/offers/${encodeURIComponent(String(queryArg.offerId))}/decline`,
+        method: "POST",
+      }),
+    }),
+    downloadInvoice: build.query<
+      DownloadInvoiceApiResponse,
+      DownloadInvoiceApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/offers/${encodeURIComponent(String(queryArg.offerId))}/invoice`,
+      }),
+      providesTags: ["ServerData"],
+    }),
     getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
       query: () => ({ url: `/health` }),
       providesTags: ["ServerData"],
@@ -48,10 +83,75 @@ const injectedRtkApi = api.injectEndpoints({
       }),
       providesTags: ["ServerData"],
     }),
+    listPolls: build.query<ListPollsApiResponse, ListPollsApiArg>({
+      query: (queryArg) => ({
+        url: `/polls`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+      providesTags: ["ServerData"],
+    }),
+    createPoll: build.mutation<CreatePollApiResponse, CreatePollApiArg>({
+      query: (queryArg) => ({
+        url: `/polls`,
+        method: "POST",
+        body: queryArg.pollInput,
+      }),
+    }),
+    getPoll: build.query<GetPollApiResponse, GetPollApiArg>({
+      query: (queryArg) => ({
+        url: `/polls/${encodeURIComponent(String(queryArg.slug))}`,
+      }),
+      providesTags: ["ServerData"],
+    }),
+    deletePoll: build.mutation<DeletePollApiResponse, DeletePollApiArg>({
+      query: (queryArg) => ({
+        url: `/polls/${encodeURIComponent(String(queryArg.slug))}`,
+        method: "DELETE",
+      }),
+    }),
+    closePoll: build.mutation<ClosePollApiResponse, ClosePollApiArg>({
+      query: (queryArg) => ({
+        url: `/polls/${encodeURIComponent(String(queryArg.slug))}/close`,
+        method: "POST",
+      }),
+    }),
+    answerPoll: build.mutation<AnswerPollApiResponse, AnswerPollApiArg>({
+      query: (queryArg) => ({
+        url: `/polls/${encodeURIComponent(String(queryArg.slug))}/votes`,
+        method: "POST",
+        body: queryArg.pollVoteInput,
+      }),
+    }),
   }),
   overrideExisting: false,
 });
 export { injectedRtkApi as api };
+export type GetPlanApiResponse =
+  /** status 200 Successful Response */ PlanViewRead;
+export type GetPlanApiArg = void;
+export type ListOffersApiResponse =
+  /** status 200 Successful Response */ PageOfferViewRead;
+export type ListOffersApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type AcceptOfferApiResponse =
+  /** status 200 Successful Response */ OfferViewRead;
+export type AcceptOfferApiArg = {
+  offerId: string;
+};
+export type DeclineOfferApiResponse =
+  /** status 200 Successful Response */ OfferViewRead;
+export type DeclineOfferApiArg = {
+  offerId: string;
+};
+export type DownloadInvoiceApiResponse = unknown;
+export type DownloadInvoiceApiArg = {
+  offerId: string;
+};
 export type GetHealthApiResponse = /** status 200 Successful Response */ Health;
 export type GetHealthApiArg = void;
 export type GetReadinessApiResponse =
@@ -84,8 +184,76 @@ export type GetPhotoApiResponse = unknown;
 export type GetPhotoApiArg = {
   photoHash: string;
 };
-export type Health = {
-  status: "ok";
+export type ListPollsApiResponse =
+  /** status 200 Successful Response */ PagePollView;
+export type ListPollsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type CreatePollApiResponse =
+  /** status 201 Successful Response */ PollView;
+export type CreatePollApiArg = {
+  pollInput: PollInput;
+};
+export type GetPollApiResponse = /** status 200 Successful Response */ PollView;
+export type GetPollApiArg = {
+  slug: string;
+};
+export type DeletePollApiResponse = unknown;
+export type DeletePollApiArg = {
+  slug: string;
+};
+export type ClosePollApiResponse =
+  /** status 200 Successful Response */ PollView;
+export type ClosePollApiArg = {
+  slug: string;
+};
+export type AnswerPollApiResponse =
+  /** status 201 Successful Response */ PollView;
+export type AnswerPollApiArg = {
+  slug: string;
+  pollVoteInput: PollVoteInput;
+};
+export type OfferStatus = "pending" | "accepted" | "declined";
+export type OfferView = {
+  id: string;
+  planName: string;
+  terms: string;
+  amount: string;
+  currency: string;
+  status: OfferStatus;
+  createdAt: string;
+  decidedAt: string | null;
+};
+export type OfferViewRead = {
+  id: string;
+  planName: string;
+  terms: string;
+  amount: string;
+  currency: string;
+  status: OfferStatus;
+  createdAt: string;
+  decidedAt: string | null;
+  /** Relative to the API's address; it needs the session token. */
+  invoicePdfUrl: string | null;
+};
+export type PlanView = {
+  /** The most recently accepted offer */
+  offer: OfferView | null;
+  pendingOfferCount: number;
+  /** Published elections */
+  electionCount: number;
+  /** Approved voters, summed over all elections */
+  voterCount: number;
+};
+export type PlanViewRead = {
+  /** The most recently accepted offer */
+  offer: OfferViewRead | null;
+  pendingOfferCount: number;
+  /** Published elections */
+  electionCount: number;
+  /** Approved voters, summed over all elections */
+  voterCount: number;
 };
 export type ErrorCode =
   | "board_key_not_ready"
@@ -113,10 +281,15 @@ export type ErrorCode =
   | "motion_text_missing"
   | "not_authenticated"
   | "not_found"
+  | "offer_already_decided"
   | "office_missing"
   | "office_needs_candidates"
   | "office_title_missing"
   | "open_time_missing"
+  | "poll_already_answered"
+  | "poll_close_time_passed"
+  | "poll_closed"
+  | "poll_option_repeated"
   | "quorum_invalid"
   | "rate_limited"
   | "required"
@@ -136,6 +309,17 @@ export type ErrorBody = {
   params: {
     [key: string]: unknown;
   };
+};
+export type PageOfferView = {
+  items: OfferView[];
+  nextCursor: string | null;
+};
+export type PageOfferViewRead = {
+  items: OfferViewRead[];
+  nextCursor: string | null;
+};
+export type Health = {
+  status: "ok";
 };
 export type Readiness = {
   status: "ok";
@@ -217,7 +401,42 @@ export type StoredPhoto = {
 export type BodyUploadPhoto = {
   file: Blob;
 };
+export type PollOption = {
+  label: string;
+  voteCount: number;
+};
+export type PollView = {
+  slug: string;
+  url: string;
+  organisationName: string;
+  question: string;
+  options: PollOption[];
+  voteCount: number;
+  closesAt: string;
+  isOpen: boolean;
+};
+export type PagePollView = {
+  items: PollView[];
+  nextCursor: string | null;
+};
+export type PollInput = {
+  question: string;
+  options: string[];
+  closesAt: string;
+};
+export type PollVoteInput = {
+  optionIndex: number;
+  deviceToken: string;
+};
 export const {
+  useGetPlanQuery,
+  useLazyGetPlanQuery,
+  useListOffersQuery,
+  useLazyListOffersQuery,
+  useAcceptOfferMutation,
+  useDeclineOfferMutation,
+  useDownloadInvoiceQuery,
+  useLazyDownloadInvoiceQuery,
   useGetHealthQuery,
   useLazyGetHealthQuery,
   useGetReadinessQuery,
@@ -231,4 +450,12 @@ export const {
   useUploadPhotoMutation,
   useGetPhotoQuery,
   useLazyGetPhotoQuery,
+  useListPollsQuery,
+  useLazyListPollsQuery,
+  useCreatePollMutation,
+  useGetPollQuery,
+  useLazyGetPollQuery,
+  useDeletePollMutation,
+  useClosePollMutation,
+  useAnswerPollMutation,
 } = injectedRtkApi;

@@ -34,6 +34,8 @@ export interface Formatter {
 	/** "4 days 11 hours", exact to the minute. */
 	formatDuration: (durationMs: number) => string;
 	formatNumber: (value: number) => string;
+	/** Shows every digit of the decimal `amount`, which has at most 15. */
+	formatAmount: (amount: string, currency: string) => string;
 	/** `part` of `total` as a whole percentage; 0% when `total` is 0. */
 	formatPercent: (part: number, total: number) => string;
 }
@@ -70,6 +72,10 @@ export function createFormatter(instance: i18n, language: Language): Formatter {
 			formatDistanceStrict(instant, now, { locale, addSuffix: true }),
 		formatDuration: (durationMs) => formatDuration(splitDuration(durationMs), { locale }),
 		formatNumber: (value) => numberFormat.format(value),
+		formatAmount: (amount, currency) => {
+			const digitCount = amount.split('.')[1]?.length ?? 0;
+			return new Intl.NumberFormat(locale.code, { style: 'currency', currency, minimumFractionDigits: digitCount, maximumFractionDigits: digitCount }).format(Number(amount));
+		},
 		formatPercent: (part, total) => percentFormat.format(total === 0 ? 0 : part / total),
 	};
 }

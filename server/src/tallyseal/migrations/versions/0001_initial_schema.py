@@ -227,6 +227,41 @@ def upgrade() -> None:
         unique=True,
     )
     op.create_table(
+        "offer",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("organisation_id", sa.Uuid(), nullable=False),
+        sa.Column("plan_name", sa.Text(), nullable=False),
+        sa.Column("terms", sa.Text(), nullable=False),
+        sa.Column("amount", sa.Numeric(), nullable=False),
+        sa.Column("currency", sa.Text(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending", "accepted", "declined", name="offerstatus", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("invoice_pdf", sa.LargeBinary(), nullable=True),
+        sa.Column(
+            "created_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("clock_timestamp()"),
+            nullable=False,
+        ),
+        sa.Column("decided_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint(
+            "(status = 'pending') = (decided_at IS NULL)", name=op.f("ck_offer_decision_time")
+        ),
+        sa.ForeignKeyConstraint(
+            ["organisation_id"],
+            ["organisation.id"],
+            name=op.f("fk_offer_organisation_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_offer")),
+    )
+    op.create_index(op.f("ix_offer_organisation_id"), "offer", ["organisation_id"], unique=False)
+    op.create_table(
         "photo",
         sa.Column("hash", sa.Text(), nullable=False),
         sa.Column("organisation_id", sa.Uuid(), nullable=True),
@@ -240,6 +275,35 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("hash", name=op.f("pk_photo")),
     )
     op.create_index(op.f("ix_photo_organisation_id"), "photo", ["organisation_id"], unique=False)
+    op.create_table(
+        "poll",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("organisation_id", sa.Uuid(), nullable=False),
+        sa.Column("slug", sa.Text(), nullable=False),
+        sa.Column("question", sa.Text(), nullable=False),
+        sa.Column("options", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("closes_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "created_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("clock_timestamp()"),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["organisation_id"],
+            ["organisation.id"],
+            name=op.f("fk_poll_organisation_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_poll")),
+        sa.UniqueConstraint("slug", name=op.f("uq_poll_slug")),
+    )
+    op.create_index(
+        op.f("ix_poll_organisation_id_created_at"),
+        "poll",
+        ["organisation_id", "created_at"],
+        unique=False,
+    )
     op.create_table(
         "mail_preferences",
         sa.Column("election_id", sa.Uuid(), nullable=False),
@@ -282,6 +346,26 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_office")),
     )
     op.create_index(op.f("ix_office_election_id"), "office", ["election_id"], unique=False)
+    op.create_table(
+        "poll_vote",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("poll_id", sa.Uuid(), nullable=False),
+        sa.Column("option_index", sa.Integer(), nullable=False),
+        sa.Column("device_token", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["poll_id"], ["poll.id"], name=op.f("fk_poll_vote_poll_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_poll_vote")),
+        sa.UniqueConstraint(
+            "poll_id", "device_token", name=op.f("uq_poll_vote_poll_id_device_token")
+        ),
+    )
+    op.create_index(
+        op.f("ix_poll_vote_poll_id_option_index"),
+        "poll_vote",
+        ["poll_id", "option_index"],
+        unique=False,
+    )
     op.create_table(
         "registrant",
         sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),

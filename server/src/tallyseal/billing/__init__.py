@@ -1,0 +1,1 @@
+"""Offers that the operator prepares for an organisation, and their invoices."""

@@ -1,0 +1,7 @@
+from tallyseal.audit.chain import AuditAction
+
+
+class OfferAction(AuditAction):
+    PREPARED = "offer.prepared"
+    ACCEPTED = "offer.accepted"
+    DECLINED = "offer.declined"

@@ -1,0 +1,7 @@
+from enum import auto
+
+from tallyseal.core.errors import ErrorCode
+
+
+class BillingError(ErrorCode):
+    OFFER_ALREADY_DECIDED = auto()

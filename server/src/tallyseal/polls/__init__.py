@@ -1,0 +1,1 @@
+"""Quick, non-binding polls that are shared by link."""

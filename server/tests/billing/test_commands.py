@@ -1,0 +1,57 @@
+import pytest
+from typer.testing import CliRunner
+
+from tallyseal.cli import cli
+from tests.access.factories import build_auth_headers, create_account
+from tests.billing.factories import INVOICE_PDF
+
+
+@pytest.fixture
+def account(session):
+    return create_account(session)
+
+
+def run_prepare_offer(account, **overrides):
+    options = {
+        "email": account.email,
+        "plan": "Community",
+        "terms": "Twelve months.",
+        "amount": "240",
+        "currency": "gbp",
+        **overrides,
+    }
+    arguments = [f"--{name}={value}" for name, value in options.items()]
+    return CliRunner(env={"COLUMNS": "200"}).invoke(cli, ["prepare-offer", *arguments])
+
+
+def test_prepared_offer_has_the_exact_amount(client, account):
+    run_prepare_offer(account, amount="1234567.1")
+
+    [offer] = client.get("/offers", headers=build_auth_headers(account)).json()["items"]
+    assert (offer["amount"], offer["currency"]) == ("1234567.10", "GBP")
+
+
+def test_invoice_file_is_stored(client, account, tmp_path):
+    (tmp_path / "invoice.pdf").write_bytes(INVOICE_PDF)
+
+    offer_id = run_prepare_offer(account, invoice=tmp_path / "invoice.pdf").stdout.strip()
+
+    response = client.get(f"/offers/{offer_id}/invoice", headers=build_auth_headers(account))
+    assert response.content == INVOICE_PDF
+
+
+@pytest.mark.parametrize(
+    ("overrides", "expected_message"),
+    [
+        ({"amount": "1.005"}, "more than 2 decimal places"),
+        ({"amount": "1,50"}, "amount"),
+        ({"currency": "XYZ"}, "not an ISO 4217 code"),
+        ({"email": "nobody@example.org"}, "no organisation has the account"),
+        ({"invoice": __file__}, "not a PDF"),
+    ],
+)
+def test_invalid_option_is_refused_with_its_cause(account, overrides, expected_message):
+    result = run_prepare_offer(account, **overrides)
+
+    assert result.exit_code == 2
+    assert expected_message in result.output
