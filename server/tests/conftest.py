@@ -2,6 +2,7 @@
 
 import os
 import secrets
+import socket
 from pathlib import Path
 
 import pytest
@@ -11,6 +12,7 @@ from hypothesis import settings as hypothesis_settings
 from sqlalchemy import make_url, text
 from sqlalchemy.orm import Session
 
+from tallyseal.accounts.passwords import password_context
 from tallyseal.app import create_app
 from tallyseal.core.database import create_database_engine, get_engine
 from tallyseal.core.discovery import import_domain_modules
@@ -39,6 +41,7 @@ os.environ.update(
 )
 
 import_domain_modules("models")
+password_context.update(argon2__memory_cost=8, argon2__rounds=1)
 hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
 hypothesis_settings.load_profile("seeded")
 
@@ -92,3 +95,15 @@ def client(app, session):
 def settings():
     """The live settings; change one with `monkeypatch.setattr(settings, name, value)`."""
     return get_settings()
+
+
+@pytest.fixture
+def redis_outage(session, settings, monkeypatch):
+    """Points rate limits and live events at a port that refuses connections."""
+    with socket.socket() as closed_socket:
+        closed_socket.bind(("127.0.0.1", 0))
+        port = closed_socket.getsockname()[1]
+        monkeypatch.setattr(settings, "redis_url", f"redis://127.0.0.1:{port}")
+        get_redis.cache_clear()
+        yield
+    get_redis.cache_clear()

@@ -1,6 +1,155 @@
 import { baseApi as api } from "./base-api";
 const injectedRtkApi = api.injectEndpoints({
   endpoints: (build) => ({
+    signUp: build.mutation<SignUpApiResponse, SignUpApiArg>({
+      query: (queryArg) => ({
+        url: `/sign-ups`,
+        method: "POST",
+        body: queryArg.signUpRequest,
+      }),
+    }),
+    resendVerification: build.mutation<
+      ResendVerificationApiResponse,
+      ResendVerificationApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/sign-ups/resend`,
+        method: "POST",
+        body: queryArg.emailRequest,
+      }),
+    }),
+    verifyEmail: build.mutation<VerifyEmailApiResponse, VerifyEmailApiArg>({
+      query: (queryArg) => ({
+        url: `/sign-ups/verify`,
+        method: "POST",
+        body: queryArg.verifyEmailRequest,
+      }),
+    }),
+    claimSession: build.mutation<ClaimSessionApiResponse, ClaimSessionApiArg>({
+      query: (queryArg) => ({
+        url: `/sign-ups/claim`,
+        method: "POST",
+        body: queryArg.claimSessionRequest,
+      }),
+    }),
+    signIn: build.mutation<SignInApiResponse, SignInApiArg>({
+      query: (queryArg) => ({
+        url: `/sessions`,
+        method: "POST",
+        body: queryArg.signInRequest,
+      }),
+    }),
+    requestPasswordReset: build.mutation<
+      RequestPasswordResetApiResponse,
+      RequestPasswordResetApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/password-resets`,
+        method: "POST",
+        body: queryArg.emailRequest,
+      }),
+    }),
+    resetPassword: build.mutation<
+      ResetPasswordApiResponse,
+      ResetPasswordApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/password-resets/confirm`,
+        method: "POST",
+        body: queryArg.resetPasswordRequest,
+      }),
+    }),
+    getAccount: build.query<GetAccountApiResponse, GetAccountApiArg>({
+      query: () => ({ url: `/account` }),
+      providesTags: ["ServerData"],
+    }),
+    updateAccount: build.mutation<
+      UpdateAccountApiResponse,
+      UpdateAccountApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/account`,
+        method: "PUT",
+        body: queryArg.profileRequest,
+      }),
+    }),
+    changePassword: build.mutation<
+      ChangePasswordApiResponse,
+      ChangePasswordApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/account/password`,
+        method: "PUT",
+        body: queryArg.changePasswordRequest,
+      }),
+    }),
+    updateOrganisation: build.mutation<
+      UpdateOrganisationApiResponse,
+      UpdateOrganisationApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/organisation`,
+        method: "PUT",
+        body: queryArg.profileRequest,
+      }),
+    }),
+    createOrganisation: build.mutation<
+      CreateOrganisationApiResponse,
+      CreateOrganisationApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/organisation`,
+        method: "POST",
+        body: queryArg.profileRequest,
+      }),
+    }),
+    listTeamMembers: build.query<
+      ListTeamMembersApiResponse,
+      ListTeamMembersApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/team`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+      providesTags: ["ServerData"],
+    }),
+    listAuditEntries: build.query<
+      ListAuditEntriesApiResponse,
+      ListAuditEntriesApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/audit`,
+        params: {
+          maxSeq: queryArg.maxSeq,
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+      providesTags: ["ServerData"],
+    }),
+    verifyAuditChain: build.query<
+      VerifyAuditChainApiResponse,
+      VerifyAuditChainApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/audit/verify`,
+        params: {
+          knownSeq: queryArg.knownSeq,
+          knownHash: queryArg.knownHash,
+        },
+      }),
+      providesTags: ["ServerData"],
+    }),
+    exportAuditChain: build.query<
+      ExportAuditChainApiResponse,
+      ExportAuditChainApiArg
+    >({
+      query: () => ({ url: `/audit/export` }),
+      providesTags: ["ServerData"],
+    }),
     getPlan: build.query<GetPlanApiResponse, GetPlanApiArg>({
       query: () => ({ url: `/plan` }),
       providesTags: ["ServerData"],
@@ -61,6 +210,61 @@ const injectedRtkApi = api.injectEndpoints({
       query: (queryArg) => ({
         url: `/elections/${encodeURIComponent(String(queryArg.electionId))}/draft`,
         method: "DELETE",
+      }),
+    }),
+    sendInvitation: build.mutation<
+      SendInvitationApiResponse,
+      SendInvitationApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/team/invitations`,
+        method: "POST",
+        body: queryArg.invitationRequest,
+      }),
+    }),
+    listSentInvitations: build.query<
+      ListSentInvitationsApiResponse,
+      ListSentInvitationsApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/team/invitations`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+      providesTags: ["ServerData"],
+    }),
+    revokeInvitation: build.mutation<
+      RevokeInvitationApiResponse,
+      RevokeInvitationApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/team/invitations/${encodeURIComponent(String(queryArg.invitationId))}`,
+        method: "DELETE",
+      }),
+    }),
+    listReceivedInvitations: build.query<
+      ListReceivedInvitationsApiResponse,
+      ListReceivedInvitationsApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/invitations`,
+        params: {
+          email: queryArg.email,
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+      providesTags: ["ServerData"],
+    }),
+    acceptInvitation: build.mutation<
+      AcceptInvitationApiResponse,
+      AcceptInvitationApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/invitations/${encodeURIComponent(String(queryArg.invitationId))}/accept`,
+        method: "POST",
       }),
     }),
     getPageSettings: build.query<
@@ -129,6 +333,83 @@ const injectedRtkApi = api.injectEndpoints({
   overrideExisting: false,
 });
 export { injectedRtkApi as api };
+export type SignUpApiResponse =
+  /** status 202 Successful Response */ PendingSignUp;
+export type SignUpApiArg = {
+  signUpRequest: SignUpRequest;
+};
+export type ResendVerificationApiResponse = unknown;
+export type ResendVerificationApiArg = {
+  emailRequest: EmailRequest;
+};
+export type VerifyEmailApiResponse =
+  /** status 200 Successful Response */ AccountSession;
+export type VerifyEmailApiArg = {
+  verifyEmailRequest: VerifyEmailRequest;
+};
+export type ClaimSessionApiResponse =
+  /** status 200 Successful Response */ SessionClaim;
+export type ClaimSessionApiArg = {
+  claimSessionRequest: ClaimSessionRequest;
+};
+export type SignInApiResponse =
+  /** status 200 Successful Response */ AccountSession;
+export type SignInApiArg = {
+  signInRequest: SignInRequest;
+};
+export type RequestPasswordResetApiResponse = unknown;
+export type RequestPasswordResetApiArg = {
+  emailRequest: EmailRequest;
+};
+export type ResetPasswordApiResponse =
+  /** status 200 Successful Response */ AccountSession;
+export type ResetPasswordApiArg = {
+  resetPasswordRequest: ResetPasswordRequest;
+};
+export type GetAccountApiResponse =
+  /** status 200 Successful Response */ AccountDetails;
+export type GetAccountApiArg = void;
+export type UpdateAccountApiResponse =
+  /** status 200 Successful Response */ AccountDetails;
+export type UpdateAccountApiArg = {
+  profileRequest: ProfileRequest;
+};
+export type ChangePasswordApiResponse =
+  /** status 200 Successful Response */ AccountSession;
+export type ChangePasswordApiArg = {
+  changePasswordRequest: ChangePasswordRequest;
+};
+export type UpdateOrganisationApiResponse =
+  /** status 200 Successful Response */ AccountDetails;
+export type UpdateOrganisationApiArg = {
+  profileRequest: ProfileRequest;
+};
+export type CreateOrganisationApiResponse =
+  /** status 201 Successful Response */ AccountDetails;
+export type CreateOrganisationApiArg = {
+  profileRequest: ProfileRequest;
+};
+export type ListTeamMembersApiResponse =
+  /** status 200 Successful Response */ PageTeamMember;
+export type ListTeamMembersApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type ListAuditEntriesApiResponse =
+  /** status 200 Successful Response */ PageAuditEntryDetails;
+export type ListAuditEntriesApiArg = {
+  maxSeq?: number;
+  cursor?: string | null;
+  limit?: number;
+};
+export type VerifyAuditChainApiResponse =
+  /** status 200 Successful Response */ ChainVerification;
+export type VerifyAuditChainApiArg = {
+  knownSeq?: number | null;
+  knownHash?: string;
+};
+export type ExportAuditChainApiResponse = unknown;
+export type ExportAuditChainApiArg = void;
 export type GetPlanApiResponse =
   /** status 200 Successful Response */ PlanViewRead;
 export type GetPlanApiArg = void;
@@ -172,6 +453,32 @@ export type DeleteDraftApiResponse = unknown;
 export type DeleteDraftApiArg = {
   electionId: string;
 };
+export type SendInvitationApiResponse =
+  /** status 201 Successful Response */ SentInvitation;
+export type SendInvitationApiArg = {
+  invitationRequest: InvitationRequest;
+};
+export type ListSentInvitationsApiResponse =
+  /** status 200 Successful Response */ PageSentInvitation;
+export type ListSentInvitationsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type RevokeInvitationApiResponse = unknown;
+export type RevokeInvitationApiArg = {
+  invitationId: string;
+};
+export type ListReceivedInvitationsApiResponse =
+  /** status 200 Successful Response */ PageReceivedInvitation;
+export type ListReceivedInvitationsApiArg = {
+  email: string;
+  cursor?: string | null;
+  limit?: number;
+};
+export type AcceptInvitationApiResponse = unknown;
+export type AcceptInvitationApiArg = {
+  invitationId: string;
+};
 export type GetPageSettingsApiResponse =
   /** status 200 Successful Response */ PageSettings;
 export type GetPageSettingsApiArg = void;
@@ -214,6 +521,175 @@ export type AnswerPollApiArg = {
   slug: string;
   pollVoteInput: PollVoteInput;
 };
+export type PendingSignUp = {
+  signUpToken: string;
+};
+export type ErrorCode =
+  | "already_in_organisation"
+  | "already_on_team"
+  | "board_key_not_ready"
+  | "body_too_large"
+  | "candidate_name_missing"
+  | "candidate_name_repeated"
+  | "close_not_after_open"
+  | "close_time_missing"
+  | "close_time_passed"
+  | "draft_conflict"
+  | "election_frozen"
+  | "email_already_verified"
+  | "email_not_verified"
+  | "field_choices_invalid"
+  | "field_label_missing"
+  | "field_pattern_invalid"
+  | "forbidden"
+  | "image_too_large"
+  | "invalid_characters"
+  | "invalid_email"
+  | "invalid_image"
+  | "invalid_input"
+  | "invalid_value"
+  | "invitation_not_pending"
+  | "link_invalid"
+  | "method_not_allowed"
+  | "motion_rule_invalid"
+  | "motion_text_missing"
+  | "not_authenticated"
+  | "not_found"
+  | "offer_already_decided"
+  | "office_missing"
+  | "office_needs_candidates"
+  | "office_title_missing"
+  | "open_time_missing"
+  | "poll_already_answered"
+  | "poll_close_time_passed"
+  | "poll_closed"
+  | "poll_option_repeated"
+  | "quorum_invalid"
+  | "rate_limited"
+  | "required"
+  | "service_unavailable"
+  | "sign_in_failed"
+  | "time_does_not_exist"
+  | "title_missing"
+  | "too_few"
+  | "too_large"
+  | "too_long"
+  | "too_many"
+  | "too_many_options"
+  | "too_short"
+  | "too_small"
+  | "wrong_password";
+export type ErrorBody = {
+  code: ErrorCode;
+  message: string;
+  params: {
+    [key: string]: unknown;
+  };
+};
+export type Locale = "en" | "fr" | "es" | "de" | "it" | "pt" | "nl" | "pl";
+export type SignUpRequest = {
+  name: string;
+  email: string;
+  password: string;
+  organisationName?: string | null;
+  locale?: Locale;
+};
+export type EmailRequest = {
+  email: string;
+};
+export type Role = "organiser" | "board" | "observer";
+export type OrganisationDetails = {
+  id: string;
+  name: string;
+  locale: Locale;
+};
+export type AccountDetails = {
+  id: string;
+  name: string;
+  email: string;
+  locale: Locale;
+  role: Role | null;
+  organisation: OrganisationDetails | null;
+};
+export type AccountSession = {
+  token: string;
+  account: AccountDetails;
+};
+export type VerifyEmailRequest = {
+  token: string;
+  signUpToken?: string | null;
+  password?: string | null;
+};
+export type SessionClaim = {
+  session: AccountSession | null;
+};
+export type ClaimSessionRequest = {
+  signUpToken: string;
+};
+export type SignInRequest = {
+  email: string;
+  password: string;
+};
+export type ResetPasswordRequest = {
+  token: string;
+  password: string;
+};
+export type ProfileRequest = {
+  name: string;
+  locale: Locale;
+};
+export type ChangePasswordRequest = {
+  currentPassword: string;
+  newPassword: string;
+};
+export type TeamMember = {
+  id: string;
+  name: string;
+  email: string;
+  role: Role;
+};
+export type PageTeamMember = {
+  items: TeamMember[];
+  nextCursor: string | null;
+};
+export type AuditEntryDetails = {
+  seq: number;
+  action: string;
+  at: string;
+  actorId: string | null;
+  actorName: string | null;
+  actorRole: Role | null;
+  electionTitle: string | null;
+  details: {
+    [key: string]: unknown;
+  };
+  payload: string;
+  prevHash: string;
+  hash: string;
+  recomputedHash: string;
+};
+export type PageAuditEntryDetails = {
+  items: AuditEntryDetails[];
+  nextCursor: string | null;
+};
+export type ChainHead = {
+  seq: number;
+  hash: string;
+};
+export type ChainFaultKind =
+  | "entry_altered"
+  | "entry_missing"
+  | "link_broken"
+  | "tail_removed"
+  | "history_rewritten";
+export type ChainFault = {
+  seq: number;
+  kind: ChainFaultKind;
+};
+export type ChainVerification = {
+  head: ChainHead | null;
+  fault: ChainFault | null;
+};
 export type OfferStatus = "pending" | "accepted" | "declined";
 export type OfferView = {
   id: string;
@@ -254,61 +730,6 @@ export type PlanViewRead = {
   electionCount: number;
   /** Approved voters, summed over all elections */
   voterCount: number;
-};
-export type ErrorCode =
-  | "board_key_not_ready"
-  | "body_too_large"
-  | "candidate_name_missing"
-  | "candidate_name_repeated"
-  | "close_not_after_open"
-  | "close_time_missing"
-  | "close_time_passed"
-  | "draft_conflict"
-  | "election_frozen"
-  | "email_not_verified"
-  | "field_choices_invalid"
-  | "field_label_missing"
-  | "field_pattern_invalid"
-  | "forbidden"
-  | "image_too_large"
-  | "invalid_characters"
-  | "invalid_email"
-  | "invalid_image"
-  | "invalid_input"
-  | "invalid_value"
-  | "method_not_allowed"
-  | "motion_rule_invalid"
-  | "motion_text_missing"
-  | "not_authenticated"
-  | "not_found"
-  | "offer_already_decided"
-  | "office_missing"
-  | "office_needs_candidates"
-  | "office_title_missing"
-  | "open_time_missing"
-  | "poll_already_answered"
-  | "poll_close_time_passed"
-  | "poll_closed"
-  | "poll_option_repeated"
-  | "quorum_invalid"
-  | "rate_limited"
-  | "required"
-  | "service_unavailable"
-  | "time_does_not_exist"
-  | "title_missing"
-  | "too_few"
-  | "too_large"
-  | "too_long"
-  | "too_many"
-  | "too_many_options"
-  | "too_short"
-  | "too_small";
-export type ErrorBody = {
-  code: ErrorCode;
-  message: string;
-  params: {
-    [key: string]: unknown;
-  };
 };
 export type PageOfferView = {
   items: OfferView[];
@@ -390,6 +811,32 @@ export type DraftUpdate = {
   baseRevision: number;
   draft: ElectionDraft;
 };
+export type InvitationStatus = "pending" | "accepted" | "expired";
+export type SentInvitation = {
+  id: string;
+  email: string;
+  role: Role;
+  status: InvitationStatus;
+  expiresAt: string;
+};
+export type InvitationRequest = {
+  email: string;
+  role: Role;
+};
+export type PageSentInvitation = {
+  items: SentInvitation[];
+  nextCursor: string | null;
+};
+export type ReceivedInvitation = {
+  id: string;
+  organisationName: string;
+  role: Role;
+  expiresAt: string;
+};
+export type PageReceivedInvitation = {
+  items: ReceivedInvitation[];
+  nextCursor: string | null;
+};
 export type PageSettings = {
   appLinkUrl: string;
   appStoreUrl: string | null;
@@ -429,6 +876,27 @@ export type PollVoteInput = {
   deviceToken: string;
 };
 export const {
+  useSignUpMutation,
+  useResendVerificationMutation,
+  useVerifyEmailMutation,
+  useClaimSessionMutation,
+  useSignInMutation,
+  useRequestPasswordResetMutation,
+  useResetPasswordMutation,
+  useGetAccountQuery,
+  useLazyGetAccountQuery,
+  useUpdateAccountMutation,
+  useChangePasswordMutation,
+  useUpdateOrganisationMutation,
+  useCreateOrganisationMutation,
+  useListTeamMembersQuery,
+  useLazyListTeamMembersQuery,
+  useListAuditEntriesQuery,
+  useLazyListAuditEntriesQuery,
+  useVerifyAuditChainQuery,
+  useLazyVerifyAuditChainQuery,
+  useExportAuditChainQuery,
+  useLazyExportAuditChainQuery,
   useGetPlanQuery,
   useLazyGetPlanQuery,
   useListOffersQuery,
@@ -445,6 +913,13 @@ export const {
   useLazyGetDraftQuery,
   useSaveDraftMutation,
   useDeleteDraftMutation,
+  useSendInvitationMutation,
+  useListSentInvitationsQuery,
+  useLazyListSentInvitationsQuery,
+  useRevokeInvitationMutation,
+  useListReceivedInvitationsQuery,
+  useLazyListReceivedInvitationsQuery,
+  useAcceptInvitationMutation,
   useGetPageSettingsQuery,
   useLazyGetPageSettingsQuery,
   useUploadPhotoMutation,

@@ -7,3 +7,4 @@ class AccessError(ErrorCode):
     NOT_AUTHENTICATED = auto()
     EMAIL_NOT_VERIFIED = auto()
     FORBIDDEN = auto()
+    ALREADY_IN_ORGANISATION = auto()

@@ -13,6 +13,7 @@ from fastapi import Depends, Request
 from limits import RateLimitItem, parse
 from limits.storage import RedisStorage
 from limits.strategies import FixedWindowRateLimiter
+from redis import Redis
 
 from tallyseal.core.errors import ApiError, CoreError
 from tallyseal.core.redis import build_redis_key, get_redis, tolerate_redis_outage
@@ -22,13 +23,17 @@ _IPV6_SUBSCRIBER_PREFIX_LENGTH = 64
 
 
 @cache
-def _get_limiter() -> FixedWindowRateLimiter:
+def _create_limiter(redis: Redis) -> FixedWindowRateLimiter:
     storage = RedisStorage(
         get_settings().redis_url,
-        connection_pool=get_redis().connection_pool,
+        connection_pool=redis.connection_pool,
         key_prefix=build_redis_key("rate-limit"),
     )
     return FixedWindowRateLimiter(storage)
+
+
+def _get_limiter() -> FixedWindowRateLimiter:
+    return _create_limiter(get_redis())
 
 
 @dataclass(frozen=True)

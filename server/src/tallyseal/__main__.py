@@ -1,0 +1,3 @@
+from tallyseal.cli import cli
+
+cli(prog_name="tallyseal")

@@ -1,0 +1,102 @@
+from datetime import timedelta
+from http import HTTPStatus
+from uuid import UUID
+
+from sqlalchemy import Select, exists, func, select
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.orm import Session, joinedload
+
+from tallyseal.access.dependencies import Actor, get_scoped
+from tallyseal.access.membership import join_organisation
+from tallyseal.access.models import Account, Role
+from tallyseal.audit.chain import append_audit_entry
+from tallyseal.core.errors import ApiError, NotFoundError
+from tallyseal.core.rate_limits import RateLimit
+from tallyseal.invitations.audit_actions import InvitationAction
+from tallyseal.invitations.errors import InvitationError
+from tallyseal.invitations.models import Invitation, InvitationStatus
+from tallyseal.live.events import EventKind, publish_event
+from tallyseal.notices.models import NoticeKind
+from tallyseal.notices.queue import queue_notice
+
+INVITATION_LIFETIME = timedelta(days=14)
+ORGANISATION_LIMIT = RateLimit("invitations_per_organisation", "100 per day")
+RECIPIENT_LIMIT = RateLimit("invitations_per_recipient", "3 per day")
+
+
+def send_invitation(session: Session, actor: Actor, email: str, role: Role) -> Invitation:
+    """Invite the normalised address `email`, or renew its invitation with `role`."""
+    is_on_team = exists().where(
+        Account.organisation_id == actor.organisation_id, Account.email == email
+    )
+    if session.scalar(select(is_on_team)):
+        raise ApiError(
+            HTTPStatus.CONFLICT, InvitationError.ALREADY_ON_TEAM, "The address is on the team"
+        )
+    RECIPIENT_LIMIT.consume(f"{actor.organisation_id}:{email}")
+    ORGANISATION_LIMIT.consume(str(actor.organisation_id))
+
+    terms = {"role": role, "expires_at": func.now() + INVITATION_LIFETIME, "is_accepted": False}
+    invitation_id = session.execute(
+        insert(Invitation)
+        .values(organisation_id=actor.organisation_id, email=email, **terms)
+        .on_conflict_do_update(index_elements=["organisation_id", "email"], set_=terms)
+        .returning(Invitation.id)
+    ).scalar_one()
+    invitation = session.get_one(Invitation, invitation_id, populate_existing=True)
+    queue_notice(
+        session,
+        NoticeKind.INVITE,
+        recipient=email,
+        locale=actor.organisation.locale,
+        organisation_id=actor.organisation_id,
+        params={"invitationId": str(invitation.id)},
+    )
+    _record_change(session, actor, InvitationAction.SENT, invitation)
+    return invitation
+
+
+def revoke_invitation(session: Session, actor: Actor, invitation_id: UUID) -> None:
+    invitation = get_scoped(session, actor, Invitation, invitation_id, for_update=True)
+    if invitation.is_accepted:
+        raise _build_not_pending_error(invitation)
+    session.delete(invitation)
+    _record_change(session, actor, InvitationAction.REVOKED, invitation)
+
+
+def accept_invitation(session: Session, account: Account, invitation_id: UUID) -> None:
+    invitation = session.scalar(
+        select(Invitation).filter_by(id=invitation_id, email=account.email).with_for_update()
+    )
+    if invitation is None:
+        raise NotFoundError("Invitation")
+    if invitation.status != InvitationStatus.PENDING:
+        raise _build_not_pending_error(invitation)
+    actor = join_organisation(session, account, invitation.organisation, invitation.role)
+    invitation.is_accepted = True
+    _record_change(session, actor, InvitationAction.ACCEPTED, invitation)
+
+
+def select_pending_invitations(email: str) -> Select[Invitation]:
+    return (
+        select(Invitation)
+        .filter_by(email=email, status=InvitationStatus.PENDING.value)
+        .options(joinedload(Invitation.organisation))
+    )
+
+
+def _record_change(
+    session: Session, actor: Actor, action: InvitationAction, invitation: Invitation
+) -> None:
+    publish_event(session, actor.organisation_id, EventKind.TEAM_CHANGED)
+    append_audit_entry(
+        session, actor, action, {"invitationId": invitation.id, "role": invitation.role}
+    )
+
+
+def _build_not_pending_error(invitation: Invitation) -> ApiError:
+    return ApiError(
+        HTTPStatus.CONFLICT,
+        InvitationError.INVITATION_NOT_PENDING,
+        f"The invitation is {invitation.status}",
+    )
