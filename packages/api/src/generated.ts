@@ -185,6 +185,35 @@ const injectedRtkApi = api.injectEndpoints({
       }),
       providesTags: ["ServerData"],
     }),
+    getCertificate: build.query<
+      GetCertificateApiResponse,
+      GetCertificateApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/verify/${encodeURIComponent(String(queryArg.verifyCode))}`,
+      }),
+      providesTags: ["ServerData"],
+    }),
+    listCertificates: build.query<
+      ListCertificatesApiResponse,
+      ListCertificatesApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/elections/${encodeURIComponent(String(queryArg.electionId))}/certificates`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+      providesTags: ["ServerData"],
+    }),
+    settleTie: build.mutation<SettleTieApiResponse, SettleTieApiArg>({
+      query: (queryArg) => ({
+        url: `/elections/${encodeURIComponent(String(queryArg.electionId))}/tie-settlements`,
+        method: "POST",
+        body: queryArg.tieSettlementRequest,
+      }),
+    }),
     getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
       query: () => ({ url: `/health` }),
       providesTags: ["ServerData"],
@@ -329,6 +358,147 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.pollVoteInput,
       }),
     }),
+    getResults: build.query<GetResultsApiResponse, GetResultsApiArg>({
+      query: (queryArg) => ({
+        url: `/elections/${encodeURIComponent(String(queryArg.electionId))}/results`,
+      }),
+      providesTags: ["ServerData"],
+    }),
+    getRecordHeader: build.query<
+      GetRecordHeaderApiResponse,
+      GetRecordHeaderApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/elections/${encodeURIComponent(String(queryArg.electionId))}/record`,
+      }),
+      providesTags: ["ServerData"],
+    }),
+    getRollPage: build.query<GetRollPageApiResponse, GetRollPageApiArg>({
+      query: (queryArg) => ({
+        url: `/elections/${encodeURIComponent(String(queryArg.electionId))}/record/roll/${encodeURIComponent(String(queryArg.pageIndex))}`,
+      }),
+      providesTags: ["ServerData"],
+    }),
+    getBallotsPage: build.query<
+      GetBallotsPageApiResponse,
+      GetBallotsPageApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/elections/${encodeURIComponent(String(queryArg.electionId))}/record/ballots/${encodeURIComponent(String(queryArg.pageIndex))}`,
+      }),
+      providesTags: ["ServerData"],
+    }),
+    getProofsPage: build.query<GetProofsPageApiResponse, GetProofsPageApiArg>({
+      query: (queryArg) => ({
+        url: `/elections/${encodeURIComponent(String(queryArg.electionId))}/record/proofs/${encodeURIComponent(String(queryArg.pageIndex))}`,
+      }),
+      providesTags: ["ServerData"],
+    }),
+    downloadRecord: build.query<
+      DownloadRecordApiResponse,
+      DownloadRecordApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/elections/${encodeURIComponent(String(queryArg.electionId))}/record/download`,
+      }),
+      providesTags: ["ServerData"],
+    }),
+    listParticipants: build.query<
+      ListParticipantsApiResponse,
+      ListParticipantsApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/elections/${encodeURIComponent(String(queryArg.electionId))}/participants`,
+        params: {
+          search: queryArg.search,
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+      providesTags: ["ServerData"],
+    }),
+    exportParticipants: build.query<
+      ExportParticipantsApiResponse,
+      ExportParticipantsApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/elections/${encodeURIComponent(String(queryArg.electionId))}/participants.csv`,
+      }),
+      providesTags: ["ServerData"],
+    }),
+    exportTotals: build.query<ExportTotalsApiResponse, ExportTotalsApiArg>({
+      query: (queryArg) => ({
+        url: `/elections/${encodeURIComponent(String(queryArg.electionId))}/totals.csv`,
+      }),
+      providesTags: ["ServerData"],
+    }),
+    lookUpCredential: build.mutation<
+      LookUpCredentialApiResponse,
+      LookUpCredentialApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/credentials/lookup`,
+        method: "POST",
+        body: queryArg.credentialLookup,
+      }),
+    }),
+    castBallot: build.mutation<CastBallotApiResponse, CastBallotApiArg>({
+      query: (queryArg) => ({
+        url: `/elections/${encodeURIComponent(String(queryArg.electionId))}/ballots`,
+        method: "POST",
+        body: queryArg.ballotSubmission,
+      }),
+    }),
+    lookUpReceipt: build.mutation<
+      LookUpReceiptApiResponse,
+      LookUpReceiptApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/elections/${encodeURIComponent(String(queryArg.electionId))}/receipts/lookup`,
+        method: "POST",
+        body: queryArg.receiptLookup,
+      }),
+    }),
+    listWriteIns: build.query<ListWriteInsApiResponse, ListWriteInsApiArg>({
+      query: (queryArg) => ({
+        url: `/elections/${encodeURIComponent(String(queryArg.electionId))}/write-ins`,
+        params: {
+          status: queryArg.status,
+          search: queryArg.search,
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+      providesTags: ["ServerData"],
+    }),
+    getWriteInSummary: build.query<
+      GetWriteInSummaryApiResponse,
+      GetWriteInSummaryApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/elections/${encodeURIComponent(String(queryArg.electionId))}/write-ins/summary`,
+      }),
+      providesTags: ["ServerData"],
+    }),
+    approveWriteIn: build.mutation<
+      ApproveWriteInApiResponse,
+      ApproveWriteInApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/elections/${encodeURIComponent(String(queryArg.electionId))}/write-ins/${encodeURIComponent(String(queryArg.writeInId))}/approve`,
+        method: "POST",
+      }),
+    }),
+    rejectWriteIn: build.mutation<
+      RejectWriteInApiResponse,
+      RejectWriteInApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/elections/${encodeURIComponent(String(queryArg.electionId))}/write-ins/${encodeURIComponent(String(queryArg.writeInId))}/reject`,
+        method: "POST",
+        body: queryArg.writeInRejection,
+      }),
+    }),
   }),
   overrideExisting: false,
 });
@@ -433,6 +603,24 @@ export type DownloadInvoiceApiResponse = unknown;
 export type DownloadInvoiceApiArg = {
   offerId: string;
 };
+export type GetCertificateApiResponse =
+  /** status 200 Successful Response */ CertificateItem;
+export type GetCertificateApiArg = {
+  verifyCode: string;
+};
+export type ListCertificatesApiResponse =
+  /** status 200 Successful Response */ PageCertificateItem;
+export type ListCertificatesApiArg = {
+  electionId: string;
+  cursor?: string | null;
+  limit?: number;
+};
+export type SettleTieApiResponse =
+  /** status 201 Successful Response */ RecordTieSettlement;
+export type SettleTieApiArg = {
+  electionId: string;
+  tieSettlementRequest: TieSettlementRequest;
+};
 export type GetHealthApiResponse = /** status 200 Successful Response */ Health;
 export type GetHealthApiArg = void;
 export type GetReadinessApiResponse =
@@ -521,12 +709,105 @@ export type AnswerPollApiArg = {
   slug: string;
   pollVoteInput: PollVoteInput;
 };
+export type GetResultsApiResponse =
+  /** status 200 Successful Response */ ElectionResults;
+export type GetResultsApiArg = {
+  electionId: string;
+};
+export type GetRecordHeaderApiResponse =
+  /** status 200 Successful Response */ RecordHeader;
+export type GetRecordHeaderApiArg = {
+  electionId: string;
+};
+export type GetRollPageApiResponse =
+  /** status 200 Successful Response */ RollPage;
+export type GetRollPageApiArg = {
+  electionId: string;
+  pageIndex: number;
+};
+export type GetBallotsPageApiResponse =
+  /** status 200 Successful Response */ BallotsPage;
+export type GetBallotsPageApiArg = {
+  electionId: string;
+  pageIndex: number;
+};
+export type GetProofsPageApiResponse =
+  /** status 200 Successful Response */ ProofsPage;
+export type GetProofsPageApiArg = {
+  electionId: string;
+  pageIndex: number;
+};
+export type DownloadRecordApiResponse = unknown;
+export type DownloadRecordApiArg = {
+  electionId: string;
+};
+export type ListParticipantsApiResponse =
+  /** status 200 Successful Response */ PageParticipant;
+export type ListParticipantsApiArg = {
+  electionId: string;
+  search?: string;
+  cursor?: string | null;
+  limit?: number;
+};
+export type ExportParticipantsApiResponse = unknown;
+export type ExportParticipantsApiArg = {
+  electionId: string;
+};
+export type ExportTotalsApiResponse = unknown;
+export type ExportTotalsApiArg = {
+  electionId: string;
+};
+export type LookUpCredentialApiResponse =
+  /** status 200 Successful Response */ VoterElection;
+export type LookUpCredentialApiArg = {
+  credentialLookup: CredentialLookup;
+};
+export type CastBallotApiResponse =
+  /** status 201 Successful Response */ BallotReceipt;
+export type CastBallotApiArg = {
+  electionId: string;
+  ballotSubmission: BallotSubmission;
+};
+export type LookUpReceiptApiResponse =
+  /** status 200 Successful Response */ ReceiptStatus;
+export type LookUpReceiptApiArg = {
+  electionId: string;
+  receiptLookup: ReceiptLookup;
+};
+export type ListWriteInsApiResponse =
+  /** status 200 Successful Response */ PageWriteInItem;
+export type ListWriteInsApiArg = {
+  electionId: string;
+  status?: WriteInStatus | null;
+  search?: string;
+  cursor?: string | null;
+  limit?: number;
+};
+export type GetWriteInSummaryApiResponse =
+  /** status 200 Successful Response */ WriteInSummary;
+export type GetWriteInSummaryApiArg = {
+  electionId: string;
+};
+export type ApproveWriteInApiResponse =
+  /** status 200 Successful Response */ WriteInItem;
+export type ApproveWriteInApiArg = {
+  electionId: string;
+  writeInId: string;
+};
+export type RejectWriteInApiResponse =
+  /** status 200 Successful Response */ WriteInItem;
+export type RejectWriteInApiArg = {
+  electionId: string;
+  writeInId: string;
+  writeInRejection: WriteInRejection;
+};
 export type PendingSignUp = {
   signUpToken: string;
 };
 export type ErrorCode =
   | "already_in_organisation"
   | "already_on_team"
+  | "already_voted"
   | "board_key_not_ready"
   | "body_too_large"
   | "candidate_name_missing"
@@ -535,7 +816,11 @@ export type ErrorCode =
   | "close_time_missing"
   | "close_time_passed"
   | "draft_conflict"
+  | "duplicate_ballot"
+  | "election_cancelled"
+  | "election_closed"
   | "election_frozen"
+  | "election_not_open"
   | "email_already_verified"
   | "email_not_verified"
   | "field_choices_invalid"
@@ -543,16 +828,20 @@ export type ErrorCode =
   | "field_pattern_invalid"
   | "forbidden"
   | "image_too_large"
+  | "invalid_ballot"
   | "invalid_characters"
   | "invalid_email"
   | "invalid_image"
   | "invalid_input"
+  | "invalid_partial_decryption"
+  | "invalid_tie_selection"
   | "invalid_value"
   | "invitation_not_pending"
   | "link_invalid"
   | "method_not_allowed"
   | "motion_rule_invalid"
   | "motion_text_missing"
+  | "no_tie"
   | "not_authenticated"
   | "not_found"
   | "offer_already_decided"
@@ -560,15 +849,20 @@ export type ErrorCode =
   | "office_needs_candidates"
   | "office_title_missing"
   | "open_time_missing"
+  | "partial_decryption_repeated"
   | "poll_already_answered"
   | "poll_close_time_passed"
   | "poll_closed"
   | "poll_option_repeated"
   | "quorum_invalid"
   | "rate_limited"
+  | "record_not_published"
   | "required"
+  | "results_already_opened"
+  | "results_not_ready"
   | "service_unavailable"
   | "sign_in_failed"
+  | "tie_already_settled"
   | "time_does_not_exist"
   | "title_missing"
   | "too_few"
@@ -578,6 +872,10 @@ export type ErrorCode =
   | "too_many_options"
   | "too_short"
   | "too_small"
+  | "unknown_credential"
+  | "unknown_verify_code"
+  | "write_in_already_moderated"
+  | "write_in_limit_reached"
   | "wrong_password";
 export type ErrorBody = {
   code: ErrorCode;
@@ -739,6 +1037,31 @@ export type PageOfferViewRead = {
   items: OfferViewRead[];
   nextCursor: string | null;
 };
+export type CertificateItem = {
+  id: string;
+  electionId: string;
+  officeId: string;
+  officeTitle: string;
+  optionId: string;
+  holderName: string;
+  verifyCode: string;
+  issuedAt: string;
+};
+export type PageCertificateItem = {
+  items: CertificateItem[];
+  nextCursor: string | null;
+};
+export type RecordTieSettlement = {
+  officeId: string;
+  electedOptionIds: string[];
+  statement: string;
+  settledAt: string;
+};
+export type TieSettlementRequest = {
+  officeId: string;
+  electedOptionIds: string[];
+  statement: string;
+};
 export type Health = {
   status: "ok";
 };
@@ -875,6 +1198,172 @@ export type PollVoteInput = {
   optionIndex: number;
   deviceToken: string;
 };
+export type ElectionResults = {
+  state: ElectionState;
+  configurationJson: string;
+  configSeal: string;
+  rollSeal: string | null;
+  resultsHash: string | null;
+  tallyJson: string | null;
+  talliedAt: string | null;
+  certifiedAt: string | null;
+  tieSettlements: RecordTieSettlement[];
+};
+export type RecordAmendment = {
+  kind: "extension" | "withdrawal" | "cancellation";
+  reason: string;
+  amendedAt: string;
+  closesAt: string | null;
+  officeId: string | null;
+  optionId: string | null;
+};
+export type RecordWriteIn = {
+  officeId: string;
+  optionId: string;
+  name: string;
+  normalizedName: string;
+};
+export type RecordClosing = {
+  rollSeal: string;
+  rollSize: number;
+  rollPageCount: number;
+  ballotsHash: string;
+  ballotCount: number;
+  ballotPageCount: number;
+  encryptedTotalsHash: string;
+  addressChangeCount: number;
+  writeIns: RecordWriteIn[];
+};
+export type PartialDecryption = {
+  accountId: string;
+  factors: (string | null)[];
+};
+export type RecordCertificate = {
+  verifyCode: string;
+  officeId: string;
+  optionId: string;
+  holderName: string;
+};
+export type RecordResult = {
+  tallyJson: string;
+  resultsHash: string;
+  partialDecryptions: PartialDecryption[];
+  tieSettlements: RecordTieSettlement[];
+  certificates: RecordCertificate[];
+};
+export type RecordHeader = {
+  type: "header";
+  formatVersion: 1;
+  state: "closed" | "tallied" | "cancelled";
+  configurationJson: string;
+  configSeal: string;
+  amendments: RecordAmendment[];
+  closing: RecordClosing | null;
+  result: RecordResult | null;
+};
+export type RollPage = {
+  type: "roll";
+  pageIndex: number;
+  credentialHashes: string[];
+};
+export type BallotOffice = {
+  officeId: string;
+  approvedOptionIds: string[];
+  unapprovedOptionIds: string[];
+  ciphertexts: string;
+};
+export type PublishedBallot = {
+  receiptHash: string;
+  offices: BallotOffice[];
+};
+export type BallotsPage = {
+  type: "ballots";
+  pageIndex: number;
+  ballots: PublishedBallot[];
+};
+export type ProofsPage = {
+  type: "proofs";
+  pageIndex: number;
+  proofs: string[];
+};
+export type Participant = {
+  id: string;
+  name: string;
+  email: string;
+};
+export type PageParticipant = {
+  items: Participant[];
+  nextCursor: string | null;
+};
+export type ApprovedWriteIn = {
+  optionId: string;
+  name: string;
+};
+export type OfficeWriteIns = {
+  officeId: string;
+  approved: ApprovedWriteIn[];
+  pendingOptionIds: string[];
+  rejectedOptionIds: string[];
+};
+export type VoterElection = {
+  electionId: string;
+  state: ElectionState;
+  hasVoted: boolean;
+  configurationJson: string;
+  configSeal: string;
+  closesAt: string;
+  serverTime: string;
+  amendments: RecordAmendment[];
+  writeIns: OfficeWriteIns[];
+};
+export type CredentialLookup = {
+  credential: string;
+};
+export type BallotReceipt = {
+  receiptHash: string;
+};
+export type ProposedWriteIn = {
+  officeId: string;
+  name: string;
+};
+export type EncryptedBallot = {
+  offices: BallotOffice[];
+  proofs: string;
+  writeIns: ProposedWriteIn[];
+};
+export type BallotSubmission = {
+  credential: string;
+  ballot: EncryptedBallot;
+};
+export type ReceiptStatus = {
+  stored: boolean;
+};
+export type ReceiptLookup = {
+  receiptHash: string;
+};
+export type WriteInStatus = "pending" | "approved" | "rejected";
+export type WriteInItem = {
+  id: string;
+  officeId: string;
+  officeTitle: string;
+  optionId: string;
+  name: string;
+  status: WriteInStatus;
+  rejectionReason: string | null;
+};
+export type PageWriteInItem = {
+  items: WriteInItem[];
+  nextCursor: string | null;
+};
+export type WriteInSummary = {
+  pendingCount: number;
+  approvedCount: number;
+  rejectedCount: number;
+  isModerationOpen: boolean;
+};
+export type WriteInRejection = {
+  reason: string;
+};
 export const {
   useSignUpMutation,
   useResendVerificationMutation,
@@ -905,6 +1394,11 @@ export const {
   useDeclineOfferMutation,
   useDownloadInvoiceQuery,
   useLazyDownloadInvoiceQuery,
+  useGetCertificateQuery,
+  useLazyGetCertificateQuery,
+  useListCertificatesQuery,
+  useLazyListCertificatesQuery,
+  useSettleTieMutation,
   useGetHealthQuery,
   useLazyGetHealthQuery,
   useGetReadinessQuery,
@@ -933,4 +1427,31 @@ export const {
   useDeletePollMutation,
   useClosePollMutation,
   useAnswerPollMutation,
+  useGetResultsQuery,
+  useLazyGetResultsQuery,
+  useGetRecordHeaderQuery,
+  useLazyGetRecordHeaderQuery,
+  useGetRollPageQuery,
+  useLazyGetRollPageQuery,
+  useGetBallotsPageQuery,
+  useLazyGetBallotsPageQuery,
+  useGetProofsPageQuery,
+  useLazyGetProofsPageQuery,
+  useDownloadRecordQuery,
+  useLazyDownloadRecordQuery,
+  useListParticipantsQuery,
+  useLazyListParticipantsQuery,
+  useExportParticipantsQuery,
+  useLazyExportParticipantsQuery,
+  useExportTotalsQuery,
+  useLazyExportTotalsQuery,
+  useLookUpCredentialMutation,
+  useCastBallotMutation,
+  useLookUpReceiptMutation,
+  useListWriteInsQuery,
+  useLazyListWriteInsQuery,
+  useGetWriteInSummaryQuery,
+  useLazyGetWriteInSummaryQuery,
+  useApproveWriteInMutation,
+  useRejectWriteInMutation,
 } = injectedRtkApi;

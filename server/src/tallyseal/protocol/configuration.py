@@ -1,6 +1,7 @@
 """The configuration that Publish freezes."""
 
 from dataclasses import dataclass
+from functools import lru_cache
 from typing import Literal
 from uuid import UUID
 
@@ -8,6 +9,8 @@ from tallyseal.protocol.messages import FORMAT_VERSION, Hash, Hex, ProtocolMessa
 from tallyseal.protocol.seals import compute_config_seal
 
 MOTION_OPTION_IDS = ("abstain", "no", "yes")
+# Listed options and approved write-ins, over all offices.
+MAX_OPTION_COUNT = 500
 
 
 class SealedCandidate(ProtocolMessage):
@@ -104,6 +107,7 @@ def seal_configuration(configuration: Configuration) -> SealedConfiguration:
     return SealedConfiguration(configuration, text, compute_config_seal(text))
 
 
+@lru_cache(maxsize=32)
 def parse_configuration(configuration_json: str) -> SealedConfiguration:
     return SealedConfiguration(
         Configuration.model_validate_json(configuration_json),

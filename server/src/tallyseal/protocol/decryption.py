@@ -117,7 +117,7 @@ def _create_factor(context: _ProofContext, total_index: int, pad: Point, share: 
     if pad is None:
         return None
     nonce = generate_scalar()
-    # D = sA, a = uG, b = uA, z = u + cs
+    # The factor D = sA, the commitments a = uG and b = uA, and the response z = u + cs.
     points = [multiply_point(pad, share), multiply_generator(nonce), multiply_point(pad, nonce)]
     proof_points = b"".join(map(encode_point, points))
     challenge = context.compute_challenge(total_index, pad, proof_points)

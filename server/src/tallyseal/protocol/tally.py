@@ -3,6 +3,8 @@
 from typing import Literal
 from uuid import UUID
 
+from pydantic import Field
+
 from tallyseal.protocol.messages import FORMAT_VERSION, Hash, OptionId, ProtocolMessage, Time
 
 
@@ -41,9 +43,9 @@ class QuorumOutcome(ProtocolMessage):
 class OfficeTally(ProtocolMessage):
     office_id: UUID
     totals: list[OptionTotal]
-    elected_option_ids: list[OptionId] = []
-    tied_option_ids: list[OptionId] = []
-    withdrawn_option_ids: list[OptionId] = []
+    elected_option_ids: list[OptionId] = Field(default_factory=list)
+    tied_option_ids: list[OptionId] = Field(default_factory=list)
+    withdrawn_option_ids: list[OptionId] = Field(default_factory=list)
     tied_seat_count: int = 0
     unfilled_seat_count: int = 0
     other_could_change_outcome: bool = False

@@ -329,6 +329,20 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "election_record",
+        sa.Column("election_id", sa.Uuid(), nullable=False),
+        sa.Column("closing_json", sa.Text(), nullable=False),
+        sa.Column("encrypted_totals_json", sa.Text(), nullable=False),
+        sa.Column("tally_json", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["election_id"],
+            ["election.id"],
+            name=op.f("fk_election_record_election_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("election_id", name=op.f("pk_election_record")),
+    )
+    op.create_table(
         "mail_preferences",
         sa.Column("election_id", sa.Uuid(), nullable=False),
         sa.Column("organisation_id", sa.Uuid(), nullable=False),
@@ -370,6 +384,21 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_office")),
     )
     op.create_index(op.f("ix_office_election_id"), "office", ["election_id"], unique=False)
+    op.create_table(
+        "participation",
+        sa.Column("election_id", sa.Uuid(), nullable=False),
+        sa.Column("voted_bits", sa.LargeBinary(), nullable=False),
+        sa.Column("ballot_count", sa.Integer(), nullable=False),
+        sa.Column("is_closed", sa.Boolean(), nullable=False),
+        sa.Column("is_vacuumed", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["election_id"],
+            ["election.id"],
+            name=op.f("fk_participation_election_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("election_id", name=op.f("pk_participation")),
+    )
     op.create_table(
         "poll_vote",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -533,6 +562,18 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "server_key",
+        sa.Column("election_id", sa.Uuid(), nullable=False),
+        sa.Column("encrypted_private_key", sa.LargeBinary(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["election_id"],
+            ["election.id"],
+            name=op.f("fk_server_key_election_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("election_id", name=op.f("pk_server_key")),
+    )
+    op.create_table(
         "sign_up",
         sa.Column("account_id", sa.Uuid(), nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
@@ -563,6 +604,18 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("account_id", name=op.f("pk_sign_up")),
         sa.UniqueConstraint("token_hash", name=op.f("uq_sign_up_token_hash")),
+    )
+    op.create_table(
+        "write_in_alert",
+        sa.Column("election_id", sa.Uuid(), nullable=False),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["election_id"],
+            ["election.id"],
+            name=op.f("fk_write_in_alert_election_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("election_id", "due_at", name=op.f("pk_write_in_alert")),
     )
     op.create_table(
         "amendment",
@@ -609,6 +662,33 @@ def upgrade() -> None:
         ),
     )
     op.create_table(
+        "ballot",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("election_id", sa.Uuid(), nullable=False),
+        sa.Column("receipt_hash", sa.Text(collation="C"), nullable=False),
+        sa.Column("encrypted_choices", sa.Text(), nullable=False),
+        sa.Column("proofs", sa.LargeBinary(), nullable=False),
+        sa.Column("cast_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("page_index", sa.Integer(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["election_id"],
+            ["participation.election_id"],
+            name=op.f("fk_ballot_election_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_ballot")),
+        sa.UniqueConstraint(
+            "election_id", "receipt_hash", name=op.f("uq_ballot_election_id_receipt_hash")
+        ),
+    )
+    op.create_index(
+        op.f("ix_ballot_election_id_page_index"),
+        "ballot",
+        ["election_id", "page_index"],
+        unique=False,
+        postgresql_where=sa.text("page_index IS NOT NULL"),
+    )
+    op.create_table(
         "candidate",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("office_id", sa.Uuid(), nullable=False),
@@ -629,6 +709,38 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_candidate_office_id"), "candidate", ["office_id"], unique=False)
     op.create_index(op.f("ix_candidate_photo_hash"), "candidate", ["photo_hash"], unique=False)
+    op.create_table(
+        "certificate",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("election_id", sa.Uuid(), nullable=False),
+        sa.Column("office_id", sa.Uuid(), nullable=False),
+        sa.Column("option_id", sa.Text(), nullable=False),
+        sa.Column("holder_name", sa.Text(), nullable=False),
+        sa.Column("verify_code", sa.Text(), nullable=False),
+        sa.Column(
+            "issued_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("clock_timestamp()"),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["election_id"],
+            ["election_record.election_id"],
+            name=op.f("fk_certificate_election_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["office_id"], ["office.id"], name=op.f("fk_certificate_office_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_certificate")),
+        sa.UniqueConstraint(
+            "election_id",
+            "office_id",
+            "option_id",
+            name=op.f("uq_certificate_election_id_office_id_option_id"),
+        ),
+        sa.UniqueConstraint("verify_code", name=op.f("uq_certificate_verify_code")),
+    )
     op.create_table(
         "credential_change",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -822,3 +934,95 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_notice_organisation_id"), "notice", ["organisation_id"], unique=False)
     op.create_index(op.f("ix_notice_registrant_id"), "notice", ["registrant_id"], unique=False)
+    op.create_table(
+        "partial_decryption",
+        sa.Column("election_id", sa.Uuid(), nullable=False),
+        sa.Column("account_id", sa.Uuid(), nullable=False),
+        sa.Column("factors", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["election_id"],
+            ["election_record.election_id"],
+            name=op.f("fk_partial_decryption_election_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("election_id", "account_id", name=op.f("pk_partial_decryption")),
+    )
+    op.create_table(
+        "roll_page",
+        sa.Column("election_id", sa.Uuid(), nullable=False),
+        sa.Column("page_index", sa.Integer(), nullable=False),
+        sa.Column("credential_hashes", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["election_id"],
+            ["election_record.election_id"],
+            name=op.f("fk_roll_page_election_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("election_id", "page_index", name=op.f("pk_roll_page")),
+    )
+    op.create_table(
+        "tie_settlement",
+        sa.Column("election_id", sa.Uuid(), nullable=False),
+        sa.Column("office_id", sa.Uuid(), nullable=False),
+        sa.Column("elected_option_ids", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("statement", sa.Text(), nullable=False),
+        sa.Column(
+            "settled_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("clock_timestamp()"),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["election_id"],
+            ["election_record.election_id"],
+            name=op.f("fk_tie_settlement_election_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["office_id"],
+            ["office.id"],
+            name=op.f("fk_tie_settlement_office_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("election_id", "office_id", name=op.f("pk_tie_settlement")),
+    )
+    op.create_table(
+        "write_in",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("election_id", sa.Uuid(), nullable=False),
+        sa.Column("office_id", sa.Uuid(), nullable=False),
+        sa.Column("option_id", sa.Text(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("normalized_name", sa.Text(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending",
+                "approved",
+                "rejected",
+                name="writeinstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("rejection_reason", sa.Text(), nullable=True),
+        sa.Column("sequence_number", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["election_id"],
+            ["election.id"],
+            name=op.f("fk_write_in_election_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["office_id"], ["office.id"], name=op.f("fk_write_in_office_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_write_in")),
+        sa.UniqueConstraint("office_id", "option_id", name=op.f("uq_write_in_office_id_option_id")),
+    )
+    op.create_index(
+        op.f("ix_write_in_election_id_status_normalized_name"),
+        "write_in",
+        ["election_id", "status", "normalized_name"],
+        unique=False,
+    )

@@ -1,0 +1,1 @@
+"""Certificates of Election, and the settlement of ties."""

@@ -1,0 +1,6 @@
+from tallyseal.audit.chain import AuditAction
+
+
+class CertificateAction(AuditAction):
+    CERTIFIED = "count.certified"
+    TIE_SETTLED = "count.tie_settled"

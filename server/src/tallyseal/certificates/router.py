@@ -1,0 +1,39 @@
+from http import HTTPStatus
+from typing import Annotated
+
+from fastapi import APIRouter, Path
+
+from tallyseal.access.dependencies import Organiser
+from tallyseal.certificates import service
+from tallyseal.certificates.schemas import CertificateItem, TieSettlementRequest
+from tallyseal.core.database import DatabaseSession
+from tallyseal.core.paging import Page, Paging
+from tallyseal.elections.dependencies import LockedElection, ReadableElection
+from tallyseal.protocol.record import RecordTieSettlement
+
+router = APIRouter(tags=["certificates"])
+
+VerifyCode = Annotated[str, Path(max_length=64, pattern=r"^[^\x00]*$")]
+
+
+@router.get("/verify/{verify_code}")
+def get_certificate(session: DatabaseSession, verify_code: VerifyCode) -> CertificateItem:
+    """Find a certificate's election. The verifier then checks the certificate in its record."""
+    return service.find_certificate(session, verify_code)
+
+
+@router.get("/elections/{election_id}/certificates")
+def list_certificates(
+    session: DatabaseSession, election: ReadableElection, paging: Paging
+) -> Page[CertificateItem]:
+    return service.list_certificates(session, election.id, paging)
+
+
+@router.post("/elections/{election_id}/tie-settlements", status_code=HTTPStatus.CREATED)
+def settle_tie(
+    session: DatabaseSession,
+    actor: Organiser,
+    election: LockedElection,
+    settlement: TieSettlementRequest,
+) -> RecordTieSettlement:
+    return service.settle_tie(session, actor, election, settlement)

@@ -1,0 +1,1 @@
+"""Credential lookup, casting and the stored ballots."""

@@ -1,0 +1,1 @@
+"""Names that voters write in, and their moderation."""
