@@ -1,10 +1,10 @@
-import { CachesDirectoryPath, mkdir, moveFile } from '@dr.pogodin/react-native-fs';
+import { CachesDirectoryPath, hash, mkdir, moveFile } from '@dr.pogodin/react-native-fs';
 import { errorCodes, keepLocalCopy, pick, types } from '@react-native-documents/picker';
 import { Platform } from 'react-native';
 import ReactNativeBlobUtil from 'react-native-blob-util';
 import { v4 as createUuid } from 'uuid';
 
-import { DownloadError, type Files } from '../services';
+import { DownloadError, type Files, HashMismatchError } from '../services';
 import { catchCancel } from './errors';
 import { deletePath, toFileUri, toPath } from './file-system';
 
@@ -66,7 +66,7 @@ export const files: Files = {
 		return Promise.resolve();
 	},
 
-	async downloadFile({ url, name, mimeType, headers }) {
+	async downloadFile({ url, name, mimeType, headers, sha256 }) {
 		const fileName = sanitiseFileName(name);
 		const path = await createCachePath(fileName);
 		try {
@@ -75,6 +75,9 @@ export const files: Files = {
 			const { status } = (await client.fetch('GET', url, headers)).info();
 			if (status < 200 || status > 299) {
 				throw new DownloadError(status);
+			}
+			if (sha256 !== undefined && (await hash(path, 'sha256')) !== sha256) {
+				throw new HashMismatchError(sha256);
 			}
 		} catch (error) {
 			await deletePath(path);

@@ -15,6 +15,8 @@ export interface DownloadRequest {
 	name: string;
 	mimeType: string;
 	headers?: Record<string, string>;
+	/** The SHA-256 that the content must have, in lower-case hexadecimal. */
+	sha256?: string;
 }
 
 /** The server answered a download with a status outside 200 to 299. */
@@ -25,12 +27,20 @@ export class DownloadError extends Error {
 	}
 }
 
+/** A download's content differs from the `sha256` of its request. */
+export class HashMismatchError extends Error {
+	constructor(expectedSha256: string) {
+		super(`The download does not have the SHA-256 ${expectedSha256}`);
+		this.name = 'HashMismatchError';
+	}
+}
+
 export interface Files {
 	/** Lets the user choose a CSV or text file and copies it to the cache; null on cancel. */
 	pickCsvFile: () => Promise<LocalFile | null>;
 	/** Adds `file` to a multipart body as the part `fieldName`. */
 	appendToFormData: (formData: FormData, fieldName: string, file: LocalFile) => Promise<void>;
-	/** Downloads to the cache. Rejects with `DownloadError`, or with a network error. */
+	/** Downloads to the cache. Rejects with `DownloadError`, `HashMismatchError` or a network error. */
 	downloadFile: (request: DownloadRequest) => Promise<LocalFile>;
 	/** Deletes every picked and downloaded file. */
 	clearCache: () => Promise<void>;

@@ -1,7 +1,7 @@
 import { moveFile, unlink } from '@dr.pogodin/react-native-fs';
 import { keepLocalCopy, pick } from '@react-native-documents/picker';
 
-import { DownloadError } from '../../services';
+import { DownloadError, HashMismatchError } from '../../services';
 import { files } from '../files';
 
 const mockFetch = jest.fn();
@@ -9,6 +9,7 @@ const mockFetch = jest.fn();
 jest.mock('@dr.pogodin/react-native-fs', () => ({
 	CachesDirectoryPath: '/cache',
 	exists: async () => true,
+	hash: async () => 'ab12',
 	mkdir: jest.fn(),
 	moveFile: jest.fn(),
 	unlink: jest.fn(),
@@ -55,6 +56,19 @@ describe('downloadFile', () => {
 		mockFetch.mockResolvedValue({ info: () => ({ status: 404 }) });
 
 		await expect(files.downloadFile(REQUEST)).rejects.toEqual(new DownloadError(404));
+		expect(unlink).toHaveBeenCalledWith('/cache/files/id/a.pdf');
+	});
+
+	test('keeps a file with the expected hash', async () => {
+		await files.downloadFile({ ...REQUEST, sha256: 'ab12' });
+
+		expect(unlink).not.toHaveBeenCalled();
+	});
+
+	test('rejects and deletes a file with another hash', async () => {
+		await expect(files.downloadFile({ ...REQUEST, sha256: 'cd34' })).rejects.toThrow(
+			HashMismatchError,
+		);
 		expect(unlink).toHaveBeenCalledWith('/cache/files/id/a.pdf');
 	});
 
