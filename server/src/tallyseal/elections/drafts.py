@@ -111,7 +111,9 @@ def _replace_rows(session: Session, election: Election, draft: ElectionDraft) ->
     offices = _build_rows(draft.offices, election_id=election.id)
     fields = _build_rows(draft.registration_fields, election_id=election.id)
     candidates = [
-        row for office in draft.offices for row in _build_rows(office.candidates, office_id=office.id)
+        row
+        for office in draft.offices
+        for row in _build_rows(office.candidates, office_id=office.id)
     ]
     session.execute(delete(Office).filter_by(election_id=election.id))
     session.execute(delete(RegistrationField).filter_by(election_id=election.id))
@@ -129,7 +131,9 @@ def _build_rows(items: Sequence[RequestSchema], **parent_key: UUID) -> list[dict
     ]
 
 
-def _insert_rows(session: Session, model: type[Base], rows: list[dict[str, Any]], path: str) -> None:
+def _insert_rows(
+    session: Session, model: type[Base], rows: list[dict[str, Any]], path: str
+) -> None:
     if not rows:
         return
     try:

@@ -6,3 +6,4 @@ from tallyseal.core.errors import ErrorCode
 class ElectionError(ErrorCode):
     DRAFT_CONFLICT = auto()
     ELECTION_FROZEN = auto()
+    TIME_DOES_NOT_EXIST = auto()

@@ -9,7 +9,6 @@ class PublicationError(ErrorCode):
     TITLE_MISSING = auto()
     OPEN_TIME_MISSING = auto()
     CLOSE_TIME_MISSING = auto()
-    TIME_DOES_NOT_EXIST = auto()
     CLOSE_NOT_AFTER_OPEN = auto()
     CLOSE_TIME_PASSED = auto()
     OFFICE_MISSING = auto()

@@ -3,6 +3,7 @@ from typing import Literal
 from uuid import UUID
 
 from tallyseal.core.schemas import RequestSchema, ResponseSchema
+from tallyseal.elections.errors import ElectionError
 from tallyseal.publication.errors import PublicationError
 
 ProblemField = Literal[
@@ -27,7 +28,7 @@ class DraftProblem(ResponseSchema):
 
     subject_id: UUID
     field: ProblemField
-    code: PublicationError
+    code: PublicationError | ElectionError
     params: dict[str, int]
 
 

@@ -4,6 +4,7 @@ from collections.abc import Iterator
 from datetime import datetime
 from uuid import UUID
 
+from tallyseal.elections.errors import ElectionError
 from tallyseal.elections.local_time import resolve_local_time
 from tallyseal.elections.models import RegistrationFieldType
 from tallyseal.elections.patterns import is_valid_pattern
@@ -20,7 +21,7 @@ Problems = Iterator[DraftProblem]
 
 
 def build_problem(
-    subject_id: UUID, field: ProblemField, code: PublicationError, **params: int
+    subject_id: UUID, field: ProblemField, code: PublicationError | ElectionError, **params: int
 ) -> DraftProblem:
     return DraftProblem(subject_id=subject_id, field=field, code=code, params=params)
 
@@ -56,12 +57,12 @@ def _check_times(election_id: UUID, draft: ElectionDraft, now: datetime) -> Prob
     if draft.local_opens_at is None:
         yield build_problem(election_id, "localOpensAt", PublicationError.OPEN_TIME_MISSING)
     elif opens_at is None:
-        yield build_problem(election_id, "localOpensAt", PublicationError.TIME_DOES_NOT_EXIST)
+        yield build_problem(election_id, "localOpensAt", ElectionError.TIME_DOES_NOT_EXIST)
 
     if draft.local_closes_at is None:
         yield build_problem(election_id, "localClosesAt", PublicationError.CLOSE_TIME_MISSING)
     elif closes_at is None:
-        yield build_problem(election_id, "localClosesAt", PublicationError.TIME_DOES_NOT_EXIST)
+        yield build_problem(election_id, "localClosesAt", ElectionError.TIME_DOES_NOT_EXIST)
     elif opens_at is not None and closes_at <= opens_at:
         yield build_problem(election_id, "localClosesAt", PublicationError.CLOSE_NOT_AFTER_OPEN)
     elif closes_at <= now:
