@@ -37,13 +37,13 @@ _GROUP_ORDER = (
 )
 
 
-def _count_rows(name: str, election_id: SQLColumnExpression[Any], *conditions: Any) -> Label[int]:
+def _count_rows(name: str, election_id: SQLColumnExpression[Any], *conditions: ColumnElement[bool]) -> Label[int]:
     """Build a subquery that counts rows of the enclosing query's election."""
     count = select(func.count()).where(election_id == Election.id, *conditions)
     return count.correlate(Election).scalar_subquery().label(name)
 
 
-def _build_sort_key() -> list[ColumnElement[Any] | InstrumentedAttribute[Any]]:
+def _build_sort_key() -> list[SQLColumnExpression[Any]]:
     """Order by state; then the nearest deadline first, or else the most recent first."""
     group_index = case(
         {state.value: index for index, state in enumerate(_GROUP_ORDER)}, value=Election.state

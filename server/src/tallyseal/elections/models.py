@@ -115,7 +115,7 @@ class Election(Base):
                 (opens_at <= func.clock_timestamp(), ElectionState.OPEN.value),
                 else_=ElectionState.PUBLISHED.value,
             ),
-            Enum(ElectionState, native_enum=False, values_callable=lambda states: list(states)),
+            Enum(ElectionState, native_enum=False, values_callable=list),
         )
     )
 
