@@ -46,12 +46,27 @@ export function buildOffice(
 export function buildMotion(title: string, text: string, rule: Partial<Motion> = {}): DraftOffice {
 	return {
 		...buildOffice(title, 1, []),
-		motion: { text, numerator: 2, denominator: 3, comparison: 'at_least', base: 'yes_and_no', ...rule },
+		motion: {
+			text,
+			numerator: 2,
+			denominator: 3,
+			comparison: 'at_least',
+			base: 'yes_and_no',
+			...rule,
+		},
 	};
 }
 
 export function buildField(label: string, overrides: Partial<DraftField> = {}): DraftField {
-	return { id: randomUUID(), label, type: 'text', required: true, pattern: null, choices: [], ...overrides };
+	return {
+		id: randomUUID(),
+		label,
+		type: 'text',
+		required: true,
+		pattern: null,
+		choices: [],
+		...overrides,
+	};
 }
 
 /** Builds a valid draft, by default with the office Chair and its candidates Ann Lee and Bob Ray. */
@@ -96,19 +111,31 @@ export async function editDraft(
 	});
 }
 
-export async function publishDraft(organiser: ApiClient, electionId: string): Promise<PublishedDraft> {
+export async function publishDraft(
+	organiser: ApiClient,
+	electionId: string,
+): Promise<PublishedDraft> {
 	const { revision } = await organiser.getDraft({ electionId });
-	const { configSeal } = await organiser.publishElection({ electionId, publicationRequest: { revision } });
+	const { configSeal } = await organiser.publishElection({
+		electionId,
+		publicationRequest: { revision },
+	});
 	return { ...(await organiser.getDraft({ electionId })), configSeal };
 }
 
 /** Creates and publishes an election. Its offices and candidates keep the ids in `draft`. */
-export async function createElection(organiser: ApiClient, options?: DraftOptions): Promise<PublishedDraft> {
+export async function createElection(
+	organiser: ApiClient,
+	options?: DraftOptions,
+): Promise<PublishedDraft> {
 	return publishDraft(organiser, (await createDraft(organiser, options)).id);
 }
 
 /** Uploads a JPEG, PNG or WebP file and returns its `photoHash`. */
-export async function uploadPhoto(organiser: ApiClient, content: Uint8Array<ArrayBuffer>): Promise<string> {
+export async function uploadPhoto(
+	organiser: ApiClient,
+	content: Uint8Array<ArrayBuffer>,
+): Promise<string> {
 	const body = new FormData();
 	body.append('file', new Blob([content]), 'photo');
 	return (await organiser.uploadPhoto({ bodyUploadPhoto: body as never })).photoHash;

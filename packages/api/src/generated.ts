@@ -116,6 +116,42 @@ const injectedRtkApi = api.injectEndpoints({
       }),
       providesTags: ["ServerData"],
     }),
+    getAmendments: build.query<GetAmendmentsApiResponse, GetAmendmentsApiArg>({
+      query: (queryArg) => ({
+        url: `/elections/${encodeURIComponent(String(queryArg.electionId))}/amendments`,
+      }),
+      providesTags: ["ServerData"],
+    }),
+    extendElection: build.mutation<
+      ExtendElectionApiResponse,
+      ExtendElectionApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/elections/${encodeURIComponent(String(queryArg.electionId))}/amendments/extension`,
+        method: "POST",
+        body: queryArg.extensionRequest,
+      }),
+    }),
+    withdrawCandidate: build.mutation<
+      WithdrawCandidateApiResponse,
+      WithdrawCandidateApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/elections/${encodeURIComponent(String(queryArg.electionId))}/amendments/withdrawal`,
+        method: "POST",
+        body: queryArg.withdrawalRequest,
+      }),
+    }),
+    cancelElection: build.mutation<
+      CancelElectionApiResponse,
+      CancelElectionApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/elections/${encodeURIComponent(String(queryArg.electionId))}/amendments/cancellation`,
+        method: "POST",
+        body: queryArg.cancellationRequest,
+      }),
+    }),
     listAuditEntries: build.query<
       ListAuditEntriesApiResponse,
       ListAuditEntriesApiArg
@@ -213,6 +249,32 @@ const injectedRtkApi = api.injectEndpoints({
         method: "POST",
         body: queryArg.tieSettlementRequest,
       }),
+    }),
+    listElections: build.query<ListElectionsApiResponse, ListElectionsApiArg>({
+      query: (queryArg) => ({
+        url: `/elections`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+      providesTags: ["ServerData"],
+    }),
+    getElectionOverview: build.query<
+      GetElectionOverviewApiResponse,
+      GetElectionOverviewApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/elections/${encodeURIComponent(String(queryArg.electionId))}/overview`,
+      }),
+      providesTags: ["ServerData"],
+    }),
+    getConsoleBadges: build.query<
+      GetConsoleBadgesApiResponse,
+      GetConsoleBadgesApiArg
+    >({
+      query: () => ({ url: `/console/badges` }),
+      providesTags: ["ServerData"],
     }),
     getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
       query: () => ({ url: `/health` }),
@@ -356,6 +418,25 @@ const injectedRtkApi = api.injectEndpoints({
         url: `/polls/${encodeURIComponent(String(queryArg.slug))}/votes`,
         method: "POST",
         body: queryArg.pollVoteInput,
+      }),
+    }),
+    getPublicationSummary: build.query<
+      GetPublicationSummaryApiResponse,
+      GetPublicationSummaryApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/elections/${encodeURIComponent(String(queryArg.electionId))}/publication-summary`,
+      }),
+      providesTags: ["ServerData"],
+    }),
+    publishElection: build.mutation<
+      PublishElectionApiResponse,
+      PublishElectionApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/elections/${encodeURIComponent(String(queryArg.electionId))}/publish`,
+        method: "POST",
+        body: queryArg.publicationRequest,
       }),
     }),
     getResults: build.query<GetResultsApiResponse, GetResultsApiArg>({
@@ -565,6 +646,26 @@ export type ListTeamMembersApiArg = {
   cursor?: string | null;
   limit?: number;
 };
+export type GetAmendmentsApiResponse =
+  /** status 200 Successful Response */ AmendmentList;
+export type GetAmendmentsApiArg = {
+  electionId: string;
+};
+export type ExtendElectionApiResponse = unknown;
+export type ExtendElectionApiArg = {
+  electionId: string;
+  extensionRequest: ExtensionRequest;
+};
+export type WithdrawCandidateApiResponse = unknown;
+export type WithdrawCandidateApiArg = {
+  electionId: string;
+  withdrawalRequest: WithdrawalRequest;
+};
+export type CancelElectionApiResponse = unknown;
+export type CancelElectionApiArg = {
+  electionId: string;
+  cancellationRequest: CancellationRequest;
+};
 export type ListAuditEntriesApiResponse =
   /** status 200 Successful Response */ PageAuditEntryDetails;
 export type ListAuditEntriesApiArg = {
@@ -621,6 +722,20 @@ export type SettleTieApiArg = {
   electionId: string;
   tieSettlementRequest: TieSettlementRequest;
 };
+export type ListElectionsApiResponse =
+  /** status 200 Successful Response */ PageElectionSummary;
+export type ListElectionsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type GetElectionOverviewApiResponse =
+  /** status 200 Successful Response */ ElectionOverview;
+export type GetElectionOverviewApiArg = {
+  electionId: string;
+};
+export type GetConsoleBadgesApiResponse =
+  /** status 200 Successful Response */ ConsoleBadges;
+export type GetConsoleBadgesApiArg = void;
 export type GetHealthApiResponse = /** status 200 Successful Response */ Health;
 export type GetHealthApiArg = void;
 export type GetReadinessApiResponse =
@@ -708,6 +823,17 @@ export type AnswerPollApiResponse =
 export type AnswerPollApiArg = {
   slug: string;
   pollVoteInput: PollVoteInput;
+};
+export type GetPublicationSummaryApiResponse =
+  /** status 200 Successful Response */ PublicationSummary;
+export type GetPublicationSummaryApiArg = {
+  electionId: string;
+};
+export type PublishElectionApiResponse =
+  /** status 200 Successful Response */ PublishedElection;
+export type PublishElectionApiArg = {
+  electionId: string;
+  publicationRequest: PublicationRequest;
 };
 export type GetResultsApiResponse =
   /** status 200 Successful Response */ ElectionResults;
@@ -812,6 +938,7 @@ export type ErrorCode =
   | "body_too_large"
   | "candidate_name_missing"
   | "candidate_name_repeated"
+  | "candidate_not_standing"
   | "close_not_after_open"
   | "close_time_missing"
   | "close_time_passed"
@@ -823,6 +950,8 @@ export type ErrorCode =
   | "election_not_open"
   | "email_already_verified"
   | "email_not_verified"
+  | "extension_needs_open_voting"
+  | "extension_not_later"
   | "field_choices_invalid"
   | "field_label_missing"
   | "field_pattern_invalid"
@@ -842,6 +971,7 @@ export type ErrorCode =
   | "motion_rule_invalid"
   | "motion_text_missing"
   | "no_tie"
+  | "not_amendable"
   | "not_authenticated"
   | "not_found"
   | "offer_already_decided"
@@ -949,6 +1079,37 @@ export type TeamMember = {
 export type PageTeamMember = {
   items: TeamMember[];
   nextCursor: string | null;
+};
+export type AmendmentKind = "extension" | "withdrawal" | "cancellation";
+export type BallotCandidate = {
+  officeId: string;
+  officeTitle: string;
+  optionId: string;
+  name: string;
+};
+export type AmendmentDetails = {
+  id: string;
+  kind: AmendmentKind;
+  reason: string;
+  amendedAt: string;
+  closesAt: string | null;
+  candidate: BallotCandidate | null;
+};
+export type AmendmentList = {
+  amendments: AmendmentDetails[];
+  standingCandidates: BallotCandidate[];
+};
+export type ExtensionRequest = {
+  reason: string;
+  localClosesAt: string;
+};
+export type WithdrawalRequest = {
+  reason: string;
+  officeId: string;
+  optionId: string;
+};
+export type CancellationRequest = {
+  reason: string;
 };
 export type AuditEntryDetails = {
   seq: number;
@@ -1062,13 +1223,6 @@ export type TieSettlementRequest = {
   electedOptionIds: string[];
   statement: string;
 };
-export type Health = {
-  status: "ok";
-};
-export type Readiness = {
-  status: "ok";
-  isRedisAvailable: boolean;
-};
 export type ElectionState =
   | "draft"
   | "published"
@@ -1077,6 +1231,83 @@ export type ElectionState =
   | "tallied"
   | "certified"
   | "cancelled";
+export type ElectionSummary = {
+  pendingRegistrationCount: number;
+  pendingWriteInCount: number;
+  undeliveredCount: number;
+  id: string;
+  revision: number;
+  title: string;
+  state: ElectionState;
+  timeZone: string;
+  opensAt: string | null;
+  closesAt: string | null;
+  editedAt: string;
+  cancelledAt: string | null;
+  officeCount: number;
+  motionCount: number;
+  voterCount: number;
+  ballotCount: number;
+};
+export type PageElectionSummary = {
+  items: ElectionSummary[];
+  nextCursor: string | null;
+};
+export type DeliveryTotals = {
+  queued: number;
+  sent: number;
+  delivered: number;
+  bounced: number;
+  failed: number;
+};
+export type CredentialChangeTotals = {
+  resend: number;
+  addressChange: number;
+  lostCode: number;
+};
+export type ElectionOverview = {
+  pendingRegistrationCount: number;
+  pendingWriteInCount: number;
+  undeliveredCount: number;
+  id: string;
+  revision: number;
+  title: string;
+  state: ElectionState;
+  timeZone: string;
+  opensAt: string | null;
+  closesAt: string | null;
+  editedAt: string;
+  cancelledAt: string | null;
+  officeCount: number;
+  motionCount: number;
+  voterCount: number;
+  ballotCount: number;
+  serverTime: string;
+  createdAt: string;
+  publishedAt: string | null;
+  talliedAt: string | null;
+  certifiedAt: string | null;
+  allowWriteIns: boolean;
+  allowSelfRegistration: boolean;
+  boardThreshold: number | null;
+  boardSize: number | null;
+  configSeal: string | null;
+  requiredBallotCount: number | null;
+  deliveries: DeliveryTotals;
+  credentialChanges: CredentialChangeTotals;
+};
+export type ConsoleBadges = {
+  pendingRegistrationCount: number;
+  pendingWriteInCount: number;
+  undeliveredCount: number;
+};
+export type Health = {
+  status: "ok";
+};
+export type Readiness = {
+  status: "ok";
+  isRedisAvailable: boolean;
+};
 export type Quorum = {
   kind: "count" | "percentage";
   value: number;
@@ -1197,6 +1428,65 @@ export type PollInput = {
 export type PollVoteInput = {
   optionIndex: number;
   deviceToken: string;
+};
+export type PublicationError =
+  | "title_missing"
+  | "open_time_missing"
+  | "close_time_missing"
+  | "close_not_after_open"
+  | "close_time_passed"
+  | "office_missing"
+  | "too_many_options"
+  | "office_title_missing"
+  | "office_needs_candidates"
+  | "candidate_name_missing"
+  | "candidate_name_repeated"
+  | "motion_text_missing"
+  | "motion_rule_invalid"
+  | "quorum_invalid"
+  | "field_label_missing"
+  | "field_pattern_invalid"
+  | "field_choices_invalid"
+  | "board_key_not_ready";
+export type ElectionError =
+  "draft_conflict" | "election_frozen" | "time_does_not_exist";
+export type DraftProblem = {
+  subjectId: string;
+  field:
+    | "title"
+    | "localOpensAt"
+    | "localClosesAt"
+    | "offices"
+    | "quorum"
+    | "board"
+    | "candidates"
+    | "name"
+    | "motionText"
+    | "motionRule"
+    | "label"
+    | "pattern"
+    | "choices";
+  code: PublicationError | ElectionError;
+  params: {
+    [key: string]: number;
+  };
+};
+export type PublicationSummary = {
+  revision: number;
+  problems: DraftProblem[];
+  opensAt: string | null;
+  closesAt: string | null;
+  checkedAt: string;
+  voterCount: number;
+  boardThreshold: number | null;
+  boardSize: number | null;
+};
+export type PublishedElection = {
+  id: string;
+  configSeal: string;
+};
+export type PublicationRequest = {
+  revision: number;
 };
 export type ElectionResults = {
   state: ElectionState;
@@ -1380,6 +1670,11 @@ export const {
   useCreateOrganisationMutation,
   useListTeamMembersQuery,
   useLazyListTeamMembersQuery,
+  useGetAmendmentsQuery,
+  useLazyGetAmendmentsQuery,
+  useExtendElectionMutation,
+  useWithdrawCandidateMutation,
+  useCancelElectionMutation,
   useListAuditEntriesQuery,
   useLazyListAuditEntriesQuery,
   useVerifyAuditChainQuery,
@@ -1399,6 +1694,12 @@ export const {
   useListCertificatesQuery,
   useLazyListCertificatesQuery,
   useSettleTieMutation,
+  useListElectionsQuery,
+  useLazyListElectionsQuery,
+  useGetElectionOverviewQuery,
+  useLazyGetElectionOverviewQuery,
+  useGetConsoleBadgesQuery,
+  useLazyGetConsoleBadgesQuery,
   useGetHealthQuery,
   useLazyGetHealthQuery,
   useGetReadinessQuery,
@@ -1427,6 +1728,9 @@ export const {
   useDeletePollMutation,
   useClosePollMutation,
   useAnswerPollMutation,
+  useGetPublicationSummaryQuery,
+  useLazyGetPublicationSummaryQuery,
+  usePublishElectionMutation,
   useGetResultsQuery,
   useLazyGetResultsQuery,
   useGetRecordHeaderQuery,

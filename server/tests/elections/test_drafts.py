@@ -60,7 +60,9 @@ def test_save_reorders_and_removes_rows(client, organiser, election_id):
     first, second, third = (build_office_document(title=title) for title in "ABC")
     put_draft(client, organiser, election_id, build_draft_document(offices=[first, second, third]))
 
-    reply = put_draft(client, organiser, election_id, build_draft_document(offices=[third, first]), 1)
+    reply = put_draft(
+        client, organiser, election_id, build_draft_document(offices=[third, first]), 1
+    )
 
     assert reply.json()["revision"] == 2
     assert reply.json()["draft"]["offices"] == [third, first]
@@ -103,7 +105,9 @@ def test_one_of_several_concurrent_saves_wins(client, organiser, election_id):
         assert sorted(executor.map(save_title, "ABCD")) == [200, 409, 409, 409]
 
 
-def test_repeated_save_succeeds_without_a_second_audit_entry(client, session, organiser, election_id):
+def test_repeated_save_succeeds_without_a_second_audit_entry(
+    client, session, organiser, election_id
+):
     draft = build_draft_document(title=" Padded ")
     put_draft(client, organiser, election_id, draft)
 
@@ -115,7 +119,9 @@ def test_published_election_is_frozen(client, session, organiser):
     election = create_election(session, organiser.organisation)
 
     saved = put_draft(client, organiser, election.id, build_draft_document(), 1)
-    deleted = client.delete(f"/elections/{election.id}/draft", headers=build_auth_headers(organiser))
+    deleted = client.delete(
+        f"/elections/{election.id}/draft", headers=build_auth_headers(organiser)
+    )
 
     assert [saved.json()["code"], deleted.json()["code"]] == ["election_frozen"] * 2
 
@@ -172,7 +178,11 @@ def build_office_with(**candidate):
         ({"localOpensAt": "0001-01-01T00:00:00"}, "localOpensAt", "invalid_value"),
         ({"offices": [build_office_document() for _ in range(51)]}, "offices", "too_many"),
         ({"offices": [build_office_document(["A"] * 101)]}, "offices.0.candidates", "too_many"),
-        ({"offices": [build_office_document(motion=TWO_THIRDS_MOTION)]}, "offices.0", "invalid_value"),
+        (
+            {"offices": [build_office_document(motion=TWO_THIRDS_MOTION)]},
+            "offices.0",
+            "invalid_value",
+        ),
         ({"offices": [build_office_with(photoHash="0" * 64)]}, "offices", "invalid_value"),
         (
             {"offices": [build_office_with(statement="a" * 2001)]},

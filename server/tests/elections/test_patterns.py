@@ -4,7 +4,8 @@ from tallyseal.elections.patterns import is_valid_pattern, matches_pattern
 
 
 @pytest.mark.parametrize(
-    ("text", "expected"), [("M1234", True), ("M12345", False), ("xM1234", False), ("M1234\n", False)]
+    ("text", "expected"),
+    [("M1234", True), ("M12345", False), ("xM1234", False), ("M1234\n", False)],
 )
 def test_pattern_must_match_the_whole_answer(text, expected):
     assert matches_pattern(r"M\d{4}", text) is expected

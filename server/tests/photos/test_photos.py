@@ -43,7 +43,9 @@ def test_repeated_upload_gives_the_same_hash(upload_photo):
     assert upload_photo(content).json()["photoHash"] == upload_photo(content).json()["photoHash"]
 
 
-@pytest.mark.parametrize(("size", "expected"), [((3000, 2000), (1024, 1024)), ((300, 500), (300, 300))])
+@pytest.mark.parametrize(
+    ("size", "expected"), [((3000, 2000), (1024, 1024)), ((300, 500), (300, 300))]
+)
 def test_photo_is_cropped_square_and_never_enlarged(store_and_fetch, size, expected):
     assert store_and_fetch(encode_image(Image.new("RGB", size))).size == expected
 
@@ -71,7 +73,10 @@ def test_transparent_pixels_become_white(store_and_fetch):
     [
         pytest.param(b"name,email", id="text"),
         pytest.param(b"<svg xmlns='http://www.w3.org/2000/svg'/>", id="svg"),
-        pytest.param(encode_image(Image.effect_mandelbrot((256, 256), (-2, -1, 1, 1), 50))[:900], id="truncated"),
+        pytest.param(
+            encode_image(Image.effect_mandelbrot((256, 256), (-2, -1, 1, 1), 50))[:900],
+            id="truncated",
+        ),
     ],
 )
 def test_file_that_is_not_an_image_is_refused(upload_photo, content):

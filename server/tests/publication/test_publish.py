@@ -30,7 +30,10 @@ def test_publish_seals_what_the_draft_says(client, session, organiser):
     draft = build_draft_document(
         timeZone="Asia/Tokyo",
         quorum={"kind": "count", "value": 30},
-        offices=[build_office_document(["Zoe\u0308"]), build_office_document([], motion=TWO_THIRDS_MOTION)],
+        offices=[
+            build_office_document(["Zoe\u0308"]),
+            build_office_document([], motion=TWO_THIRDS_MOTION),
+        ],
     )
     put_draft(client, organiser, election_id, draft)
 
@@ -63,7 +66,9 @@ def test_summary_lists_every_problem_with_its_subject(client, session, organiser
     office = build_office(seats=3)
     election = create_draft(session, organiser.organisation, title="", offices=[office])
 
-    reply = client.get(f"/elections/{election.id}/publication-summary", headers=build_auth_headers(organiser))
+    reply = client.get(
+        f"/elections/{election.id}/publication-summary", headers=build_auth_headers(organiser)
+    )
 
     assert [(problem["subjectId"], problem["code"]) for problem in reply.json()["problems"]] == [
         (str(election.id), "title_missing"),
@@ -87,7 +92,9 @@ def test_concurrent_requests_publish_once(client, session, organiser):
     election = create_draft(session, organiser.organisation)
 
     with ThreadPoolExecutor(3) as executor:
-        replies = list(executor.map(lambda _: post_publish(client, organiser, election.id), range(3)))
+        replies = list(
+            executor.map(lambda _: post_publish(client, organiser, election.id), range(3))
+        )
 
     assert sorted(reply.status_code for reply in replies) == [200, 409, 409]
     assert session.scalars(select(AuditEntry.action)).all() == ["election.published"]

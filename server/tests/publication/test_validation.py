@@ -56,7 +56,10 @@ def test_time_that_the_clocks_skip_is_refused():
         ({"localOpensAt": None}, "open_time_missing"),
         ({"localClosesAt": None}, "close_time_missing"),
         ({"localClosesAt": "2090-03-01T09:00"}, "close_not_after_open"),
-        ({"localOpensAt": "2026-01-01T09:00", "localClosesAt": "2026-01-02T09:00"}, "close_time_passed"),
+        (
+            {"localOpensAt": "2026-01-01T09:00", "localClosesAt": "2026-01-02T09:00"},
+            "close_time_passed",
+        ),
         ({"offices": []}, "office_missing"),
         ({"offices": [*build_full_offices(), build_office_document(["Ann"])]}, "too_many_options"),
         ({"offices": [build_office_document(title="")]}, "office_title_missing"),
@@ -66,12 +69,18 @@ def test_time_that_the_clocks_skip_is_refused():
         ({"offices": [build_motion_document(text="")]}, "motion_text_missing"),
         ({"offices": [build_motion_document(numerator=0)]}, "motion_rule_invalid"),
         ({"offices": [build_motion_document(numerator=4)]}, "motion_rule_invalid"),
-        ({"offices": [build_motion_document(numerator=3, comparison="more_than")]}, "motion_rule_invalid"),
+        (
+            {"offices": [build_motion_document(numerator=3, comparison="more_than")]},
+            "motion_rule_invalid",
+        ),
         ({"quorum": {"kind": "count", "value": 0}}, "quorum_invalid"),
         ({"quorum": {"kind": "percentage", "value": 101}}, "quorum_invalid"),
         ({"registrationFields": [build_field_document(label="")]}, "field_label_missing"),
         ({"registrationFields": [build_field_document(pattern="(?=a)")]}, "field_pattern_invalid"),
-        ({"registrationFields": [build_field_document(type="choice", choices=["A", "A", ""])]}, "field_choices_invalid"),
+        (
+            {"registrationFields": [build_field_document(type="choice", choices=["A", "A", ""])]},
+            "field_choices_invalid",
+        ),
     ],
 )
 def test_each_fault_is_reported_with_its_code(overrides, expected):

@@ -3,12 +3,11 @@
 from collections import defaultdict
 from uuid import UUID
 
-from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from tallyseal.amendments.schemas import AmendmentDetails, AmendmentList, BallotCandidate
 from tallyseal.elections.models import Election
-from tallyseal.write_ins.models import WriteIn, WriteInStatus
+from tallyseal.write_ins.ballot_options import list_approved_write_ins
 
 
 def describe_amendments(session: Session, election: Election) -> AmendmentList:
@@ -33,11 +32,7 @@ def describe_amendments(session: Session, election: Election) -> AmendmentList:
 
 def _list_candidates(session: Session, election: Election) -> list[BallotCandidate]:
     write_ins_by_office = defaultdict(list)
-    for write_in in session.scalars(
-        select(WriteIn)
-        .filter_by(election_id=election.id, status=WriteInStatus.APPROVED)
-        .order_by(WriteIn.normalized_name)
-    ):
+    for write_in in list_approved_write_ins(session, election.id):
         write_ins_by_office[write_in.office_id].append((write_in.option_id, write_in.name))
     return [
         BallotCandidate(

@@ -15,6 +15,7 @@ class ConsoleBadges(ResponseSchema):
 
 class ElectionSummary(ConsoleBadges):
     id: UUID
+    revision: int
     title: str
     state: ElectionState
     time_zone: str

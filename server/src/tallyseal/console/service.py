@@ -11,7 +11,7 @@ from sqlalchemy import (
     func,
     select,
 )
-from sqlalchemy.orm import InstrumentedAttribute, Session
+from sqlalchemy.orm import Session
 
 from tallyseal.access.dependencies import Actor
 from tallyseal.access.models import Role
@@ -37,7 +37,9 @@ _GROUP_ORDER = (
 )
 
 
-def _count_rows(name: str, election_id: SQLColumnExpression[Any], *conditions: ColumnElement[bool]) -> Label[int]:
+def _count_rows(
+    name: str, election_id: SQLColumnExpression[Any], *conditions: ColumnElement[bool]
+) -> Label[int]:
     """Build a subquery that counts rows of the enclosing query's election."""
     count = select(func.count()).where(election_id == Election.id, *conditions)
     return count.correlate(Election).scalar_subquery().label(name)
@@ -75,6 +77,7 @@ _BADGE_COLUMNS = (
 )
 _SELECT_SUMMARY = select(
     Election.id,
+    Election.revision,
     Election.title,
     Election.state.label("state"),
     Election.time_zone,

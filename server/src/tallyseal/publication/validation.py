@@ -9,12 +9,11 @@ from tallyseal.elections.local_time import resolve_local_time
 from tallyseal.elections.models import RegistrationFieldType
 from tallyseal.elections.patterns import is_valid_pattern
 from tallyseal.elections.schemas import DraftField, DraftOffice, ElectionDraft, Motion
-from tallyseal.protocol.configuration import MOTION_OPTION_IDS
+from tallyseal.protocol.configuration import MAX_OPTION_COUNT, MOTION_OPTION_IDS
 from tallyseal.protocol.write_ins import normalize_name
 from tallyseal.publication.errors import PublicationError
 from tallyseal.publication.schemas import DraftProblem, ProblemField
 
-MAX_OPTION_COUNT = 500
 MIN_CHOICE_COUNT = 2
 
 Problems = Iterator[DraftProblem]
