@@ -4,7 +4,7 @@ import { randomBytes } from '@noble/hashes/utils.js';
 const ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
 
 export const CREDENTIAL_LENGTH = 12;
-export const VERIFY_CODE_LENGTH = 12;
+export const VERIFY_CODE_LENGTH = 10;
 export const TRANSFER_CODE_LENGTH = 20;
 
 /** Removes white space and dashes and maps lookalike letters. The result may be invalid. */
@@ -19,6 +19,11 @@ export function normalizeCode(text: string): string {
 /** Shows a complete or partly typed code in groups of four: `XXXX-XXXX-XXXX`. */
 export function formatCode(text: string): string {
 	return normalizeCode(text).replace(/(.{4})(?=.)/g, '$1-');
+}
+
+/** Shows a complete or partly typed certificate code as `XXXXX-XXXXX`. */
+export function formatVerifyCode(text: string): string {
+	return normalizeCode(text).replace(/(.{5})(?=.)/g, '$1-');
 }
 
 function parseCode(text: string, length: number): string | null {

@@ -1,4 +1,6 @@
+export * from './amendments';
 export * from './ballots';
 export * from './documents';
 export * from './election';
+export * from './forgery';
 export * from './record';

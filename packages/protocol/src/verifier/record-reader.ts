@@ -16,6 +16,11 @@ import {
 /** The limit on a header or page. A `RecordSource` enforces it before parsing. */
 export const MAX_DOCUMENT_BYTE_LENGTH = 16 * 1024 * 1024;
 
+export function parseHeader(document: unknown): RecordHeader {
+	assertSupportedVersion(document, 'the header');
+	return parseDocument(HeaderSchema, document, 'the header');
+}
+
 function* parseItems<Item>(
 	schema: v.GenericSchema<unknown, Item>,
 	items: unknown[],
@@ -37,9 +42,7 @@ export class RecordReader {
 	) {}
 
 	async readHeader(): Promise<RecordHeader> {
-		const document = await this.fetchDocument('the header', () => this.source.readHeader());
-		assertSupportedVersion(document, 'the header');
-		return parseDocument(HeaderSchema, document, 'the header');
+		return parseHeader(await this.fetchDocument('the header', () => this.source.readHeader()));
 	}
 
 	async readCredentialHashes(pageIndex: number): Promise<string[]> {
