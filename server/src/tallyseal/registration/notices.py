@@ -1,12 +1,12 @@
-"""Queues notices to registrants."""
+"""Queues and withdraws notices to registrants."""
 
-from collections.abc import Mapping
+from collections.abc import Collection, Mapping
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import ColumnElement, select, update
 from sqlalchemy.orm import Session
 
 from tallyseal.elections.models import Election
-from tallyseal.notices.models import Notice, NoticeKind
+from tallyseal.notices.models import NEEDS_ATTENTION, Notice, NoticeKind, NoticeStatus
 from tallyseal.notices.queue import queue_notice, queue_notices
 from tallyseal.registration.models import Registrant, RegistrantStatus
 
@@ -64,3 +64,14 @@ def queue_roll_notices(
 def queue_credential_notices(session: Session, election: Election) -> int:
     """At Publish, queue the credentials of the voters who were added to the draft."""
     return queue_roll_notices(session, election, NoticeKind.CREDENTIAL)
+
+
+def withdraw_notices(
+    session: Session, registrant: Registrant, kinds: Collection[NoticeKind]
+) -> None:
+    """Cancel the registrant's queued notices of `kinds`, and resolve the undelivered ones."""
+    statement = update(Notice).where(Notice.registrant_id == registrant.id, Notice.kind.in_(kinds))
+    session.execute(
+        statement.where(Notice.status == NoticeStatus.QUEUED).values(status=NoticeStatus.CANCELLED)
+    )
+    session.execute(statement.where(NEEDS_ATTENTION).values(is_resolved=True))

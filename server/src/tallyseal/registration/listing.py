@@ -1,0 +1,75 @@
+"""The organiser's view of a roll. It never shows who has voted."""
+
+from sqlalchemy import func, select
+from sqlalchemy.orm import Session
+
+from tallyseal.access.dependencies import Actor
+from tallyseal.core.links import build_registration_url
+from tallyseal.core.paging import Page, PageRequest, build_search_condition, fetch_page
+from tallyseal.elections.models import Election
+from tallyseal.registration.match_hints import find_match_hints
+from tallyseal.registration.models import Registrant, RegistrantStatus
+from tallyseal.registration.schemas import LabelledAnswer, RegistrantItem, RollSummary
+
+
+def build_roll_summary(session: Session, election: Election) -> RollSummary:
+    rows = session.execute(
+        select(Registrant.status, func.count())
+        .filter_by(election_id=election.id)
+        .group_by(Registrant.status)
+    )
+    counts = dict.fromkeys(RegistrantStatus, 0) | dict(rows.all())
+    return RollSummary(
+        title=election.title,
+        state=election.state,
+        allow_self_registration=election.allow_self_registration,
+        registration_url=build_registration_url(election.id),
+        pending_count=counts[RegistrantStatus.PENDING],
+        approved_count=counts[RegistrantStatus.APPROVED],
+        rejected_count=counts[RegistrantStatus.REJECTED],
+        removed_count=counts[RegistrantStatus.REMOVED],
+    )
+
+
+def fetch_registrant_page(
+    session: Session,
+    actor: Actor,
+    election: Election,
+    status: RegistrantStatus,
+    search: str,
+    paging: PageRequest,
+) -> Page[RegistrantItem]:
+    statement = select(Registrant).where(
+        Registrant.election_id == election.id,
+        Registrant.status == status,
+        build_search_condition(
+            search, Registrant.name, Registrant.email, Registrant.membership_key
+        ),
+    )
+    page = fetch_page(
+        session,
+        statement,
+        paging,
+        order_by=[Registrant.position],
+        build_item=lambda row: build_registrant_item(election, row[0]),
+    )
+    if status is not RegistrantStatus.APPROVED:
+        hints = find_match_hints(session, actor.organisation_id, [item.id for item in page.items])
+        for item in page.items:
+            item.hints = hints[item.id]
+    return page
+
+
+def build_registrant_item(election: Election, registrant: Registrant) -> RegistrantItem:
+    return RegistrantItem(
+        id=registrant.id,
+        name=registrant.name,
+        email=registrant.email,
+        status=registrant.status,
+        answers=[
+            LabelledAnswer(label=field.label, value=answer)
+            for field in election.registration_fields
+            if (answer := registrant.answers.get(str(field.id)))
+        ],
+        hints=[],
+    )
