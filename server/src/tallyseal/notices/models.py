@@ -3,7 +3,7 @@ from enum import StrEnum, auto
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import BigInteger, ForeignKey, Identity, Index, func, text
+from sqlalchemy import BigInteger, Computed, ForeignKey, Identity, Index, func, text, true
 from sqlalchemy.orm import Mapped, mapped_column
 
 from tallyseal.core.inputs import Locale
@@ -54,15 +54,8 @@ class Notice(Base):
 
     __tablename__ = "notice"
     __table_args__ = (
-        Index(None, "election_id", "sequence"),
+        Index(None, "election_id", "needs_attention", "sequence"),
         Index(None, "batch_index", "sequence", postgresql_where=text("status = 'queued'")),
-        Index(
-            None,
-            "election_id",
-            "status",
-            "sequence",
-            postgresql_where=text("status IN ('bounced', 'failed')"),
-        ),
     )
 
     id: Mapped[UUID] = mapped_column(primary_key=True, server_default=func.gen_random_uuid())
@@ -96,14 +89,16 @@ class Notice(Base):
     is_resend: Mapped[bool] = mapped_column(server_default="false")
     # A bounce or failure that was resent or dismissed, and so raises no badge.
     is_resolved: Mapped[bool] = mapped_column(server_default="false")
+    needs_attention: Mapped[bool] = mapped_column(
+        Computed("status IN ('bounced', 'failed') AND NOT is_resolved", persisted=True)
+    )
     created_at: Mapped[CreatedAt]
     updated_at: Mapped[datetime] = mapped_column(
         server_default=func.clock_timestamp(), onupdate=func.clock_timestamp()
     )
 
 
-IS_UNDELIVERED = Notice.status.in_([NoticeStatus.BOUNCED, NoticeStatus.FAILED])
-NEEDS_ATTENTION = IS_UNDELIVERED & ~Notice.is_resolved
+NEEDS_ATTENTION = Notice.needs_attention == true()
 
 
 class MailPreferences(Base):
