@@ -284,6 +284,125 @@ const injectedRtkApi = api.injectEndpoints({
       query: () => ({ url: `/ready` }),
       providesTags: ["ServerData"],
     }),
+    submitDeliveryReport: build.mutation<
+      SubmitDeliveryReportApiResponse,
+      SubmitDeliveryReportApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/delivery-reports`,
+        method: "POST",
+        body: queryArg.body,
+      }),
+    }),
+    getDeliverySummary: build.query<
+      GetDeliverySummaryApiResponse,
+      GetDeliverySummaryApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/elections/${encodeURIComponent(String(queryArg.electionId))}/delivery-summary`,
+      }),
+      providesTags: ["ServerData"],
+    }),
+    listNotices: build.query<ListNoticesApiResponse, ListNoticesApiArg>({
+      query: (queryArg) => ({
+        url: `/elections/${encodeURIComponent(String(queryArg.electionId))}/notices`,
+        params: {
+          status: queryArg.status,
+          search: queryArg.search,
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+      providesTags: ["ServerData"],
+    }),
+    retryFailedNotices: build.mutation<
+      RetryFailedNoticesApiResponse,
+      RetryFailedNoticesApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/elections/${encodeURIComponent(String(queryArg.electionId))}/notices/retry`,
+        method: "POST",
+      }),
+    }),
+    getResendOptions: build.query<
+      GetResendOptionsApiResponse,
+      GetResendOptionsApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/elections/${encodeURIComponent(String(queryArg.electionId))}/notices/${encodeURIComponent(String(queryArg.noticeId))}/resend-options`,
+      }),
+      providesTags: ["ServerData"],
+    }),
+    resendNotice: build.mutation<ResendNoticeApiResponse, ResendNoticeApiArg>({
+      query: (queryArg) => ({
+        url: `/elections/${encodeURIComponent(String(queryArg.electionId))}/notices/${encodeURIComponent(String(queryArg.noticeId))}/resend`,
+        method: "POST",
+        body: queryArg.resendRequest,
+      }),
+    }),
+    dismissNotice: build.mutation<
+      DismissNoticeApiResponse,
+      DismissNoticeApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/elections/${encodeURIComponent(String(queryArg.electionId))}/notices/${encodeURIComponent(String(queryArg.noticeId))}/dismiss`,
+        method: "POST",
+      }),
+    }),
+    getMailPreferences: build.query<
+      GetMailPreferencesApiResponse,
+      GetMailPreferencesApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/elections/${encodeURIComponent(String(queryArg.electionId))}/mail-preferences`,
+      }),
+      providesTags: ["ServerData"],
+    }),
+    updateMailPreferences: build.mutation<
+      UpdateMailPreferencesApiResponse,
+      UpdateMailPreferencesApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/elections/${encodeURIComponent(String(queryArg.electionId))}/mail-preferences`,
+        method: "PUT",
+        body: queryArg.mailPreferencesBody,
+      }),
+    }),
+    sendTestNotice: build.mutation<
+      SendTestNoticeApiResponse,
+      SendTestNoticeApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/elections/${encodeURIComponent(String(queryArg.electionId))}/test-notices`,
+        method: "POST",
+        body: queryArg.testNoticeRequest,
+      }),
+    }),
+    getReminders: build.query<GetRemindersApiResponse, GetRemindersApiArg>({
+      query: (queryArg) => ({
+        url: `/elections/${encodeURIComponent(String(queryArg.electionId))}/reminders`,
+      }),
+      providesTags: ["ServerData"],
+    }),
+    createReminder: build.mutation<
+      CreateReminderApiResponse,
+      CreateReminderApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/elections/${encodeURIComponent(String(queryArg.electionId))}/reminders`,
+        method: "POST",
+        body: queryArg.reminderRequest,
+      }),
+    }),
+    cancelReminder: build.mutation<
+      CancelReminderApiResponse,
+      CancelReminderApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/elections/${encodeURIComponent(String(queryArg.electionId))}/reminders/${encodeURIComponent(String(queryArg.reminderId))}`,
+        method: "DELETE",
+      }),
+    }),
     getDraft: build.query<GetDraftApiResponse, GetDraftApiArg>({
       query: (queryArg) => ({
         url: `/elections/${encodeURIComponent(String(queryArg.electionId))}/draft`,
@@ -483,6 +602,124 @@ const injectedRtkApi = api.injectEndpoints({
         url: `/elections/${encodeURIComponent(String(queryArg.electionId))}/record/download`,
       }),
       providesTags: ["ServerData"],
+    }),
+    getRegistrationForm: build.query<
+      GetRegistrationFormApiResponse,
+      GetRegistrationFormApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/elections/${encodeURIComponent(String(queryArg.electionId))}/registration-form`,
+      }),
+      providesTags: ["ServerData"],
+    }),
+    registerVoter: build.mutation<
+      RegisterVoterApiResponse,
+      RegisterVoterApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/elections/${encodeURIComponent(String(queryArg.electionId))}/registrants`,
+        method: "POST",
+        body: queryArg.registrationRequest,
+      }),
+    }),
+    listRegistrants: build.query<
+      ListRegistrantsApiResponse,
+      ListRegistrantsApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/elections/${encodeURIComponent(String(queryArg.electionId))}/registrants`,
+        params: {
+          status: queryArg.status,
+          search: queryArg.search,
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+      providesTags: ["ServerData"],
+    }),
+    requestLostCode: build.mutation<
+      RequestLostCodeApiResponse,
+      RequestLostCodeApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/lost-code-requests`,
+        method: "POST",
+        body: queryArg.lostCodeRequest,
+      }),
+    }),
+    confirmNewCode: build.mutation<
+      ConfirmNewCodeApiResponse,
+      ConfirmNewCodeApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/lost-code-confirmations`,
+        method: "POST",
+        body: queryArg.newCodeConfirmation,
+      }),
+    }),
+    getRollSummary: build.query<
+      GetRollSummaryApiResponse,
+      GetRollSummaryApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/elections/${encodeURIComponent(String(queryArg.electionId))}/roll-summary`,
+      }),
+      providesTags: ["ServerData"],
+    }),
+    updateSelfRegistration: build.mutation<
+      UpdateSelfRegistrationApiResponse,
+      UpdateSelfRegistrationApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/elections/${encodeURIComponent(String(queryArg.electionId))}/self-registration`,
+        method: "PUT",
+        body: queryArg.selfRegistrationUpdate,
+      }),
+    }),
+    approveAllRegistrants: build.mutation<
+      ApproveAllRegistrantsApiResponse,
+      ApproveAllRegistrantsApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/elections/${encodeURIComponent(String(queryArg.electionId))}/registrants/approve`,
+        method: "POST",
+        body: queryArg.bulkReviewRequest,
+      }),
+    }),
+    rejectAllRegistrants: build.mutation<
+      RejectAllRegistrantsApiResponse,
+      RejectAllRegistrantsApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/elections/${encodeURIComponent(String(queryArg.electionId))}/registrants/reject`,
+        method: "POST",
+        body: queryArg.bulkReviewRequest,
+      }),
+    }),
+    approveRegistrant: build.mutation<
+      ApproveRegistrantApiResponse,
+      ApproveRegistrantApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/elections/${encodeURIComponent(String(queryArg.electionId))}/registrants/${encodeURIComponent(String(queryArg.registrantId))}/approve`,
+        method: "POST",
+      }),
+    }),
+    rejectRegistrant: build.mutation<
+      RejectRegistrantApiResponse,
+      RejectRegistrantApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/elections/${encodeURIComponent(String(queryArg.electionId))}/registrants/${encodeURIComponent(String(queryArg.registrantId))}/reject`,
+        method: "POST",
+      }),
+    }),
+    removeVoter: build.mutation<RemoveVoterApiResponse, RemoveVoterApiArg>({
+      query: (queryArg) => ({
+        url: `/elections/${encodeURIComponent(String(queryArg.electionId))}/registrants/${encodeURIComponent(String(queryArg.registrantId))}/remove`,
+        method: "POST",
+        body: queryArg.removalRequest,
+      }),
     }),
     listParticipants: build.query<
       ListParticipantsApiResponse,
@@ -741,6 +978,78 @@ export type GetHealthApiArg = void;
 export type GetReadinessApiResponse =
   /** status 200 Successful Response */ Readiness;
 export type GetReadinessApiArg = void;
+export type SubmitDeliveryReportApiResponse = unknown;
+export type SubmitDeliveryReportApiArg = {
+  body: string;
+};
+export type GetDeliverySummaryApiResponse =
+  /** status 200 Successful Response */ DeliverySummary;
+export type GetDeliverySummaryApiArg = {
+  electionId: string;
+};
+export type ListNoticesApiResponse =
+  /** status 200 Successful Response */ PageNoticeItem;
+export type ListNoticesApiArg = {
+  electionId: string;
+  status?: NoticeStatus | null;
+  search?: string;
+  cursor?: string | null;
+  limit?: number;
+};
+export type RetryFailedNoticesApiResponse =
+  /** status 200 Successful Response */ RetryResult;
+export type RetryFailedNoticesApiArg = {
+  electionId: string;
+};
+export type GetResendOptionsApiResponse =
+  /** status 200 Successful Response */ ResendOptions;
+export type GetResendOptionsApiArg = {
+  noticeId: string;
+  electionId: string;
+};
+export type ResendNoticeApiResponse = unknown;
+export type ResendNoticeApiArg = {
+  noticeId: string;
+  electionId: string;
+  resendRequest: ResendRequest;
+};
+export type DismissNoticeApiResponse = unknown;
+export type DismissNoticeApiArg = {
+  noticeId: string;
+  electionId: string;
+};
+export type GetMailPreferencesApiResponse =
+  /** status 200 Successful Response */ MailPreferencesBody;
+export type GetMailPreferencesApiArg = {
+  electionId: string;
+};
+export type UpdateMailPreferencesApiResponse = unknown;
+export type UpdateMailPreferencesApiArg = {
+  electionId: string;
+  mailPreferencesBody: MailPreferencesBody;
+};
+export type SendTestNoticeApiResponse =
+  /** status 200 Successful Response */ TestNoticeResult;
+export type SendTestNoticeApiArg = {
+  electionId: string;
+  testNoticeRequest: TestNoticeRequest;
+};
+export type GetRemindersApiResponse =
+  /** status 200 Successful Response */ ReminderOverview;
+export type GetRemindersApiArg = {
+  electionId: string;
+};
+export type CreateReminderApiResponse =
+  /** status 201 Successful Response */ ReminderItem;
+export type CreateReminderApiArg = {
+  electionId: string;
+  reminderRequest: ReminderRequest;
+};
+export type CancelReminderApiResponse = unknown;
+export type CancelReminderApiArg = {
+  reminderId: string;
+  electionId: string;
+};
 export type GetDraftApiResponse =
   /** status 200 Successful Response */ SavedDraft;
 export type GetDraftApiArg = {
@@ -867,6 +1176,72 @@ export type DownloadRecordApiResponse = unknown;
 export type DownloadRecordApiArg = {
   electionId: string;
 };
+export type GetRegistrationFormApiResponse =
+  /** status 200 Successful Response */ RegistrationForm;
+export type GetRegistrationFormApiArg = {
+  electionId: string;
+};
+export type RegisterVoterApiResponse = unknown;
+export type RegisterVoterApiArg = {
+  electionId: string;
+  registrationRequest: RegistrationRequest;
+};
+export type ListRegistrantsApiResponse =
+  /** status 200 Successful Response */ PageRegistrantItem;
+export type ListRegistrantsApiArg = {
+  electionId: string;
+  status?: RegistrantStatus;
+  search?: string;
+  cursor?: string | null;
+  limit?: number;
+};
+export type RequestLostCodeApiResponse = unknown;
+export type RequestLostCodeApiArg = {
+  lostCodeRequest: LostCodeRequest;
+};
+export type ConfirmNewCodeApiResponse =
+  /** status 200 Successful Response */ NewCodeResult;
+export type ConfirmNewCodeApiArg = {
+  newCodeConfirmation: NewCodeConfirmation;
+};
+export type GetRollSummaryApiResponse =
+  /** status 200 Successful Response */ RollSummary;
+export type GetRollSummaryApiArg = {
+  electionId: string;
+};
+export type UpdateSelfRegistrationApiResponse = unknown;
+export type UpdateSelfRegistrationApiArg = {
+  electionId: string;
+  selfRegistrationUpdate: SelfRegistrationUpdate;
+};
+export type ApproveAllRegistrantsApiResponse =
+  /** status 200 Successful Response */ ReviewResult;
+export type ApproveAllRegistrantsApiArg = {
+  electionId: string;
+  bulkReviewRequest: BulkReviewRequest;
+};
+export type RejectAllRegistrantsApiResponse =
+  /** status 200 Successful Response */ ReviewResult;
+export type RejectAllRegistrantsApiArg = {
+  electionId: string;
+  bulkReviewRequest: BulkReviewRequest;
+};
+export type ApproveRegistrantApiResponse = unknown;
+export type ApproveRegistrantApiArg = {
+  registrantId: string;
+  electionId: string;
+};
+export type RejectRegistrantApiResponse = unknown;
+export type RejectRegistrantApiArg = {
+  registrantId: string;
+  electionId: string;
+};
+export type RemoveVoterApiResponse = unknown;
+export type RemoveVoterApiArg = {
+  registrantId: string;
+  electionId: string;
+  removalRequest: RemovalRequest;
+};
 export type ListParticipantsApiResponse =
   /** status 200 Successful Response */ PageParticipant;
 export type ListParticipantsApiArg = {
@@ -931,8 +1306,12 @@ export type PendingSignUp = {
   signUpToken: string;
 };
 export type ErrorCode =
+  | "address_in_use"
+  | "address_not_editable"
   | "already_in_organisation"
   | "already_on_team"
+  | "already_registered"
+  | "already_reviewed"
   | "already_voted"
   | "board_key_not_ready"
   | "body_too_large"
@@ -970,16 +1349,21 @@ export type ErrorCode =
   | "method_not_allowed"
   | "motion_rule_invalid"
   | "motion_text_missing"
+  | "new_code_link_invalid"
   | "no_tie"
+  | "not_a_number"
   | "not_amendable"
   | "not_authenticated"
   | "not_found"
+  | "not_on_roll"
+  | "notice_not_resendable"
   | "offer_already_decided"
   | "office_missing"
   | "office_needs_candidates"
   | "office_title_missing"
   | "open_time_missing"
   | "partial_decryption_repeated"
+  | "pattern_mismatch"
   | "poll_already_answered"
   | "poll_close_time_passed"
   | "poll_closed"
@@ -987,9 +1371,22 @@ export type ErrorCode =
   | "quorum_invalid"
   | "rate_limited"
   | "record_not_published"
+  | "reminder_already_sent"
+  | "reminder_before_publish"
+  | "reminder_limit_reached"
+  | "reminder_time_after_close"
+  | "reminder_time_nonexistent"
+  | "reminder_time_passed"
+  | "report_malformed"
+  | "report_not_authorised"
+  | "report_unmatched"
   | "required"
+  | "resend_limit_reached"
   | "results_already_opened"
   | "results_not_ready"
+  | "roll_final"
+  | "roll_full"
+  | "self_registration_off"
   | "service_unavailable"
   | "sign_in_failed"
   | "tie_already_settled"
@@ -1308,6 +1705,111 @@ export type Readiness = {
   status: "ok";
   isRedisAvailable: boolean;
 };
+export type NoticeCounts = {
+  queued: number;
+  sent: number;
+  delivered: number;
+  bounced: number;
+  failed: number;
+  cancelled: number;
+};
+export type CredentialChangeCounts = {
+  resend: number;
+  addressChange: number;
+  lostCode: number;
+};
+export type DeliverySummary = {
+  title: string;
+  state: ElectionState;
+  timeZone: string;
+  noticeCounts: NoticeCounts;
+  retryableCount: number;
+  credentialChanges: CredentialChangeCounts;
+};
+export type NoticeKind =
+  | "email_verification"
+  | "account_exists"
+  | "password_reset"
+  | "password_changed"
+  | "invite"
+  | "credential"
+  | "rejection"
+  | "removal"
+  | "reminder"
+  | "result"
+  | "address_change"
+  | "lost_code"
+  | "board_reminder"
+  | "ceremony"
+  | "write_in_alert"
+  | "amendment"
+  | "test";
+export type NoticeStatus =
+  "queued" | "sent" | "delivered" | "bounced" | "failed" | "cancelled";
+export type FailureReason =
+  | "address_not_found"
+  | "mailbox_full"
+  | "refused"
+  | "deferred"
+  | "server_unreachable"
+  | "internal_error";
+export type NoticeItem = {
+  id: string;
+  kind: NoticeKind;
+  recipient: string;
+  recipientName: string;
+  status: NoticeStatus;
+  failureReason: FailureReason | null;
+  needsAttention: boolean;
+  updatedAt: string;
+};
+export type PageNoticeItem = {
+  items: NoticeItem[];
+  nextCursor: string | null;
+};
+export type RetryResult = {
+  count: number;
+};
+export type ResendOptions = {
+  /** The recipient's current address */
+  email: string;
+  canResend: boolean;
+  canChangeAddress: boolean;
+  remainingResendCount: number;
+};
+export type ResendRequest = {
+  email?: string | null;
+};
+export type MailPreferencesBody = {
+  replyTo: string;
+  credentialMessage: string;
+};
+export type TestNoticeResult = {
+  email: string;
+};
+export type TestNoticeRequest = {
+  kind: "credential" | "reminder";
+  message: string;
+};
+export type ReminderItem = {
+  id: string;
+  message: string;
+  sendAt: string;
+  /** Null while it is scheduled */
+  recipientCount: number | null;
+};
+export type ReminderOverview = {
+  title: string;
+  state: ElectionState;
+  timeZone: string;
+  voterCount: number;
+  reminders: ReminderItem[];
+};
+export type ReminderRequest = {
+  message: string;
+  /** In the election's time zone; null sends now */
+  localSendAt?: string | null;
+};
 export type Quorum = {
   kind: "count" | "percentage";
   value: number;
@@ -1576,6 +2078,97 @@ export type ProofsPage = {
   pageIndex: number;
   proofs: string[];
 };
+export type RegistrationFormField = {
+  id: string;
+  label: string;
+  type: RegistrationFieldType;
+  required: boolean;
+  choices: string[];
+};
+export type RegistrationForm = {
+  title: string;
+  organisationName: string;
+  state: ElectionState;
+  timeZone: string;
+  opensAt: string;
+  closesAt: string;
+  allowSelfRegistration: boolean;
+  fields: RegistrationFormField[];
+};
+export type RegistrationRequest = {
+  name: string;
+  email: string;
+  locale?: Locale | null;
+  /** By field id */
+  answers: {
+    [key: string]: string;
+  };
+};
+export type RegistrantStatus = "pending" | "approved" | "rejected" | "removed";
+export type LabelledAnswer = {
+  label: string;
+  value: string;
+};
+export type MatchKind =
+  | "address_matches_member"
+  | "number_matches_member"
+  | "number_matches_other_member"
+  | "number_matches_registrant"
+  | "member_already_on_roll"
+  | "no_member_matches";
+export type MatchHint = {
+  kind: MatchKind;
+  /** The matching member or registrant */
+  name: string | null;
+};
+export type RegistrantItem = {
+  id: string;
+  name: string;
+  email: string;
+  status: RegistrantStatus;
+  answers: LabelledAnswer[];
+  hints: MatchHint[];
+};
+export type PageRegistrantItem = {
+  items: RegistrantItem[];
+  nextCursor: string | null;
+};
+export type LostCodeRequest = {
+  email: string;
+};
+export type NewCodeResult = {
+  electionTitle: string;
+  email: string;
+};
+export type NewCodeConfirmation = {
+  token: string;
+};
+export type RollSummary = {
+  title: string;
+  state: ElectionState;
+  allowSelfRegistration: boolean;
+  registrationUrl: string;
+  registrantCount: number;
+  pendingCount: number;
+  approvedCount: number;
+  rejectedCount: number;
+  removedCount: number;
+};
+export type SelfRegistrationUpdate = {
+  isAllowed: boolean;
+};
+export type ReviewResult = {
+  count: number;
+};
+export type BulkReviewRequest = {
+  /** From the roll summary that the organiser was shown. Whoever registered after that summary is left pending. */
+  registrantCount: number;
+};
+export type RemovalReason =
+  "not_eligible" | "duplicate" | "added_by_mistake" | "own_request";
+export type RemovalRequest = {
+  reason: RemovalReason;
+};
 export type Participant = {
   id: string;
   name: string;
@@ -1704,6 +2297,24 @@ export const {
   useLazyGetHealthQuery,
   useGetReadinessQuery,
   useLazyGetReadinessQuery,
+  useSubmitDeliveryReportMutation,
+  useGetDeliverySummaryQuery,
+  useLazyGetDeliverySummaryQuery,
+  useListNoticesQuery,
+  useLazyListNoticesQuery,
+  useRetryFailedNoticesMutation,
+  useGetResendOptionsQuery,
+  useLazyGetResendOptionsQuery,
+  useResendNoticeMutation,
+  useDismissNoticeMutation,
+  useGetMailPreferencesQuery,
+  useLazyGetMailPreferencesQuery,
+  useUpdateMailPreferencesMutation,
+  useSendTestNoticeMutation,
+  useGetRemindersQuery,
+  useLazyGetRemindersQuery,
+  useCreateReminderMutation,
+  useCancelReminderMutation,
   useGetDraftQuery,
   useLazyGetDraftQuery,
   useSaveDraftMutation,
@@ -1743,6 +2354,21 @@ export const {
   useLazyGetProofsPageQuery,
   useDownloadRecordQuery,
   useLazyDownloadRecordQuery,
+  useGetRegistrationFormQuery,
+  useLazyGetRegistrationFormQuery,
+  useRegisterVoterMutation,
+  useListRegistrantsQuery,
+  useLazyListRegistrantsQuery,
+  useRequestLostCodeMutation,
+  useConfirmNewCodeMutation,
+  useGetRollSummaryQuery,
+  useLazyGetRollSummaryQuery,
+  useUpdateSelfRegistrationMutation,
+  useApproveAllRegistrantsMutation,
+  useRejectAllRegistrantsMutation,
+  useApproveRegistrantMutation,
+  useRejectRegistrantMutation,
+  useRemoveVoterMutation,
   useListParticipantsQuery,
   useLazyListParticipantsQuery,
   useExportParticipantsQuery,

@@ -1,31 +1,24 @@
 """Voting credentials: 12 symbols of Crockford base32, stored only as a keyed hash."""
 
 import hmac
-import re
-import secrets
 
 from sqlalchemy import ColumnElement, func
 
 from tallyseal.core.settings import get_settings
+from tallyseal.protocol.codes import generate_code, normalize_code, split_into_groups
 
-ALPHABET = "0123456789ABCDEFGHJKMNPQRSTVWXYZ"
-GROUP_COUNT = 3
+SYMBOL_COUNT = 12
 GROUP_LENGTH = 4
-
-_SEPARATORS = re.compile(r"[\s\u2010-\u2015\u2212-]")
-_CONFUSABLE_SYMBOLS = str.maketrans("OIL", "011")
 
 
 def generate_credential() -> str:
     """Return a random credential as `XXXX-XXXX-XXXX`."""
-    return "-".join(
-        "".join(secrets.choice(ALPHABET) for _ in range(GROUP_LENGTH)) for _ in range(GROUP_COUNT)
-    )
+    return "-".join(split_into_groups(generate_code(SYMBOL_COUNT), GROUP_LENGTH))
 
 
 def hash_credential(code: str) -> str:
     """Return HMAC-SHA-256 in hex. Ignores case, spaces and dashes; reads O as 0, I and L as 1."""
-    symbols = _SEPARATORS.sub("", code).upper().translate(_CONFUSABLE_SYMBOLS)
+    symbols = normalize_code(code)
     secret = get_settings().credential_secret.get_secret_value().encode()
     return hmac.digest(secret, symbols.encode(errors="replace"), "sha256").hex()
 

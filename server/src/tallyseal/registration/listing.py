@@ -24,6 +24,7 @@ def build_roll_summary(session: Session, election: Election) -> RollSummary:
         state=election.state,
         allow_self_registration=election.allow_self_registration,
         registration_url=build_registration_url(election.id),
+        registrant_count=sum(counts.values()),
         pending_count=counts[RegistrantStatus.PENDING],
         approved_count=counts[RegistrantStatus.APPROVED],
         rejected_count=counts[RegistrantStatus.REJECTED],

@@ -2,11 +2,12 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, exists, func, insert, literal, select
+from sqlalchemy import ColumnElement, Select, exists, func, insert, literal, select, update
 from sqlalchemy.orm import Session
 
 from tallyseal.access.dependencies import Actor
 from tallyseal.directory.models import Member
+from tallyseal.elections.models import Election
 from tallyseal.registration.audit_actions import RegistrationAction
 from tallyseal.registration.credentials import build_placeholder_hash
 from tallyseal.registration.models import Registrant, RegistrantStatus
@@ -46,8 +47,7 @@ def add_voters(
         )
     )
 
-    has_eligible_address = Registrant.email.in_(select(Member.email).where(is_eligible))
-    added_count = approve_matching(session, election, IS_PENDING & has_eligible_address)
+    added_count = approve_pending_members(session, election, is_eligible)
 
     first_index = get_next_roll_index(session, election.id)
     is_new = is_eligible & ~has_registrant(election.id, Registrant.email == Member.email)
@@ -61,6 +61,21 @@ def add_voters(
 
 def has_registrant(election_id: UUID, condition: ColumnElement[bool]) -> ColumnElement[bool]:
     return exists().where(Registrant.election_id == election_id, condition).correlate(Member)
+
+
+def approve_pending_members(
+    session: Session, election: Election, condition: ColumnElement[bool]
+) -> int:
+    """Link pending registrants to the members that meet `condition`, by address, and approve them."""
+    members = select(Member.id, Member.email).where(condition).subquery()
+    session.connection().execute(
+        update(Registrant)
+        .where(
+            Registrant.election_id == election.id, IS_PENDING, Registrant.email == members.c.email
+        )
+        .values(member_id=members.c.id)
+    )
+    return approve_matching(session, election, IS_PENDING & Registrant.member_id.is_not(None))
 
 
 def insert_voters(

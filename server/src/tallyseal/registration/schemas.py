@@ -79,6 +79,7 @@ class RollSummary(ResponseSchema):
     state: ElectionState
     allow_self_registration: bool
     registration_url: str
+    registrant_count: int
     pending_count: int
     approved_count: int
     rejected_count: int
@@ -91,7 +92,7 @@ class BulkReviewRequest(RequestSchema):
         Field(
             ge=0,
             le=MAX_REGISTRANT_COUNT,
-            description="The sum of the counts in the summary that the organiser was shown. "
+            description="From the roll summary that the organiser was shown. "
             "Whoever registered after that summary is left pending.",
         ),
     ]

@@ -562,6 +562,39 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "reminder",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("organisation_id", sa.Uuid(), nullable=False),
+        sa.Column("election_id", sa.Uuid(), nullable=False),
+        sa.Column("message", sa.Text(), nullable=False),
+        sa.Column("send_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("recipient_count", sa.Integer(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["election_id"],
+            ["election.id"],
+            name=op.f("fk_reminder_election_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["organisation_id"],
+            ["organisation.id"],
+            name=op.f("fk_reminder_organisation_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_reminder")),
+    )
+    op.create_index(op.f("ix_reminder_election_id"), "reminder", ["election_id"], unique=False)
+    op.create_index(
+        op.f("ix_reminder_organisation_id"), "reminder", ["organisation_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_reminder_send_at"),
+        "reminder",
+        ["send_at"],
+        unique=False,
+        postgresql_where=sa.text("recipient_count IS NULL"),
+    )
+    op.create_table(
         "server_key",
         sa.Column("election_id", sa.Uuid(), nullable=False),
         sa.Column("encrypted_private_key", sa.LargeBinary(), nullable=False),
@@ -883,6 +916,12 @@ def upgrade() -> None:
         sa.Column("is_resend", sa.Boolean(), server_default="false", nullable=False),
         sa.Column("is_resolved", sa.Boolean(), server_default="false", nullable=False),
         sa.Column(
+            "needs_attention",
+            sa.Boolean(),
+            sa.Computed("status IN ('bounced', 'failed') AND NOT is_resolved", persisted=True),
+            nullable=False,
+        ),
+        sa.Column(
             "created_at",
             sa.DateTime(timezone=True),
             server_default=sa.text("clock_timestamp()"),
@@ -923,14 +962,10 @@ def upgrade() -> None:
         postgresql_where=sa.text("status = 'queued'"),
     )
     op.create_index(
-        op.f("ix_notice_election_id_sequence"), "notice", ["election_id", "sequence"], unique=False
-    )
-    op.create_index(
-        op.f("ix_notice_election_id_status_sequence"),
+        op.f("ix_notice_election_id_needs_attention_sequence"),
         "notice",
-        ["election_id", "status", "sequence"],
+        ["election_id", "needs_attention", "sequence"],
         unique=False,
-        postgresql_where=sa.text("status IN ('bounced', 'failed')"),
     )
     op.create_index(op.f("ix_notice_organisation_id"), "notice", ["organisation_id"], unique=False)
     op.create_index(op.f("ix_notice_registrant_id"), "notice", ["registrant_id"], unique=False)
