@@ -1,0 +1,52 @@
+import socket
+import subprocess
+import sys
+from concurrent.futures import ThreadPoolExecutor
+from contextlib import contextmanager
+
+import httpx2
+from sqlalchemy import select, text
+
+from tallyseal.participation.bitmap import read_voted_bits
+from tallyseal.voting.models import Ballot
+from tests.participation.locks import wait_until_blocked
+from tests.registration.factories import create_voter
+from tests.voting.factories import build_cast_body, create_open_election, post_ballot
+
+
+@contextmanager
+def run_api_process():
+    with socket.create_server(("127.0.0.1", 0)) as listener:
+        base_url = f"http://127.0.0.1:{listener.getsockname()[1]}"
+        command = [sys.executable, "-m", "uvicorn", "--factory", "tallyseal.app:create_app"]
+        process = subprocess.Popen(
+            [*command, f"--fd={listener.fileno()}"], pass_fds=[listener.fileno()]
+        )
+    try:
+        with httpx2.Client(base_url=base_url, timeout=60, trust_env=False) as http_client:
+            yield process, http_client
+    finally:
+        process.kill()
+        process.wait()
+
+
+def test_server_killed_between_the_bit_and_the_ballot_loses_no_vote(client, session):
+    election = create_open_election(session)
+    bodies = [build_cast_body(election, create_voter(session, election)[1]) for _ in range(8)]
+
+    with run_api_process() as (process, http_client), ThreadPoolExecutor(5) as executor:
+        receipts = [post_ballot(http_client, election, body).json() for body in bodies[:3]]
+        # The next cast sets its bit and then waits here; the others wait behind it.
+        session.execute(text("LOCK TABLE ballot IN SHARE MODE"))
+        for body in bodies[3:]:
+            executor.submit(post_ballot, http_client, election, body)
+        wait_until_blocked(5)
+        process.kill()
+        process.wait()
+        session.rollback()
+
+    bits = read_voted_bits(session, election.id)
+    assert [bits.has_voted(index) for index in range(8)] == [True] * 3 + [False] * 5
+    stored_hashes = set(session.scalars(select(Ballot.receipt_hash)))
+    assert stored_hashes == {receipt["receiptHash"] for receipt in receipts}
+    assert [post_ballot(client, election, body).status_code for body in bodies[3:]] == [201] * 5
