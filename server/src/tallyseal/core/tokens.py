@@ -10,8 +10,6 @@ from pydantic import StringConstraints
 
 from tallyseal.core.settings import get_settings
 
-_ALGORITHM = "HS256"
-
 Token = Annotated[str, StringConstraints(max_length=1024)]
 
 
@@ -22,6 +20,10 @@ class TokenClaims:
     version: str
 
 
+def _load_key() -> jwt.Key:
+    return jwt.Key.from_secret(get_settings().session_secret.get_secret_value(), "HS256")
+
+
 def encode_token(purpose: str, claims: TokenClaims, lifetime: timedelta) -> str:
     payload = {
         "aud": purpose,
@@ -29,14 +31,13 @@ def encode_token(purpose: str, claims: TokenClaims, lifetime: timedelta) -> str:
         "ver": claims.version,
         "exp": datetime.now(UTC) + lifetime,
     }
-    return jwt.encode(payload, get_settings().session_secret.get_secret_value(), _ALGORITHM)
+    return jwt.encode(payload, _load_key())
 
 
 def decode_token(purpose: str, token: str) -> TokenClaims | None:
     """Return None if `token` is malformed, forged, expired or made for another purpose."""
-    secret = get_settings().session_secret.get_secret_value()
     try:
-        payload = jwt.decode(token, secret, [_ALGORITHM], audience=purpose)
+        payload = jwt.decode(token, _load_key(), audience=purpose)
     except jwt.InvalidTokenError:
         return None
     return TokenClaims(UUID(payload["sub"]), payload["ver"])

@@ -1,3 +1,77 @@
-export function WelcomeScreen(): null {
-	return null;
+import { LANGUAGE_NAMES } from '@tallyseal/i18n';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import {
+	Button,
+	ListRow,
+	RowGroup,
+	Screen,
+	SealMark,
+	Section,
+	Stack,
+	Text,
+} from '../../components';
+import { useLanguage } from '../../hooks';
+import { useRootNavigation } from '../../navigation/use-root-navigation';
+import { SPACING } from '../../theme';
+import { LanguageSheet } from './LanguageSheet';
+
+export function WelcomeScreen(): ReactElement {
+	const { t } = useTranslation('account');
+	const navigation = useRootNavigation();
+	const languageName = LANGUAGE_NAMES[useLanguage()];
+	const [isLanguageSheetOpen, setIsLanguageSheetOpen] = useState(false);
+	return (
+		<Screen
+			leading="none"
+			offlineNotice={false}
+			actions={
+				<Button
+					variant="tonal"
+					icon="globe"
+					trailingIcon="chevron-down"
+					label={languageName}
+					aria-label={t('welcome.language', { language: languageName })}
+					onPress={() => setIsLanguageSheetOpen(true)}
+					style={styles.languageButton}
+				/>
+			}
+			hero={
+				<Stack align="center" gap="sm" style={styles.hero}>
+					<SealMark halo size={190} />
+					<Text role="heading" variant="display" align="center">
+						{t('welcome.appName')}
+					</Text>
+					<Text color="textSecondary" align="center" style={styles.tagline}>
+						{t('welcome.tagline')}
+					</Text>
+				</Stack>
+			}
+		>
+			<Section title={t('welcome.teamHeading')}>
+				<RowGroup>
+					<ListRow
+						icon="arrow-right-to-bracket"
+						title={t('signIn.title')}
+						subtitle={t('welcome.signInHint')}
+						onPress={() => navigation.navigate('SignIn')}
+					/>
+					<ListRow
+						icon="user-plus"
+						title={t('signUp.title')}
+						subtitle={t('welcome.signUpHint')}
+						onPress={() => navigation.navigate('SignUp')}
+					/>
+				</RowGroup>
+			</Section>
+			<LanguageSheet visible={isLanguageSheetOpen} onClose={() => setIsLanguageSheetOpen(false)} />
+		</Screen>
+	);
 }
+
+const styles = StyleSheet.create({
+	languageButton: { marginRight: SPACING.sm },
+	hero: { paddingBottom: SPACING.xl },
+	tagline: { fontSize: 20, lineHeight: 28 },
+});

@@ -1,8 +1,47 @@
 import type { RouteTable } from '../../navigation/route-table';
-import { WelcomeScreen } from './WelcomeScreen';
+import { AccountScreen } from './AccountScreen';
+import { ChangeNameScreen } from './ChangeNameScreen';
+import { ChangePasswordScreen } from './ChangePasswordScreen';
+import { ConfirmEmailScreen } from './ConfirmEmailScreen';
+import { ForgotPasswordScreen } from './ForgotPasswordScreen';
+import { InviteScreen } from './InviteScreen';
+import { OrganisationFormScreen } from './OrganisationFormScreen';
+import { ResetPasswordScreen } from './ResetPasswordScreen';
+import { SignInScreen } from './SignInScreen';
+import { SignUpScreen } from './SignUpScreen';
+import { StartScreen } from './StartScreen';
+import { TeamScreen } from './TeamScreen';
+import { VerifyEmailScreen } from './VerifyEmailScreen';
 
-export type AccountParamList = { Welcome: undefined };
+export type AccountParamList = {
+	Welcome: undefined;
+	SignUp: undefined;
+	VerifyEmail: { email: string };
+	ConfirmEmail: { token: string };
+	SignIn: { email: string } | undefined;
+	ForgotPassword: { email: string } | undefined;
+	ResetPassword: { token: string };
+	Account: undefined;
+	ChangeName: undefined;
+	ChangePassword: undefined;
+	OrganisationForm: undefined;
+	Team: undefined;
+	Invite: undefined;
+};
 
 export const accountRoutes: RouteTable<AccountParamList> = {
-	Welcome: { component: WelcomeScreen, access: 'signedOut' },
+	Welcome: { component: StartScreen, access: 'signedOut' },
+	SignUp: { component: SignUpScreen, access: 'signedOut' },
+	VerifyEmail: { component: VerifyEmailScreen, access: 'signedOut' },
+	ConfirmEmail: { component: ConfirmEmailScreen, access: 'public' },
+	SignIn: { component: SignInScreen, access: 'signedOut' },
+	ForgotPassword: { component: ForgotPasswordScreen, access: 'signedOut' },
+	ResetPassword: { component: ResetPasswordScreen, access: 'public' },
+	// Not `signedIn`, because an account in no organisation uses these too.
+	Account: { component: AccountScreen, access: 'public' },
+	ChangeName: { component: ChangeNameScreen, access: 'public' },
+	ChangePassword: { component: ChangePasswordScreen, access: 'public' },
+	OrganisationForm: { component: OrganisationFormScreen, access: 'public' },
+	Team: { component: TeamScreen, access: 'signedIn' },
+	Invite: { component: InviteScreen, access: 'signedIn' },
 };

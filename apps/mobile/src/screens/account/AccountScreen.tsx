@@ -1,0 +1,119 @@
+import { useUpdateAccountMutation } from '@tallyseal/api';
+import { LANGUAGE_NAMES } from '@tallyseal/i18n';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+	Avatar,
+	Badge,
+	Card,
+	ErrorBanner,
+	ListRow,
+	Row,
+	RowGroup,
+	Screen,
+	Section,
+	Stack,
+	Text,
+	useConfirm,
+} from '../../components';
+import { useLanguage } from '../../hooks';
+import type { ScreenProps } from '../../navigation/types';
+import { useAppDispatch, useAppSelector } from '../../store';
+import { selectAccount } from '../../store/session-slice';
+import { LanguageSheet } from './LanguageSheet';
+import { signOut } from './session-thunks';
+
+export function AccountScreen({ navigation }: ScreenProps<'Account'>): ReactElement | null {
+	const { t } = useTranslation('account');
+	const dispatch = useAppDispatch();
+	const confirm = useConfirm();
+	const language = useLanguage();
+	const account = useAppSelector(selectAccount);
+	const [updateAccount, languageUpdate] = useUpdateAccountMutation();
+	const [isLanguageSheetOpen, setIsLanguageSheetOpen] = useState(false);
+	if (account === null) {
+		return null;
+	}
+
+	const confirmSignOut = async (): Promise<void> => {
+		const isConfirmed = await confirm({
+			title: t('account.signOutTitle'),
+			message: t('account.signOutMessage'),
+			confirmLabel: t('account.signOut'),
+		});
+		if (isConfirmed) {
+			navigation.popToTop();
+			await dispatch(signOut());
+		}
+	};
+
+	return (
+		<Screen title={t('account.title')}>
+			<Card>
+				<Row gap="lg">
+					<Avatar name={account.name} size={56} />
+					<Stack fill gap="xs" align="flex-start">
+						<Text variant="cardTitle">{account.name}</Text>
+						<Text variant="supporting" color="textSecondary">
+							{account.email}
+						</Text>
+						{account.role && <Badge tone="primary" label={t(`roles.${account.role}.name`)} />}
+					</Stack>
+				</Row>
+			</Card>
+			<ErrorBanner error={languageUpdate.error} />
+			<RowGroup>
+				<ListRow
+					icon="pen"
+					title={t('account.changeName')}
+					onPress={() => navigation.navigate('ChangeName')}
+				/>
+				<ListRow
+					icon="lock"
+					title={t('password.changeTitle')}
+					onPress={() => navigation.navigate('ChangePassword')}
+				/>
+				<ListRow
+					icon="globe"
+					title={t('fields.language')}
+					value={LANGUAGE_NAMES[language]}
+					onPress={() => setIsLanguageSheetOpen(true)}
+				/>
+			</RowGroup>
+			{account.role === 'organiser' && account.organisation && (
+				<Section title={t('account.organisation')}>
+					<RowGroup>
+						<ListRow
+							icon="building"
+							title={account.organisation.name}
+							subtitle={t('account.organisationHint')}
+							onPress={() => navigation.navigate('OrganisationForm')}
+						/>
+						<ListRow
+							icon="users"
+							title={t('team.title')}
+							subtitle={t('account.teamHint')}
+							onPress={() => navigation.navigate('Team')}
+						/>
+					</RowGroup>
+				</Section>
+			)}
+			<RowGroup>
+				<ListRow
+					icon="arrow-right-from-bracket"
+					iconTone="neutral"
+					title={t('account.signOut')}
+					showsChevron={false}
+					onPress={confirmSignOut}
+				/>
+			</RowGroup>
+			<LanguageSheet
+				visible={isLanguageSheetOpen}
+				onClose={() => setIsLanguageSheetOpen(false)}
+				onSelect={(locale) =>
+					void updateAccount({ profileRequest: { name: account.name, locale } })
+				}
+			/>
+		</Screen>
+	);
+}
