@@ -1,1 +1,12 @@
-export {};
+export * from './election-details';
+export { buildPhotoUrl, createHttpRecordSource, getRecordPath } from './http-source';
+export * from './localizer';
+export * from './mismatch';
+export * from './office-results';
+export * from './option-names';
+export * from './recounted-record';
+export * from './run-verification';
+export * from './seals';
+export * from './state';
+export * from './use-verification';
+export * from './verdict';
