@@ -162,6 +162,35 @@
 	font: var(--font-supporting);
 }
 
+.choice {
+	display: flex;
+	align-items: center;
+	gap: var(--space-md);
+	min-height: var(--size-control);
+	padding: var(--space-md) var(--space-lg);
+	border: 1px solid var(--color-outline);
+	border-radius: var(--radius-card);
+	cursor: pointer;
+}
+
+.choice:has(:checked) {
+	border-color: var(--color-primary);
+	background: var(--color-primary-tint);
+}
+
+.choice input {
+	flex: none;
+	width: 20px;
+	height: 20px;
+	margin: 0;
+	accent-color: var(--color-primary);
+}
+
+/* An empty live region must stay in the accessibility tree, without taking a gap. */
+.live-region:empty {
+	position: absolute;
+}
+
 .credential {
 	padding: var(--space-lg) var(--space-sm);
 	border-radius: var(--radius-inset);

@@ -65,22 +65,13 @@
 
 .seal-card-hash {
 	grid-area: hash;
+	color: var(--color-text-secondary);
 }
 
 .hash {
 	font: var(--font-supporting);
 	font-family: var(--font-family-mono);
 	font-size: 0.8125rem;
-}
-
-.hash summary {
-	padding-block: 2px;
-	cursor: pointer;
-	list-style: none;
-}
-
-.hash[open] .hash-start {
-	color: var(--color-text-secondary);
 }
 
 .section-heading {
@@ -156,7 +147,7 @@
 	font: var(--font-label);
 }
 
-.avatar img {
+.avatar img:not([hidden]) {
 	position: absolute;
 	width: 100%;
 	height: 100%;

@@ -1,12 +1,17 @@
-import { splitIntoGroups } from '@tallyseal/theme';
+import { formatCode, parseCredential } from '@tallyseal/protocol';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CopyButton } from '../../components/CopyButton';
+import { Notice } from '../../components/Notice';
 
 /** Shows the credential in a link's fragment, which `text` holds unvalidated. */
 export function CredentialCode({ text }: { text: string }): ReactElement {
 	const { t } = useTranslation('web');
-	const formattedCode = splitIntoGroups(text.replace(/-/g, '')).join('-');
+	const credential = parseCredential(text);
+	if (credential === null) {
+		return <Notice tone="warning" message={t('notFound.message')} />;
+	}
+	const formattedCode = formatCode(credential);
 	return (
 		<section className="card stack">
 			<div>

@@ -1,0 +1,4 @@
+import { verifyProofBatch } from '@tallyseal/protocol';
+import { expose } from 'comlink';
+
+expose(verifyProofBatch);
