@@ -1,5 +1,17 @@
+import type { RecordSummary, VerificationTarget } from '@tallyseal/verification';
 import type { RouteTable } from '../../navigation/route-table';
+import { RecountedTotalsScreen } from './RecountedTotalsScreen';
+import { ScanCertificateScreen } from './ScanCertificateScreen';
+import { VerificationScreen } from './VerificationScreen';
 
-export type VerificationParamList = Record<never, never>;
+export type VerificationParamList = {
+	Verification: VerificationTarget;
+	RecountedTotals: { electionTitle: string; summary: RecordSummary };
+	ScanCertificate: undefined;
+};
 
-export const verificationRoutes: RouteTable<VerificationParamList> = {};
+export const verificationRoutes: RouteTable<VerificationParamList> = {
+	Verification: { component: VerificationScreen, access: 'public' },
+	RecountedTotals: { component: RecountedTotalsScreen, access: 'public' },
+	ScanCertificate: { component: ScanCertificateScreen, access: 'public' },
+};

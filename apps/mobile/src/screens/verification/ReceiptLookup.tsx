@@ -1,0 +1,77 @@
+import { findReceipt, type ReceiptStatus, type RecountedRecord } from '@tallyseal/verification';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner, Button, LinkButton, Sheet, TextField, useAnnouncement } from '../../components';
+import { useServices } from '../../services';
+import { useAppSelector } from '../../store';
+import { selectReceipts } from '../../store/receipts-slice';
+
+/** Says whether the ballots that were cast on this phone are in `record`. */
+export function StoredReceiptBanner({ record }: { record: RecountedRecord }): ReactElement | null {
+	const { t } = useTranslation('verification');
+	const statuses = useAppSelector(selectReceipts)
+		.filter(({ electionId }) => electionId === record.configuration.electionId)
+		.map(({ receiptHash }) => findReceipt(record, receiptHash));
+	const [status] = statuses;
+	// A cancelled election publishes no ballots.
+	if (status === undefined || record.header.closing === null) {
+		return null;
+	}
+	return statuses.includes('missing') ? (
+		<Banner outlined tone="error" message={t('receipt.storedMissing')} />
+	) : (
+		<Banner outlined tone="success" icon="receipt" title={t(`receipt.${status}`)} />
+	);
+}
+
+interface ReceiptSheetProps {
+	record: RecountedRecord;
+	visible: boolean;
+	onClose: () => void;
+}
+
+export function ReceiptSheet({ record, ...sheet }: ReceiptSheetProps): ReactElement {
+	const { t } = useTranslation(['verification', 'common']);
+	const { clipboard } = useServices();
+	const [text, setText] = useState('');
+	const [status, setStatus] = useState<ReceiptStatus | null>(null);
+	const message = status === null ? undefined : t(`receipt.${status}`);
+	useAnnouncement(message);
+
+	const changeText = (newText: string): void => {
+		setText(newText);
+		setStatus(null);
+	};
+	const lookUpReceipt = (): void => setStatus(findReceipt(record, text));
+
+	return (
+		<Sheet
+			{...sheet}
+			title={t('receipt.title')}
+			footer={
+				<Button icon="magnifying-glass" label={t('receipt.submit')} onPress={lookUpReceipt} />
+			}
+		>
+			<TextField
+				label={t('receipt.label')}
+				labelAction={
+					<LinkButton
+						icon="paste"
+						label={t('common:actions.paste')}
+						onPress={async () => changeText(await clipboard.getText())}
+					/>
+				}
+				hint={t('receipt.hint')}
+				error={status === 'invalid' ? message : undefined}
+				autoCapitalize="none"
+				autoCorrect={false}
+				value={text}
+				onChangeText={changeText}
+				onSubmitEditing={lookUpReceipt}
+			/>
+			{message && status !== 'invalid' && (
+				<Banner tone={status === 'missing' ? 'warning' : 'success'} message={message} />
+			)}
+		</Sheet>
+	);
+}
