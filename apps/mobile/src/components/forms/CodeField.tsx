@@ -1,3 +1,4 @@
+import { formatCode } from '@tallyseal/protocol';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
@@ -5,7 +6,7 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useServices } from '../../services';
 import { MONOSPACE_FONT } from '../../theme';
 import { LinkButton } from '../controls/LinkButton';
-import { formatCodeInput, sanitiseCodeInput } from './code-input';
+import { sanitiseCodeInput } from './code-input';
 import { TextField, type TextFieldProps } from './TextField';
 
 const MAX_FONT_SIZE = 28;
@@ -34,7 +35,7 @@ export function CodeField({
 	const { t } = useTranslation();
 	const { clipboard } = useServices();
 	const { width } = useWindowDimensions();
-	const placeholder = formatCodeInput('X'.repeat(symbolCount));
+	const placeholder = formatCode('X'.repeat(symbolCount));
 	const fontSize = Math.min(
 		MAX_FONT_SIZE,
 		Math.floor((width - HORIZONTAL_PADDING) / (placeholder.length * GLYPH_WIDTH)),
@@ -57,7 +58,7 @@ export function CodeField({
 			spellCheck={false}
 			allowFontScaling={false}
 			{...props}
-			value={formatCodeInput(value)}
+			value={formatCode(value)}
 			onChangeText={changeText}
 			style={[styles.input, { fontSize }]}
 		/>

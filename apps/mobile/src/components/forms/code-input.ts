@@ -1,18 +1,8 @@
-import { splitIntoGroups } from '@tallyseal/theme';
+import { normalizeCode } from '@tallyseal/protocol';
 
-/**
- * Reduces typed or pasted text to at most `symbolCount` Crockford base32 symbols: upper case,
- * without separators, with O read as 0 and I or L as 1.
- */
+/** Reduces typed or pasted text to its first `symbolCount` Crockford base32 symbols. */
 export function sanitiseCodeInput(text: string, symbolCount: number): string {
-	return text
-		.toUpperCase()
-		.replace(/O/g, '0')
-		.replace(/[IL]/g, '1')
+	return normalizeCode(text)
 		.replace(/[^0-9A-TV-Z]/g, '')
 		.slice(0, symbolCount);
-}
-
-export function formatCodeInput(code: string): string {
-	return splitIntoGroups(code).join('-');
 }

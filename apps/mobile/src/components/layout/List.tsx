@@ -14,8 +14,11 @@ export interface ListProps<Item> extends Pick<
 	items: readonly Item[];
 	getKey: (item: Item) => string;
 	renderItem: (item: Item, index: number) => ReactNode;
-	/** `grouped` draws the rows inside one card; `cards` only spaces items that draw their own. */
-	appearance?: 'grouped' | 'cards';
+	/**
+	 * `grouped` draws the rows inside one card, and `continuous` does so without dividers. `cards`
+	 * only spaces items that draw their own card.
+	 */
+	appearance?: 'grouped' | 'continuous' | 'cards';
 	/** Starts a new group under a heading wherever the title changes between neighbours. */
 	getSectionTitle?: (item: Item) => string;
 	/** Scrolls with the items: chips, a search field, a banner. */
@@ -44,7 +47,6 @@ function GroupedItem({
 				isLast && styles.lastItem,
 			]}
 		>
-			{!isFirst && <Divider />}
 			{children}
 		</View>
 	);
@@ -80,8 +82,9 @@ export function List<Item>({
 		return (
 			<View style={[styles.cell, (isLast || appearance === 'cards') && styles.spaced]}>
 				{isFirst && sectionTitle ? <SectionHeading title={sectionTitle} /> : null}
-				{appearance === 'grouped' ? (
+				{appearance !== 'cards' ? (
 					<GroupedItem isFirst={isFirst} isLast={isLast}>
+						{appearance === 'grouped' && !isFirst && <Divider />}
 						{content}
 					</GroupedItem>
 				) : (
