@@ -243,6 +243,15 @@ const injectedRtkApi = api.injectEndpoints({
       }),
       providesTags: ["ServerData"],
     }),
+    downloadCertificate: build.query<
+      DownloadCertificateApiResponse,
+      DownloadCertificateApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/elections/${encodeURIComponent(String(queryArg.electionId))}/certificates/${encodeURIComponent(String(queryArg.certificateId))}/pdf`,
+      }),
+      providesTags: ["ServerData"],
+    }),
     settleTie: build.mutation<SettleTieApiResponse, SettleTieApiArg>({
       query: (queryArg) => ({
         url: `/elections/${encodeURIComponent(String(queryArg.electionId))}/tie-settlements`,
@@ -750,6 +759,15 @@ const injectedRtkApi = api.injectEndpoints({
       }),
       providesTags: ["ServerData"],
     }),
+    downloadReport: build.query<
+      DownloadReportApiResponse,
+      DownloadReportApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/elections/${encodeURIComponent(String(queryArg.electionId))}/report.pdf`,
+      }),
+      providesTags: ["ServerData"],
+    }),
     lookUpCredential: build.mutation<
       LookUpCredentialApiResponse,
       LookUpCredentialApiArg
@@ -952,6 +970,11 @@ export type ListCertificatesApiArg = {
   electionId: string;
   cursor?: string | null;
   limit?: number;
+};
+export type DownloadCertificateApiResponse = unknown;
+export type DownloadCertificateApiArg = {
+  certificateId: string;
+  electionId: string;
 };
 export type SettleTieApiResponse =
   /** status 201 Successful Response */ RecordTieSettlement;
@@ -1256,6 +1279,10 @@ export type ExportParticipantsApiArg = {
 };
 export type ExportTotalsApiResponse = unknown;
 export type ExportTotalsApiArg = {
+  electionId: string;
+};
+export type DownloadReportApiResponse = unknown;
+export type DownloadReportApiArg = {
   electionId: string;
 };
 export type LookUpCredentialApiResponse =
@@ -2286,6 +2313,8 @@ export const {
   useLazyGetCertificateQuery,
   useListCertificatesQuery,
   useLazyListCertificatesQuery,
+  useDownloadCertificateQuery,
+  useLazyDownloadCertificateQuery,
   useSettleTieMutation,
   useListElectionsQuery,
   useLazyListElectionsQuery,
@@ -2375,6 +2404,8 @@ export const {
   useLazyExportParticipantsQuery,
   useExportTotalsQuery,
   useLazyExportTotalsQuery,
+  useDownloadReportQuery,
+  useLazyDownloadReportQuery,
   useLookUpCredentialMutation,
   useCastBallotMutation,
   useLookUpReceiptMutation,

@@ -3,6 +3,7 @@ from sqlalchemy import select
 
 from tallyseal.certificates.models import Certificate
 from tests.access.factories import build_auth_headers, create_account
+from tests.certificates.factories import settle_tie
 from tests.elections.factories import build_office
 from tests.results.factories import create_certified_election, run_scheduled_steps
 from tests.voting.factories import create_open_election
@@ -25,16 +26,6 @@ def list_holders(client, organiser, election):
     url = f"/elections/{election.id}/certificates"
     items = client.get(url, headers=build_auth_headers(organiser)).json()["items"]
     return [item["holderName"] for item in items]
-
-
-def settle_tie(client, organiser, election, *names):
-    office = election.offices[0]
-    option_ids = [str(candidate.id) for candidate in office.candidates if candidate.name in names]
-    return client.post(
-        f"/elections/{election.id}/tie-settlements",
-        headers=build_auth_headers(organiser),
-        json={"officeId": str(office.id), "electedOptionIds": option_ids, "statement": "By lot"},
-    )
 
 
 def test_three_seats_with_a_tie_for_the_last_give_two_certificates(

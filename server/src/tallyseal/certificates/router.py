@@ -1,13 +1,15 @@
 from http import HTTPStatus
 from typing import Annotated
+from uuid import UUID
 
 from fastapi import APIRouter, Path
 
-from tallyseal.access.dependencies import Organiser
+from tallyseal.access.dependencies import Organiser, OrganiserOrObserver
 from tallyseal.certificates import service
 from tallyseal.certificates.schemas import CertificateItem, TieSettlementRequest
 from tallyseal.core.database import DatabaseSession
 from tallyseal.core.paging import Page, Paging
+from tallyseal.documents.response import PdfResponse
 from tallyseal.elections.dependencies import LockedElection, ReadableElection
 from tallyseal.protocol.record import RecordTieSettlement
 
@@ -27,6 +29,20 @@ def list_certificates(
     session: DatabaseSession, election: ReadableElection, paging: Paging
 ) -> Page[CertificateItem]:
     return service.list_certificates(session, election.id, paging)
+
+
+@router.get(
+    "/elections/{election_id}/certificates/{certificate_id}/pdf", response_class=PdfResponse
+)
+def download_certificate(
+    session: DatabaseSession,
+    actor: OrganiserOrObserver,
+    election: ReadableElection,
+    certificate_id: UUID,
+) -> PdfResponse:
+    locale = actor.organisation.locale
+    content = service.build_certificate_pdf(session, election, certificate_id, locale)
+    return PdfResponse("certificate.pdf", content)
 
 
 @router.post("/elections/{election_id}/tie-settlements", status_code=HTTPStatus.CREATED)

@@ -11,9 +11,11 @@ from tallyseal.audit.chain import append_audit_entry
 from tallyseal.certificates.audit_actions import CertificateAction
 from tallyseal.certificates.errors import CertificateError
 from tallyseal.certificates.models import Certificate, TieSettlement
+from tallyseal.certificates.pdf import render_certificate
 from tallyseal.certificates.schemas import CertificateItem, TieSettlementRequest
 from tallyseal.core.database import get_database_time
-from tallyseal.core.errors import ApiError
+from tallyseal.core.errors import ApiError, NotFoundError
+from tallyseal.core.inputs import Locale
 from tallyseal.core.paging import Page, PageRequest, fetch_page
 from tallyseal.elections.models import Election, Office
 from tallyseal.live.events import EventKind, publish_event
@@ -106,6 +108,24 @@ def list_certificates(
         order_by=[Office.position, Certificate.holder_name, Certificate.id],
         build_item=CertificateItem.model_validate,
     )
+
+
+def build_certificate_pdf(
+    session: Session, election: Election, certificate_id: UUID, locale: Locale
+) -> bytes:
+    row = session.execute(
+        _select_certificates().where(
+            Certificate.id == certificate_id, Certificate.election_id == election.id
+        )
+    ).first()
+    if row is None:
+        raise NotFoundError("Certificate")
+    certificate = CertificateItem.model_validate(row)
+    settlement = session.get(TieSettlement, (election.id, certificate.office_id))
+    tie_statement = None
+    if settlement is not None and certificate.option_id in settlement.elected_option_ids:
+        tie_statement = settlement.statement
+    return render_certificate(locale, SealedResult(session, election), certificate, tie_statement)
 
 
 def list_record_certificates(session: Session, election_id: UUID) -> list[RecordCertificate]:

@@ -5,8 +5,10 @@ from tallyseal.certificates.service import list_tie_settlements
 from tallyseal.core.csv_export import CsvResponse
 from tallyseal.core.database import DatabaseSession
 from tallyseal.core.paging import Page, Paging, Search
+from tallyseal.documents.response import PdfResponse
 from tallyseal.elections.dependencies import OrganiserElection, ReadableElection
 from tallyseal.reports import participants
+from tallyseal.reports.pdf import render_report
 from tallyseal.reports.schemas import Participant
 from tallyseal.reports.totals import generate_totals_table
 from tallyseal.results.stored_record import SealedResult
@@ -39,3 +41,12 @@ def export_totals(
     settlements = list_tie_settlements(session, election.id)
     rows = generate_totals_table(actor.organisation.locale, result, settlements)
     return CsvResponse("totals.csv", rows)
+
+
+@router.get("/report.pdf", response_class=PdfResponse)
+def download_report(
+    session: DatabaseSession, actor: OrganiserOrObserver, election: ReadableElection
+) -> PdfResponse:
+    result = SealedResult(session, election)
+    settlements = list_tie_settlements(session, election.id)
+    return PdfResponse("report.pdf", render_report(actor.organisation.locale, result, settlements))

@@ -1,0 +1,1 @@
+"""Drawing of PDFs: fonts, colours and shared parts. It knows nothing about elections."""
