@@ -1,6 +1,5 @@
 import { accountRoutes } from '../screens/account/routes';
 import { auditRoutes } from '../screens/audit/routes';
-import { billingRoutes } from '../screens/billing/routes';
 import { boardRoutes } from '../screens/board/routes';
 import { deliveriesRoutes } from '../screens/deliveries/routes';
 import { directoryRoutes } from '../screens/directory/routes';
@@ -21,7 +20,6 @@ export const ROUTES: RouteTable<RootParamList> = {
 	Console: { component: ConsoleTabs, access: 'signedIn' },
 	...accountRoutes,
 	...auditRoutes,
-	...billingRoutes,
 	...boardRoutes,
 	...deliveriesRoutes,
 	...directoryRoutes,

@@ -5,7 +5,6 @@ import type {
 } from '@react-navigation/native-stack';
 import type { AccountParamList } from '../screens/account/routes';
 import type { AuditParamList } from '../screens/audit/routes';
-import type { BillingParamList } from '../screens/billing/routes';
 import type { BoardParamList } from '../screens/board/routes';
 import type { DeliveriesParamList } from '../screens/deliveries/routes';
 import type { DirectoryParamList } from '../screens/directory/routes';
@@ -31,7 +30,6 @@ export type RootParamList = {
 	Console: NavigatorScreenParams<ConsoleTabParamList> | undefined;
 } & AccountParamList &
 	AuditParamList &
-	BillingParamList &
 	BoardParamList &
 	DeliveriesParamList &
 	DirectoryParamList &

@@ -1,20 +1,16 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { SavedPollAnswer } from '@tallyseal/api';
 
-interface PollDeviceState {
-	/** The random token with which this device answered each poll, by slug. */
-	tokens: Record<string, string>;
-}
-
-const initialState: PollDeviceState = { tokens: {} };
+const initialState: { answersBySlug: Record<string, SavedPollAnswer> } = { answersBySlug: {} };
 
 export const pollDeviceSlice = createSlice({
 	name: 'pollDevice',
 	initialState,
 	reducers: {
-		pollTokenCreated(state, { payload }: PayloadAction<{ slug: string; token: string }>) {
-			state.tokens[payload.slug] = payload.token;
+		pollAnswerSaved(state, { payload }: PayloadAction<{ slug: string; answer: SavedPollAnswer }>) {
+			state.answersBySlug[payload.slug] = payload.answer;
 		},
 	},
 });
 
-export const { pollTokenCreated } = pollDeviceSlice.actions;
+export const { pollAnswerSaved } = pollDeviceSlice.actions;

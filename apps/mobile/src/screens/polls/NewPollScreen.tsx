@@ -1,0 +1,85 @@
+import { type PollInput, useCreatePollMutation } from '@tallyseal/api';
+import { addWeeks } from 'date-fns/addWeeks';
+import { startOfHour } from 'date-fns/startOfHour';
+import { type ReactElement, useState } from 'react';
+import { Controller, useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Button, Card, FormError, FormTextField, IconButton, LinkButton, Note, Screen, Section, Stack, useLeaveConfirmation, useServerErrors } from '../../components';
+import type { ScreenProps } from '../../navigation/types';
+import { CloseTimeField } from './CloseTimeField';
+
+const MIN_OPTION_COUNT = 2;
+const MAX_OPTION_COUNT = 20;
+
+function createDefaultValues(): PollInput {
+	return { question: '', options: ['', ''], closesAt: startOfHour(addWeeks(Date.now(), 1)).toISOString() };
+}
+
+export function NewPollScreen({ navigation }: ScreenProps<'NewPoll'>): ReactElement {
+	const { t } = useTranslation('polls');
+	const [defaultValues] = useState(createDefaultValues);
+	const form = useForm({ defaultValues });
+	const options = useWatch({ control: form.control, name: 'options' });
+	const showErrors = useServerErrors(form);
+	const { allowLeaving } = useLeaveConfirmation(form.formState.isDirty);
+	const [createPoll] = useCreatePollMutation();
+
+	// useFieldArray supports only arrays of objects.
+	const replaceOptions = (nextOptions: string[]): void =>
+		form.reset({ ...form.getValues(), options: nextOptions }, { keepDefaultValues: true });
+
+	const submitPoll = form.handleSubmit(async (pollInput) => {
+		const { data: poll, error } = await createPoll({ pollInput });
+		if (poll) {
+			allowLeaving();
+			navigation.replace('PollDetails', { slug: poll.slug });
+		} else {
+			showErrors(error);
+		}
+	});
+
+	return (
+		<Screen title={t('newPoll')} leading="close" footer={<Button label={t('form.create')} busy={form.formState.isSubmitting} onPress={submitPoll} />}>
+			<FormError control={form.control} />
+			<Card>
+				<Stack gap="lg">
+					<FormTextField control={form.control} name="question" rules={{ required: true }} label={t('form.question')} />
+					<Controller
+						control={form.control}
+						name="closesAt"
+						render={({ field, fieldState }) => <CloseTimeField value={field.value} error={fieldState.error?.message} onChange={field.onChange} />}
+					/>
+				</Stack>
+			</Card>
+			<Section
+				title={t('form.options')}
+				action={options.length < MAX_OPTION_COUNT && <LinkButton icon="plus" label={t('form.addOption')} onPress={() => replaceOptions([...options, ''])} />}
+			>
+				<Card>
+					<Stack gap="lg">
+						{options.map((_option, index) => (
+							<FormTextField
+								key={index}
+								control={form.control}
+								name={`options.${index}`}
+								rules={{ required: true }}
+								label={t('form.option', { number: index + 1 })}
+								trailing={
+									options.length > MIN_OPTION_COUNT && (
+										<IconButton
+											icon="xmark"
+											color="textSecondary"
+											label={t('form.removeOption', { number: index + 1 })}
+											onPress={() => replaceOptions(options.filter((_other, otherIndex) => otherIndex !== index))}
+										/>
+									)
+								}
+							/>
+						))}
+					</Stack>
+				</Card>
+			</Section>
+			<Note icon="circle-info">{t('form.note')}</Note>
+		</Screen>
+	);
+}
