@@ -293,6 +293,32 @@ const injectedRtkApi = api.injectEndpoints({
       query: () => ({ url: `/ready` }),
       providesTags: ["ServerData"],
     }),
+    getDeletionPlan: build.query<
+      GetDeletionPlanApiResponse,
+      GetDeletionPlanApiArg
+    >({
+      query: () => ({ url: `/account/deletion` }),
+      providesTags: ["ServerData"],
+    }),
+    deleteAccount: build.mutation<
+      DeleteAccountApiResponse,
+      DeleteAccountApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/account/deletion`,
+        method: "POST",
+        body: queryArg.deletionRequest,
+      }),
+    }),
+    removeTeamMember: build.mutation<
+      RemoveTeamMemberApiResponse,
+      RemoveTeamMemberApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/team/${encodeURIComponent(String(queryArg.accountId))}`,
+        method: "DELETE",
+      }),
+    }),
     submitDeliveryReport: build.mutation<
       SubmitDeliveryReportApiResponse,
       SubmitDeliveryReportApiArg
@@ -1001,6 +1027,17 @@ export type GetHealthApiArg = void;
 export type GetReadinessApiResponse =
   /** status 200 Successful Response */ Readiness;
 export type GetReadinessApiArg = void;
+export type GetDeletionPlanApiResponse =
+  /** status 200 Successful Response */ DeletionPlan;
+export type GetDeletionPlanApiArg = void;
+export type DeleteAccountApiResponse = unknown;
+export type DeleteAccountApiArg = {
+  deletionRequest: DeletionRequest;
+};
+export type RemoveTeamMemberApiResponse = unknown;
+export type RemoveTeamMemberApiArg = {
+  accountId: string;
+};
 export type SubmitDeliveryReportApiResponse = unknown;
 export type SubmitDeliveryReportApiArg = {
   body: string;
@@ -1345,15 +1382,18 @@ export type ErrorCode =
   | "candidate_name_missing"
   | "candidate_name_repeated"
   | "candidate_not_standing"
+  | "cannot_remove_self"
   | "close_not_after_open"
   | "close_time_missing"
   | "close_time_passed"
+  | "deletion_plan_changed"
   | "draft_conflict"
   | "duplicate_ballot"
   | "election_cancelled"
   | "election_closed"
   | "election_frozen"
   | "election_not_open"
+  | "elections_unfinished"
   | "email_already_verified"
   | "email_not_verified"
   | "extension_needs_open_voting"
@@ -1362,6 +1402,7 @@ export type ErrorCode =
   | "field_label_missing"
   | "field_pattern_invalid"
   | "forbidden"
+  | "holds_key_share"
   | "image_too_large"
   | "invalid_ballot"
   | "invalid_characters"
@@ -1731,6 +1772,19 @@ export type Health = {
 export type Readiness = {
   status: "ok";
   isRedisAvailable: boolean;
+};
+export type DeletionError =
+  | "holds_key_share"
+  | "elections_unfinished"
+  | "cannot_remove_self"
+  | "deletion_plan_changed";
+export type DeletionPlan = {
+  deletesOrganisation: boolean;
+  obstacle: DeletionError | null;
+};
+export type DeletionRequest = {
+  password: string;
+  deletesOrganisation: boolean;
 };
 export type NoticeCounts = {
   queued: number;
@@ -2326,6 +2380,10 @@ export const {
   useLazyGetHealthQuery,
   useGetReadinessQuery,
   useLazyGetReadinessQuery,
+  useGetDeletionPlanQuery,
+  useLazyGetDeletionPlanQuery,
+  useDeleteAccountMutation,
+  useRemoveTeamMemberMutation,
   useSubmitDeliveryReportMutation,
   useGetDeliverySummaryQuery,
   useLazyGetDeliverySummaryQuery,

@@ -1,0 +1,1 @@
+"""Removing a team member, and deleting an account with, at the last, its organisation."""
