@@ -14,7 +14,7 @@ export * from './board/ceremony';
 export * from './board/errors';
 export * from './board/key-generation';
 export * from './board/passphrase';
-export * from './board/possession';
+export { type PossessionContext, provePossession, verifyKeyShare } from './board/possession';
 export { type KeyShare, observeElection, type ShareState } from './board/share-state';
 export { computeFingerprint, getTranscript } from './board/transcript';
 export * from './board/transfer';

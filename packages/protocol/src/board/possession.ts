@@ -4,6 +4,7 @@ import {
 	decodeScalar,
 	encodePoint,
 	encodeScalar,
+	type Point,
 	scalarField,
 } from '../crypto/group';
 import { TaggedHash } from '../crypto/hash';
@@ -32,6 +33,21 @@ export async function verifyKeyShare(
 	if (!isValid) throw new BoardError('invalid_share', 'the share does not match the commitments');
 }
 
+export function computePossessionChallenge(
+	transcript: BoardTranscript,
+	accountId: string,
+	context: string,
+	verificationKey: Point,
+	commitment: Point,
+): bigint {
+	return new TaggedHash('possession')
+		.addHex(computeTranscriptHash(transcript))
+		.addString(accountId)
+		.addString(context)
+		.addHex(encodePoint(verificationKey) + encodePoint(commitment))
+		.toChallenge();
+}
+
 function* computePossessionProof(
 	{ share, state }: KeyShare,
 	transcript: BoardTranscript,
@@ -40,15 +56,17 @@ function* computePossessionProof(
 	const generatorTable = yield* getGeneratorTable();
 	const secret = decodeScalar(share);
 	const nonce = createRandomScalar();
-	const commitment = encodePoint(multiplyFixedBase(generatorTable, nonce));
-	const challenge = new TaggedHash('possession')
-		.addHex(computeTranscriptHash(transcript))
-		.addString(state.accountId)
-		.addString(context)
-		.addHex(encodePoint(multiplyFixedBase(generatorTable, secret)) + commitment)
-		.toChallenge();
+	const commitment = multiplyFixedBase(generatorTable, nonce);
+	const verificationKey = multiplyFixedBase(generatorTable, secret);
+	const challenge = computePossessionChallenge(
+		transcript,
+		state.accountId,
+		context,
+		verificationKey,
+		commitment,
+	);
 	// z = u + cs.
-	return commitment + encodeScalar(scalarField.create(nonce + challenge * secret));
+	return encodePoint(commitment) + encodeScalar(scalarField.create(nonce + challenge * secret));
 }
 
 /** @throws BoardError as `verifyKeyShare` does. */

@@ -3,4 +3,5 @@ export * from './ballots';
 export * from './documents';
 export * from './election';
 export * from './forgery';
+export * from './possession';
 export * from './record';

@@ -22,7 +22,7 @@ import type { PartialDecryption } from '../types/board';
 import { FORMAT_VERSION } from '../types/configuration';
 import type { RecordClosing, RecordHeader, RecordResult, TieSettlement } from '../types/record';
 import type { Amendment, ApprovedWriteIn } from '../types/tally';
-import { computePageHash } from '../verifier/check-ballots';
+import { computeBallotsHash } from '../verifier/check-ballots';
 import { checkElectionKey } from '../verifier/check-key';
 import { recountTotals } from '../verifier/check-result';
 import { buildTestBallots, type TestVote } from './ballots';
@@ -121,7 +121,7 @@ export async function buildTestRecord(options: TestRecordOptions = {}): Promise<
 	const accumulator = createTotalsAccumulator(configuration, writeIns);
 	for (const { offices } of ballots) await runSliced(addBallotToTotals(accumulator, offices));
 	const totals = listEncryptedTotals(accumulator);
-	const ballotsHash = computePageHash(ballots);
+	const ballotsHash = computeBallotsHash(ballots);
 	const encryptedTotalsHash = await runSliced(
 		computeEncryptedTotalsHash(configSeal, ballotsHash, ballots.length, totals),
 	);

@@ -29,7 +29,14 @@ export interface CheckedBallots {
 	foundReceiptHashes: string[];
 }
 
-export function computePageHash(ballots: readonly PublishedBallot[]): string {
+export interface BallotListeners {
+	onProgress?: (progress: VerificationProgress) => void;
+	/** Called with each page's receipt hashes in step 1. They count only if the record passes. */
+	onBallotsChecked?: (receiptHashes: string[]) => void;
+}
+
+/** `ballotsHash` of docs/protocol.md, over `ballots` alone. */
+export function computeBallotsHash(ballots: readonly PublishedBallot[]): string {
 	const hash = new TaggedHash('ballots');
 	for (const { receiptHash } of ballots) hash.addHex(receiptHash);
 	return hash.toHex();
@@ -40,7 +47,7 @@ export async function checkBallots(
 	{ configuration, configSeal }: SealedConfiguration,
 	closing: RecordClosing,
 	soughtReceiptHashes: readonly string[],
-	onProgress?: (progress: VerificationProgress) => void,
+	{ onProgress, onBallotsChecked }: BallotListeners,
 ): Promise<CheckedBallots> {
 	const accumulator = createTotalsAccumulator(configuration, closing.writeIns);
 	const ballotsHash = new TaggedHash('ballots');
@@ -78,7 +85,8 @@ export async function checkBallots(
 	for (let pageIndex = 0; pageIndex < closing.ballotPageCount; pageIndex++) {
 		const ballots = await reader.readBallots(pageIndex);
 		for (const ballot of ballots) await runSliced(addBallot(ballot), reader.signal);
-		pages.push({ ballotCount: ballots.length, pageHash: computePageHash(ballots) });
+		pages.push({ ballotCount: ballots.length, pageHash: computeBallotsHash(ballots) });
+		onBallotsChecked?.(ballots.map(({ receiptHash }) => receiptHash));
 		onProgress?.({ phase: 'ballots', checkedBallotCount, ballotCount });
 	}
 

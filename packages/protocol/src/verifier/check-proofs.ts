@@ -10,12 +10,12 @@ import { MismatchError } from '../errors';
 import { type AbortFlag, throwIfAborted } from '../slices';
 import type { SealedConfiguration } from '../types/configuration';
 import type { VerificationProgress } from '../types/verification';
-import { computePageHash, type PageSummary } from './check-ballots';
+import { computeBallotsHash, type PageSummary } from './check-ballots';
 import type { RecordReader } from './record-reader';
 
 const DEFAULT_BATCH_SIZE = 100;
-/** Slightly more work per ballot than the default, but progress every few seconds on Hermes. */
-export const PHONE_BATCH_SIZE = 25;
+/** A tenth more work per ballot than the default, but twice as many progress reports. */
+export const PHONE_BATCH_SIZE = 50;
 
 export interface ProofOptions {
 	onProgress?: (progress: VerificationProgress) => void;
@@ -33,7 +33,7 @@ async function readBallotsWithProofs(
 	{ pageHash }: PageSummary,
 ): Promise<BallotWithProofs[]> {
 	const ballots = await reader.readBallots(pageIndex);
-	if (computePageHash(ballots) !== pageHash) {
+	if (computeBallotsHash(ballots) !== pageHash) {
 		throw new MismatchError('ballots_hash', `ballots page ${pageIndex} changed after step 1`);
 	}
 	const proofs = await reader.readProofs(pageIndex);

@@ -5,8 +5,8 @@ import { buildTally } from '../tally/outcome';
 import type { SealedConfiguration } from '../types/configuration';
 import type { RecordHeader } from '../types/record';
 import type { Tally } from '../types/tally';
-import type { CheckedRecord, Expectations, VerificationProgress } from '../types/verification';
-import { checkBallots, type CheckedBallots } from './check-ballots';
+import type { CheckedRecord, Expectations } from '../types/verification';
+import { type BallotListeners, checkBallots, type CheckedBallots } from './check-ballots';
 import {
 	checkCertificates,
 	checkTieSettlements,
@@ -28,12 +28,11 @@ import {
 import { checkRoll } from './check-roll';
 import type { RecordReader } from './record-reader';
 
-export interface RecordInput {
+export interface RecordInput extends BallotListeners {
 	reader: RecordReader;
 	header: RecordHeader;
 	sealed: SealedConfiguration;
 	expectations: Expectations;
-	onProgress?: (progress: VerificationProgress) => void;
 }
 
 export interface RecordOutput {
@@ -42,7 +41,7 @@ export interface RecordOutput {
 }
 
 async function checkContents(input: RecordInput): Promise<RecordOutput> {
-	const { reader, header, sealed, expectations, onProgress } = input;
+	const { reader, header, sealed, expectations } = input;
 	const { configuration, configSeal } = sealed;
 	const { amendments, closing, result } = header;
 
@@ -55,7 +54,7 @@ async function checkContents(input: RecordInput): Promise<RecordOutput> {
 	if (closing) {
 		await checkRoll(reader, closing);
 		const receiptHashes = expectations.receiptHashes ?? [];
-		ballots = await checkBallots(reader, sealed, closing, receiptHashes, onProgress);
+		ballots = await checkBallots(reader, sealed, closing, receiptHashes, input);
 	}
 
 	let tally: Tally | null = null;

@@ -4,11 +4,12 @@ import type { AbortFlag } from '../slices';
 import type { SealedConfiguration } from '../types/configuration';
 import type { RecordHeader, RecordSource } from '../types/record';
 import type { CheckedRecord, Expectations, Verdict } from '../types/verification';
+import type { BallotListeners } from './check-ballots';
 import { checkProofs, type ProofOptions } from './check-proofs';
 import { checkRecord } from './check-record';
 import { RecordReader } from './record-reader';
 
-export interface VerificationOptions extends ProofOptions {
+export interface VerificationOptions extends BallotListeners, ProofOptions {
 	expectations?: Expectations;
 	signal?: AbortFlag;
 	/** Called between step 1 and step 2. The record is not fully verified until the verdict. */
@@ -20,7 +21,7 @@ export async function verifyRecord(
 	source: RecordSource,
 	options: VerificationOptions = {},
 ): Promise<Verdict> {
-	const { expectations = {}, signal, onProgress, onRecordChecked } = options;
+	const { expectations = {}, signal, onProgress, onBallotsChecked, onRecordChecked } = options;
 	const reader = new RecordReader(source, signal);
 	let header: RecordHeader | undefined;
 	let sealed: SealedConfiguration | undefined;
@@ -33,6 +34,7 @@ export async function verifyRecord(
 			sealed,
 			expectations,
 			onProgress,
+			onBallotsChecked,
 		});
 		onRecordChecked?.(record);
 		await checkProofs(reader, sealed, ballots.pages, options);
