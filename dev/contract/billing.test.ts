@@ -15,5 +15,7 @@ test('an offer is decided once', async ({ backend, backendKind }) => {
 	const offerId = (await client.listOffers({})).items[0]?.id ?? '';
 	await client.acceptOffer({ offerId });
 
-	await expect(client.declineOffer({ offerId })).rejects.toMatchObject({ code: 'offer_already_decided' });
+	await expect(client.declineOffer({ offerId })).rejects.toMatchObject({
+		code: 'offer_already_decided',
+	});
 });

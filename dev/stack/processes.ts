@@ -29,7 +29,7 @@ export function startProcess(
 			onLine(line);
 		}
 	})();
-	return child as ResultPromise;
+	return child;
 }
 
 export async function stopProcess(

@@ -14,7 +14,9 @@ export async function openBallot(page: Page, credential: string): Promise<void> 
 }
 
 export async function goToNextPage(page: Page): Promise<void> {
-	await page.getByRole('button', { name: /^(Next office|Next motion|Review ballot|Back to review)$/ }).click();
+	await page
+		.getByRole('button', { name: /^(Next office|Next motion|Review ballot|Back to review)$/ })
+		.click();
 }
 
 /** Goes from the first office to the review. `votes` lists every office, in ballot order, and no write-in. */

@@ -24,7 +24,12 @@ export function addOffer(context: StandInContext, overrides: Partial<OfferView> 
 	return offer;
 }
 
-function decideOffer(context: StandInContext, sessionToken: string | null, offerId: string, status: OfferView['status']): OfferView {
+function decideOffer(
+	context: StandInContext,
+	sessionToken: string | null,
+	offerId: string,
+	status: OfferView['status'],
+): OfferView {
 	requireActor(context, sessionToken, 'organiser');
 	const offer = getOffers(context).find(({ id }) => id === offerId);
 	if (offer === undefined) {
@@ -51,6 +56,8 @@ export const billingRoutes: StandInRoutes = {
 		requireActor(context, sessionToken, 'organiser');
 		return { items: getOffers(context), nextCursor: null };
 	},
-	acceptOffer: ({ offerId }, context, sessionToken) => decideOffer(context, sessionToken, offerId, 'accepted'),
-	declineOffer: ({ offerId }, context, sessionToken) => decideOffer(context, sessionToken, offerId, 'declined'),
+	acceptOffer: ({ offerId }, context, sessionToken) =>
+		decideOffer(context, sessionToken, offerId, 'accepted'),
+	declineOffer: ({ offerId }, context, sessionToken) =>
+		decideOffer(context, sessionToken, offerId, 'declined'),
 };

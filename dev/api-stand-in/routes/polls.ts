@@ -21,7 +21,10 @@ function requirePoll(context: StandInContext, slug: string): StoredPoll {
 export const pollsRoutes: StandInRoutes = {
 	listPolls(_arguments, context, sessionToken) {
 		requireActor(context, sessionToken, 'organiser');
-		return { items: [...getPolls(context).values()].map(({ view }) => view).reverse(), nextCursor: null };
+		return {
+			items: [...getPolls(context).values()].map(({ view }) => view).reverse(),
+			nextCursor: null,
+		};
 	},
 	createPoll({ pollInput: { question, options, closesAt } }, context, sessionToken) {
 		const { organisation } = requireActor(context, sessionToken, 'organiser');
@@ -58,7 +61,9 @@ export const pollsRoutes: StandInRoutes = {
 			throw new StandInError(409, 'poll_already_answered');
 		}
 		view.voteCount = deviceTokens.add(deviceToken).size;
-		view.options = view.options.map((option, index) => (index === optionIndex ? { ...option, voteCount: option.voteCount + 1 } : option));
+		view.options = view.options.map((option, index) =>
+			index === optionIndex ? { ...option, voteCount: option.voteCount + 1 } : option,
+		);
 		return view;
 	},
 };

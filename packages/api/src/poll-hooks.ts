@@ -14,7 +14,10 @@ interface LivePoll {
 /** Refetches the poll while it is open: a respondent has no session, and so no WebSocket. */
 export function useLivePoll(slug: string): LivePoll {
 	const isOpen = api.endpoints.getPoll.useQueryState({ slug }).data?.isOpen;
-	return useGetPollQuery({ slug }, { pollingInterval: isOpen ? REFRESH_INTERVAL_MS : 0, skipPollingIfUnfocused: true });
+	return useGetPollQuery(
+		{ slug },
+		{ pollingInterval: isOpen ? REFRESH_INTERVAL_MS : 0, skipPollingIfUnfocused: true },
+	);
 }
 
 /** What a device stores for each poll that it answered. */
@@ -34,7 +37,11 @@ interface PollAnswerState {
 	sendAnswer: (optionIndex: number) => Promise<void>;
 }
 
-export function usePollAnswer(slug: string, savedAnswer: SavedPollAnswer | undefined, saveAnswer: (answer: SavedPollAnswer) => void): PollAnswerState {
+export function usePollAnswer(
+	slug: string,
+	savedAnswer: SavedPollAnswer | undefined,
+	saveAnswer: (answer: SavedPollAnswer) => void,
+): PollAnswerState {
 	const [answerPoll, { isLoading, error }] = useAnswerPollMutation();
 	const ownOptionIndex = savedAnswer?.optionIndex ?? null;
 	const isRepeated = hasErrorCode(error, 'poll_already_answered');
@@ -49,5 +56,11 @@ export function usePollAnswer(slug: string, savedAnswer: SavedPollAnswer | undef
 		}
 	};
 
-	return { hasAnswered: ownOptionIndex !== null || isRepeated, ownOptionIndex, isSending: isLoading, error: isRepeated ? undefined : error, sendAnswer };
+	return {
+		hasAnswered: ownOptionIndex !== null || isRepeated,
+		ownOptionIndex,
+		isSending: isLoading,
+		error: isRepeated ? undefined : error,
+		sendAnswer,
+	};
 }

@@ -74,7 +74,12 @@ export function createFormatter(instance: i18n, language: Language): Formatter {
 		formatNumber: (value) => numberFormat.format(value),
 		formatAmount: (amount, currency) => {
 			const digitCount = amount.split('.')[1]?.length ?? 0;
-			return new Intl.NumberFormat(locale.code, { style: 'currency', currency, minimumFractionDigits: digitCount, maximumFractionDigits: digitCount }).format(Number(amount));
+			return new Intl.NumberFormat(locale.code, {
+				style: 'currency',
+				currency,
+				minimumFractionDigits: digitCount,
+				maximumFractionDigits: digitCount,
+			}).format(Number(amount));
 		},
 		formatPercent: (part, total) => percentFormat.format(total === 0 ? 0 : part / total),
 	};

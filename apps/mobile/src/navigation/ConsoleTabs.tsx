@@ -13,7 +13,13 @@ import type { ConsoleTabParamList } from './types';
 
 const Tabs = createBottomTabNavigator<ConsoleTabParamList>();
 
-const TAB_ICONS = {Elections:'check-to-slot',Polls:'square-poll-vertical',Directory:'address-book',Audit:'link',Billing:'file-invoice'} as const;
+const TAB_ICONS = {
+	Elections: 'check-to-slot',
+	Polls: 'square-poll-vertical',
+	Directory: 'address-book',
+	Audit: 'link',
+	Billing: 'file-invoice',
+} as const;
 
 /** An observer gets only the Elections and Audit tabs. */
 export function ConsoleTabs(): ReactElement {
@@ -22,11 +28,26 @@ export function ConsoleTabs(): ReactElement {
 	const { data: badges } = useGetConsoleBadgesQuery(undefined, { skip: !isOrganiser });
 	const { data: plan } = useGetPlanQuery(undefined, { skip: !isOrganiser });
 	return (
-		<Tabs.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} icons={TAB_ICONS} />}>
-			<Tabs.Screen name="Elections" component={ElectionsScreen} options={{ title: t('tabs.elections'), tabBarBadge: badges?.undeliveredCount || undefined }} />
-			{isOrganiser && <Tabs.Screen name="Polls" component={PollsScreen} options={{ title: t('tabs.polls') }} />}
+		<Tabs.Navigator
+			screenOptions={{ headerShown: false }}
+			tabBar={(props) => <TabBar {...props} icons={TAB_ICONS} />}
+		>
+			<Tabs.Screen
+				name="Elections"
+				component={ElectionsScreen}
+				options={{ title: t('tabs.elections'), tabBarBadge: badges?.undeliveredCount || undefined }}
+			/>
+			{isOrganiser && (
+				<Tabs.Screen name="Polls" component={PollsScreen} options={{ title: t('tabs.polls') }} />
+			)}
 			<Tabs.Screen name="Audit" component={AuditScreen} options={{ title: t('tabs.audit') }} />
-			{isOrganiser && <Tabs.Screen name="Billing" component={BillingScreen} options={{ title: t('tabs.billing'), tabBarBadge: plan?.pendingOfferCount || undefined }} />}
+			{isOrganiser && (
+				<Tabs.Screen
+					name="Billing"
+					component={BillingScreen}
+					options={{ title: t('tabs.billing'), tabBarBadge: plan?.pendingOfferCount || undefined }}
+				/>
+			)}
 		</Tabs.Navigator>
 	);
 }

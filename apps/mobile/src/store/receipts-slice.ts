@@ -46,7 +46,9 @@ export const receiptsSlice = createSlice({
 			state.confirmed.unshift(payload);
 		},
 		receiptChecked(state, { payload }: PayloadAction<Pick<Receipt, 'receiptHash' | 'isCounted'>>) {
-			const receipt = state.confirmed.find(({ receiptHash }) => receiptHash === payload.receiptHash);
+			const receipt = state.confirmed.find(
+				({ receiptHash }) => receiptHash === payload.receiptHash,
+			);
 			if (receipt) {
 				receipt.isCounted = payload.isCounted;
 			}
@@ -61,5 +63,6 @@ export const receiptsSlice = createSlice({
 	},
 });
 
-export const { ballotSent, receiptChecked, receiptConfirmed, receiptDeleted } = receiptsSlice.actions;
+export const { ballotSent, receiptChecked, receiptConfirmed, receiptDeleted } =
+	receiptsSlice.actions;
 export const { selectPendingReceipts, selectReceipts } = receiptsSlice.selectors;

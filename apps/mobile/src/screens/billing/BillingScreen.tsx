@@ -23,11 +23,15 @@ export function BillingScreen(): ReactElement {
 				header={!hasPendingOffer && !offers.isLoading && planSection}
 				footer={hasPendingOffer && planSection}
 				getKey={(offer) => offer.id}
-				getSectionTitle={(offer) => t(offer.status === 'pending' ? 'pendingOffers' : 'earlierOffers')}
+				getSectionTitle={(offer) =>
+					t(offer.status === 'pending' ? 'pendingOffers' : 'earlierOffers')
+				}
 				renderItem={(offer) => (
 					<Stack>
 						<OfferCard offer={offer} />
-						{offer.invoicePdfUrl && <InvoiceCard offer={offer} invoicePdfUrl={offer.invoicePdfUrl} />}
+						{offer.invoicePdfUrl && (
+							<InvoiceCard offer={offer} invoicePdfUrl={offer.invoicePdfUrl} />
+						)}
 					</Stack>
 				)}
 				empty={<EmptyState icon="tag" title={t('empty.title')} message={t('empty.message')} />}

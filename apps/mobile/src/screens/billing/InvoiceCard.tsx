@@ -7,21 +7,36 @@ import { useRootNavigation } from '../../navigation/use-root-navigation';
 import { FileButtons } from '../documents/FileButtons';
 import type { ServerFile } from '../documents/use-server-file';
 
-export function InvoiceCard({ offer, invoicePdfUrl }: { offer: OfferView; invoicePdfUrl: string }): ReactElement {
+export function InvoiceCard({
+	offer,
+	invoicePdfUrl,
+}: {
+	offer: OfferView;
+	invoicePdfUrl: string;
+}): ReactElement {
 	const { t } = useTranslation('billing');
 	const { formatAmount } = useFormat();
 	const navigation = useRootNavigation();
 	const title = t('invoice.title');
-	const file: ServerFile = { path: invoicePdfUrl, name: t('invoice.fileName'), mimeType: 'application/pdf' };
+	const file: ServerFile = {
+		path: invoicePdfUrl,
+		name: t('invoice.fileName'),
+		mimeType: 'application/pdf',
+	};
 	return (
 		<Card>
 			<Stack>
-				<Touchable role="button" onPress={() => navigation.navigate('Pdf', { title, subtitle: offer.planName, file })}>
+				<Touchable
+					role="button"
+					onPress={() => navigation.navigate('Pdf', { title, subtitle: offer.planName, file })}
+				>
 					<Row>
 						<IconTile icon="file-pdf" />
 						<Stack fill gap="none">
 							<Text variant="rowTitle">{title}</Text>
-							<Text variant="supporting" color="textSecondary">{t('invoice.subtitle', { amount: formatAmount(offer.amount, offer.currency) })}</Text>
+							<Text variant="supporting" color="textSecondary">
+								{t('invoice.subtitle', { amount: formatAmount(offer.amount, offer.currency) })}
+							</Text>
 						</Stack>
 						<Icon name="chevron-right" size={14} color="textSecondary" />
 					</Row>

@@ -21,7 +21,10 @@ export function OfferBanner(): ReactElement | null {
 			tone="primary"
 			icon="tag"
 			title={t('banner.title', { count: plan.pendingOfferCount })}
-			action={{ label: t('banner.action'), onPress: () => navigation.navigate('Console', { screen: 'Billing' }) }}
+			action={{
+				label: t('banner.action'),
+				onPress: () => navigation.navigate('Console', { screen: 'Billing' }),
+			}}
 		/>
 	);
 }

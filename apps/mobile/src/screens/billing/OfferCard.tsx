@@ -1,7 +1,18 @@
 import { type OfferView, useAcceptOfferMutation, useDeclineOfferMutation } from '@tallyseal/api';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Badge, Button, Card, ErrorBanner, Inset, Row, Stack, Text, useConfirm, useToast } from '../../components';
+import {
+	Badge,
+	Button,
+	Card,
+	ErrorBanner,
+	Inset,
+	Row,
+	Stack,
+	Text,
+	useConfirm,
+	useToast,
+} from '../../components';
 import { useFormat } from '../../hooks';
 
 const STATUS_BADGES = {
@@ -34,8 +45,17 @@ function OfferDecision({ offer }: { offer: OfferView }): ReactElement {
 	return (
 		<Stack gap="xs">
 			<ErrorBanner error={acceptance.error ?? refusal.error} />
-			<Button label={t('accept.action')} busy={acceptance.isLoading} onPress={() => confirmDecision('accept')} />
-			<Button variant="text" label={t('decline.action')} busy={refusal.isLoading} onPress={() => confirmDecision('decline')} />
+			<Button
+				label={t('accept.action')}
+				busy={acceptance.isLoading}
+				onPress={() => confirmDecision('accept')}
+			/>
+			<Button
+				variant="text"
+				label={t('decline.action')}
+				busy={refusal.isLoading}
+				onPress={() => confirmDecision('decline')}
+			/>
 		</Stack>
 	);
 }
@@ -48,20 +68,30 @@ export function OfferCard({ offer }: { offer: OfferView }): ReactElement {
 		<Card tone={isPending ? 'primary' : undefined}>
 			<Stack>
 				<Row spread wrap>
-					<Text variant="rowTitle" role="heading">{offer.planName}</Text>
+					<Text variant="rowTitle" role="heading">
+						{offer.planName}
+					</Text>
 					<Badge label={t(`status.${offer.status}`)} {...STATUS_BADGES[offer.status]} />
 				</Row>
-				<Text variant={isPending ? 'display' : 'figure'}>{formatAmount(offer.amount, offer.currency)}</Text>
+				<Text variant={isPending ? 'display' : 'figure'}>
+					{formatAmount(offer.amount, offer.currency)}
+				</Text>
 				<Inset>
 					<Stack gap="xs">
-						<Text variant="badge" color="textSecondary">{t('terms')}</Text>
-						<Text variant="supporting" selectable>{offer.terms}</Text>
+						<Text variant="badge" color="textSecondary">
+							{t('terms')}
+						</Text>
+						<Text variant="supporting" selectable>
+							{offer.terms}
+						</Text>
 					</Stack>
 				</Inset>
 				{offer.decidedAt === null ? (
 					<OfferDecision offer={offer} />
 				) : (
-					<Text variant="supporting" color="textSecondary">{t('decidedAt', { date: formatDate(offer.decidedAt, 'date') })}</Text>
+					<Text variant="supporting" color="textSecondary">
+						{t('decidedAt', { date: formatDate(offer.decidedAt, 'date') })}
+					</Text>
 				)}
 			</Stack>
 		</Card>

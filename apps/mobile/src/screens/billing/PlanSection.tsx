@@ -19,10 +19,25 @@ export function PlanSection({ plan }: { plan: PlanView }): ReactElement {
 						trailing={<Badge label={t('plan.active')} tone="success" dot />}
 					/>
 				) : (
-					<ListRow icon="building" iconTone="neutral" title={t('plan.none')} subtitle={t('plan.noneHint')} />
+					<ListRow
+						icon="building"
+						iconTone="neutral"
+						title={t('plan.none')}
+						subtitle={t('plan.noneHint')}
+					/>
 				)}
-				<ListRow icon="check-to-slot" iconTone="neutral" title={t('plan.elections')} value={formatNumber(plan.electionCount)} />
-				<ListRow icon="users" iconTone="neutral" title={t('plan.voters')} value={formatNumber(plan.voterCount)} />
+				<ListRow
+					icon="check-to-slot"
+					iconTone="neutral"
+					title={t('plan.elections')}
+					value={formatNumber(plan.electionCount)}
+				/>
+				<ListRow
+					icon="users"
+					iconTone="neutral"
+					title={t('plan.voters')}
+					value={formatNumber(plan.voterCount)}
+				/>
 			</RowGroup>
 		</Section>
 	);

@@ -21,12 +21,22 @@ export function CloseTimeField({ value, error, onChange }: CloseTimeFieldProps):
 	const [isPicking, setIsPicking] = useState(false);
 	return (
 		<>
-			<PickerField label={t('form.closes')} icon="calendar-day" value={formatDate(value, 'dateTime')} error={error} onPress={() => setIsPicking(true)} />
+			<PickerField
+				label={t('form.closes')}
+				icon="calendar-day"
+				value={formatDate(value, 'dateTime')}
+				error={error}
+				onPress={() => setIsPicking(true)}
+			/>
 			{isPicking && (
 				<DateTimePicker
 					value={format(value, "yyyy-MM-dd'T'HH:mm")}
 					languageTag={language}
-					labels={{ title: t('form.closes'), confirm: t('common:actions.done'), cancel: t('common:actions.cancel') }}
+					labels={{
+						title: t('form.closes'),
+						confirm: t('common:actions.done'),
+						cancel: t('common:actions.cancel'),
+					}}
 					onConfirm={(wallClockTime) => {
 						setIsPicking(false);
 						onChange(parseISO(wallClockTime).toISOString());

@@ -4,7 +4,20 @@ import { startOfHour } from 'date-fns/startOfHour';
 import { type ReactElement, useState } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, FormError, FormTextField, IconButton, LinkButton, Note, Screen, Section, Stack, useLeaveConfirmation, useServerErrors } from '../../components';
+import {
+	Button,
+	Card,
+	FormError,
+	FormTextField,
+	IconButton,
+	LinkButton,
+	Note,
+	Screen,
+	Section,
+	Stack,
+	useLeaveConfirmation,
+	useServerErrors,
+} from '../../components';
 import type { ScreenProps } from '../../navigation/types';
 import { CloseTimeField } from './CloseTimeField';
 
@@ -12,7 +25,11 @@ const MIN_OPTION_COUNT = 2;
 const MAX_OPTION_COUNT = 20;
 
 function createDefaultValues(): PollInput {
-	return { question: '', options: ['', ''], closesAt: startOfHour(addWeeks(Date.now(), 1)).toISOString() };
+	return {
+		question: '',
+		options: ['', ''],
+		closesAt: startOfHour(addWeeks(Date.now(), 1)).toISOString(),
+	};
 }
 
 export function NewPollScreen({ navigation }: ScreenProps<'NewPoll'>): ReactElement {
@@ -39,21 +56,46 @@ export function NewPollScreen({ navigation }: ScreenProps<'NewPoll'>): ReactElem
 	});
 
 	return (
-		<Screen title={t('newPoll')} leading="close" footer={<Button label={t('form.create')} busy={form.formState.isSubmitting} onPress={submitPoll} />}>
+		<Screen
+			title={t('newPoll')}
+			leading="close"
+			footer={
+				<Button label={t('form.create')} busy={form.formState.isSubmitting} onPress={submitPoll} />
+			}
+		>
 			<FormError control={form.control} />
 			<Card>
 				<Stack gap="lg">
-					<FormTextField control={form.control} name="question" rules={{ required: true }} label={t('form.question')} />
+					<FormTextField
+						control={form.control}
+						name="question"
+						rules={{ required: true }}
+						label={t('form.question')}
+					/>
 					<Controller
 						control={form.control}
 						name="closesAt"
-						render={({ field, fieldState }) => <CloseTimeField value={field.value} error={fieldState.error?.message} onChange={field.onChange} />}
+						render={({ field, fieldState }) => (
+							<CloseTimeField
+								value={field.value}
+								error={fieldState.error?.message}
+								onChange={field.onChange}
+							/>
+						)}
 					/>
 				</Stack>
 			</Card>
 			<Section
 				title={t('form.options')}
-				action={options.length < MAX_OPTION_COUNT && <LinkButton icon="plus" label={t('form.addOption')} onPress={() => replaceOptions([...options, ''])} />}
+				action={
+					options.length < MAX_OPTION_COUNT && (
+						<LinkButton
+							icon="plus"
+							label={t('form.addOption')}
+							onPress={() => replaceOptions([...options, ''])}
+						/>
+					)
+				}
 			>
 				<Card>
 					<Stack gap="lg">
@@ -70,7 +112,9 @@ export function NewPollScreen({ navigation }: ScreenProps<'NewPoll'>): ReactElem
 											icon="xmark"
 											color="textSecondary"
 											label={t('form.removeOption', { number: index + 1 })}
-											onPress={() => replaceOptions(options.filter((_other, otherIndex) => otherIndex !== index))}
+											onPress={() =>
+												replaceOptions(options.filter((_other, otherIndex) => otherIndex !== index))
+											}
 										/>
 									)
 								}

@@ -22,15 +22,25 @@ export function PollCounts({ poll, ownOptionIndex }: PollCountsProps): ReactElem
 							<Row gap="sm">
 								<Stack fill align="flex-start" gap="xs">
 									<Text variant="rowTitle">{label}</Text>
-									{index === ownOptionIndex && <Badge label={t('yourAnswer')} tone="primary" icon="check" />}
+									{index === ownOptionIndex && (
+										<Badge label={t('yourAnswer')} tone="primary" icon="check" />
+									)}
 								</Stack>
-								<Text variant="supporting" color="textSecondary">{formatPercent(voteCount, poll.voteCount)}</Text>
+								<Text variant="supporting" color="textSecondary">
+									{formatPercent(voteCount, poll.voteCount)}
+								</Text>
 								<Text variant="rowTitle">{formatNumber(voteCount)}</Text>
 							</Row>
-							<ProgressBar value={voteCount} total={poll.voteCount} tone={voteCount === highestCount ? 'primary' : 'neutral'} />
+							<ProgressBar
+								value={voteCount}
+								total={poll.voteCount}
+								tone={voteCount === highestCount ? 'primary' : 'neutral'}
+							/>
 						</Stack>
 					))}
-					<Text variant="supporting" color="textSecondary">{t('answerCount', { count: poll.voteCount })}</Text>
+					<Text variant="supporting" color="textSecondary">
+						{t('answerCount', { count: poll.voteCount })}
+					</Text>
 				</Stack>
 			</Card>
 		</Section>

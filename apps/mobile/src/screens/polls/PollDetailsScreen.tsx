@@ -1,7 +1,25 @@
-import { type PollView, useClosePollMutation, useDeletePollMutation, useLivePoll } from '@tallyseal/api';
+import {
+	type PollView,
+	useClosePollMutation,
+	useDeletePollMutation,
+	useLivePoll,
+} from '@tallyseal/api';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, ListRow, QrCode, QueryState, RowGroup, Screen, Section, Stack, Text, useConfirm, useToast } from '../../components';
+import {
+	Button,
+	Card,
+	ListRow,
+	QrCode,
+	QueryState,
+	RowGroup,
+	Screen,
+	Section,
+	Stack,
+	Text,
+	useConfirm,
+	useToast,
+} from '../../components';
 import { useErrorMessage } from '../../hooks';
 import type { ScreenProps } from '../../navigation/types';
 import { useRootNavigation } from '../../navigation/use-root-navigation';
@@ -19,7 +37,12 @@ function PollActions({ poll: { slug, isOpen } }: { poll: PollView }): ReactEleme
 	const [deletePoll] = useDeletePollMutation();
 
 	const confirmAction = async (action: 'close' | 'delete'): Promise<void> => {
-		const isConfirmed = await confirm({ title: t(`${action}.title`), message: t(`${action}.message`), confirmLabel: t(`${action}.action`), destructive: true });
+		const isConfirmed = await confirm({
+			title: t(`${action}.title`),
+			message: t(`${action}.message`),
+			confirmLabel: t(`${action}.action`),
+			destructive: true,
+		});
 		if (!isConfirmed) {
 			return;
 		}
@@ -36,8 +59,16 @@ function PollActions({ poll: { slug, isOpen } }: { poll: PollView }): ReactEleme
 
 	return (
 		<RowGroup>
-			{isOpen && <ListRow icon="lock" title={t('close.action')} onPress={() => confirmAction('close')} />}
-			<ListRow icon="trash" iconTone="error" titleColor="error" title={t('delete.action')} onPress={() => confirmAction('delete')} />
+			{isOpen && (
+				<ListRow icon="lock" title={t('close.action')} onPress={() => confirmAction('close')} />
+			)}
+			<ListRow
+				icon="trash"
+				iconTone="error"
+				titleColor="error"
+				title={t('delete.action')}
+				onPress={() => confirmAction('delete')}
+			/>
 		</RowGroup>
 	);
 }
@@ -51,7 +82,15 @@ export function PollDetailsScreen({ route }: ScreenProps<'PollDetails'>): ReactE
 		<Screen
 			title={t('poll')}
 			onRefresh={query.refetch}
-			footer={url && <Button icon="arrow-up-from-bracket" label={t('share.action')} onPress={() => sharing.shareText(url)} />}
+			footer={
+				url && (
+					<Button
+						icon="arrow-up-from-bracket"
+						label={t('share.action')}
+						onPress={() => sharing.shareText(url)}
+					/>
+				)
+			}
 		>
 			<QueryState query={query}>
 				{(poll) => (
@@ -64,7 +103,9 @@ export function PollDetailsScreen({ route }: ScreenProps<'PollDetails'>): ReactE
 							<Card>
 								<Stack align="center">
 									<QrCode value={poll.url} label={t('share.qrLabel')} size={180} />
-									<Text variant="supporting" color="textSecondary" align="center" selectable>{poll.url}</Text>
+									<Text variant="supporting" color="textSecondary" align="center" selectable>
+										{poll.url}
+									</Text>
 								</Stack>
 							</Card>
 						</Section>

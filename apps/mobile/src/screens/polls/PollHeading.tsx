@@ -11,11 +11,19 @@ export function PollHeading({ poll }: { poll: PollView }): ReactElement {
 	return (
 		<Stack gap="sm">
 			<Row gap="sm" wrap>
-				{poll.isOpen ? <Badge label={t('open')} tone="success" dot /> : <Badge label={t('closed')} />}
+				{poll.isOpen ? (
+					<Badge label={t('open')} tone="success" dot />
+				) : (
+					<Badge label={t('closed')} />
+				)}
 				<Badge label={t('nonBinding')} tone="warning" />
 			</Row>
-			<Text variant="cardTitle" role="heading">{poll.question}</Text>
-			<Text variant="supporting" color="textSecondary">{t(poll.isOpen ? 'closesAt' : 'closedAt', { time })}</Text>
+			<Text variant="cardTitle" role="heading">
+				{poll.question}
+			</Text>
+			<Text variant="supporting" color="textSecondary">
+				{t(poll.isOpen ? 'closesAt' : 'closedAt', { time })}
+			</Text>
 		</Stack>
 	);
 }

@@ -1,7 +1,20 @@
 import { hasErrorCode, useLivePoll, usePollAnswer } from '@tallyseal/api';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner, Button, Card, EmptyState, ErrorBanner, Note, QueryState, RadioRow, RowGroup, Screen, Stack, useAnnouncement } from '../../components';
+import {
+	Banner,
+	Button,
+	Card,
+	EmptyState,
+	ErrorBanner,
+	Note,
+	QueryState,
+	RadioRow,
+	RowGroup,
+	Screen,
+	Stack,
+	useAnnouncement,
+} from '../../components';
 import type { ScreenProps } from '../../navigation/types';
 import { useAppDispatch, useAppSelector } from '../../store';
 import { pollAnswerSaved } from '../../store/poll-device-slice';
@@ -14,7 +27,9 @@ export function PollResponseScreen({ route }: ScreenProps<'PollResponse'>): Reac
 	const dispatch = useAppDispatch();
 	const query = useLivePoll(slug);
 	const savedAnswer = useAppSelector((state) => state.pollDevice.answersBySlug[slug]);
-	const answer = usePollAnswer(slug, savedAnswer, (nextAnswer) => dispatch(pollAnswerSaved({ slug, answer: nextAnswer })));
+	const answer = usePollAnswer(slug, savedAnswer, (nextAnswer) =>
+		dispatch(pollAnswerSaved({ slug, answer: nextAnswer })),
+	);
 	const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
 	const canAnswer = query.currentData?.isOpen === true && !answer.hasAnswered;
 	useAnnouncement(answer.hasAnswered ? t('response.counted') : undefined);
@@ -22,7 +37,12 @@ export function PollResponseScreen({ route }: ScreenProps<'PollResponse'>): Reac
 	if (hasErrorCode(query.error, 'not_found')) {
 		return (
 			<Screen title={t('poll')} leading="close">
-				<EmptyState icon="square-poll-vertical" tone="neutral" title={t('notFound.title')} message={t('notFound.message')} />
+				<EmptyState
+					icon="square-poll-vertical"
+					tone="neutral"
+					title={t('notFound.title')}
+					message={t('notFound.message')}
+				/>
 			</Screen>
 		);
 	}
@@ -36,7 +56,12 @@ export function PollResponseScreen({ route }: ScreenProps<'PollResponse'>): Reac
 				canAnswer && (
 					<>
 						<ErrorBanner error={answer.error} />
-						<Button label={t('response.send')} disabled={selectedIndex === null} busy={answer.isSending} onPress={() => selectedIndex !== null && answer.sendAnswer(selectedIndex)} />
+						<Button
+							label={t('response.send')}
+							disabled={selectedIndex === null}
+							busy={answer.isSending}
+							onPress={() => selectedIndex !== null && answer.sendAnswer(selectedIndex)}
+						/>
 					</>
 				)
 			}
@@ -44,7 +69,9 @@ export function PollResponseScreen({ route }: ScreenProps<'PollResponse'>): Reac
 			<QueryState query={query}>
 				{(poll) => (
 					<>
-						{answer.hasAnswered && <Banner tone="success" icon="circle-check" title={t('response.counted')} />}
+						{answer.hasAnswered && (
+							<Banner tone="success" icon="circle-check" title={t('response.counted')} />
+						)}
 						<Card>
 							<PollHeading poll={poll} />
 						</Card>
@@ -52,7 +79,12 @@ export function PollResponseScreen({ route }: ScreenProps<'PollResponse'>): Reac
 							<Stack role="radiogroup" aria-label={poll.question}>
 								<RowGroup>
 									{poll.options.map(({ label }, index) => (
-										<RadioRow key={label} title={label} checked={index === selectedIndex} onPress={() => setSelectedIndex(index)} />
+										<RadioRow
+											key={label}
+											title={label}
+											checked={index === selectedIndex}
+											onPress={() => setSelectedIndex(index)}
+										/>
 									))}
 								</RowGroup>
 							</Stack>

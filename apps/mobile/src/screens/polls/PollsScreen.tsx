@@ -32,14 +32,31 @@ export function PollsScreen(): ReactElement {
 		<ConsoleScreen
 			title={t('title')}
 			body="list"
-			actions={polls.items.length > 0 && <Button compact icon="plus" label={t('new')} aria-label={t('newPoll')} onPress={openNewPoll} />}
+			actions={
+				polls.items.length > 0 && (
+					<Button
+						compact
+						icon="plus"
+						label={t('new')}
+						aria-label={t('newPoll')}
+						onPress={openNewPoll}
+					/>
+				)
+			}
 		>
 			<PagedList
 				query={polls}
 				appearance="grouped"
 				getKey={(poll) => poll.slug}
 				renderItem={(poll) => <PollRow poll={poll} />}
-				empty={<EmptyState icon="square-poll-vertical" title={t('empty.title')} message={t('empty.message')} action={{ label: t('newPoll'), icon: 'plus', onPress: openNewPoll }} />}
+				empty={
+					<EmptyState
+						icon="square-poll-vertical"
+						title={t('empty.title')}
+						message={t('empty.message')}
+						action={{ label: t('newPoll'), icon: 'plus', onPress: openNewPoll }}
+					/>
+				}
 			/>
 		</ConsoleScreen>
 	);
