@@ -32,7 +32,7 @@ function restrictImports(files, ...patterns) {
 }
 
 export default defineConfig(
-	globalIgnores(['**/dist/', '**/build/', 'server/', 'dev/.state/', '**/generated.ts']),
+	globalIgnores(['**/dist/', '**/build/', 'server/', 'dev/.state/', 'packages/api/src/generated*']),
 	javascript.configs.recommended,
 	{ files: ['**/*.{js,cjs,mjs}'], languageOptions: { globals: globals.node } },
 	{

@@ -1,4 +1,4 @@
-import openapi from '../../server/openapi.json';
+import openapi from '../../server/openapi.json' with { type: 'json' };
 
 interface OpenApiOperation {
 	operationId: string;

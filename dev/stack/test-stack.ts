@@ -99,8 +99,8 @@ export async function startTestStack(options: TestStackOptions = {}): Promise<Te
 		await Promise.all(
 			[MIGRATE_COMMAND, ...buildCommands].map((command) => runCommand(command, environment)),
 		);
-		stack.startProcess('worker', stack.commands.worker);
-		stack.startProcess('beat', stack.commands.beat);
+		void stack.startProcess('worker', stack.commands.worker);
+		void stack.startProcess('beat', stack.commands.beat);
 		await Promise.all([
 			waitForServer(stack.inboxUrl, stack.startProcess('mail', stack.commands.mail)),
 			waitForServer(`${stack.serverUrl}/health`, stack.startProcess('api', stack.commands.api)),

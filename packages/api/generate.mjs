@@ -16,6 +16,7 @@ await generateEndpoints({
 	hooks: { queries: true, lazyQueries: true, mutations: true },
 	encodePathParams: true,
 	useUnknown: true,
+	mergeReadWriteOnly: true,
 	filterEndpoints: (name, { operation }) => {
 		if (operation.security === undefined) {
 			anonymousEndpointNames.add(name);
@@ -28,6 +29,6 @@ await generateEndpoints({
 });
 
 await writeFile(
-	resolvePath('src/generated-anonymous-endpoints.json'),
-	`${JSON.stringify([...anonymousEndpointNames].sort(), null, '\t')}\n`,
+	resolvePath('src/generated-anonymous-endpoints.ts'),
+	`export const ANONYMOUS_ENDPOINT_NAMES = ${JSON.stringify([...anonymousEndpointNames].sort(), null, '\t')};\n`,
 );

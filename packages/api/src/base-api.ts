@@ -5,7 +5,7 @@ import {
 	type FetchArgs,
 	fetchBaseQuery,
 } from '@reduxjs/toolkit/query/react';
-import anonymousEndpointNames from './generated-anonymous-endpoints.json';
+import { ANONYMOUS_ENDPOINT_NAMES } from './generated-anonymous-endpoints';
 import { type RequestError, toRequestError } from './request-error';
 
 const REQUEST_TIMEOUT_MS = 20_000;
@@ -22,7 +22,7 @@ export const sessionRejected = createAction<RequestError>('api/sessionRejected')
 const sendRequest: BaseQueryFn<FetchArgs, unknown, RequestError> = async (request, queryApi) => {
 	const { serverUrl, getSessionToken } = queryApi.extra as ApiContext;
 	// An organiser may vote on the same phone; that request must not identify their account.
-	const token = anonymousEndpointNames.includes(queryApi.endpoint) ? null : getSessionToken();
+	const token = ANONYMOUS_ENDPOINT_NAMES.includes(queryApi.endpoint) ? null : getSessionToken();
 	const result = await fetchBaseQuery({
 		baseUrl: serverUrl,
 		timeout: REQUEST_TIMEOUT_MS,

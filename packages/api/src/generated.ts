@@ -962,22 +962,21 @@ export type VerifyAuditChainApiArg = {
 };
 export type ExportAuditChainApiResponse = unknown;
 export type ExportAuditChainApiArg = void;
-export type GetPlanApiResponse =
-  /** status 200 Successful Response */ PlanViewRead;
+export type GetPlanApiResponse = /** status 200 Successful Response */ PlanView;
 export type GetPlanApiArg = void;
 export type ListOffersApiResponse =
-  /** status 200 Successful Response */ PageOfferViewRead;
+  /** status 200 Successful Response */ PageOfferView;
 export type ListOffersApiArg = {
   cursor?: string | null;
   limit?: number;
 };
 export type AcceptOfferApiResponse =
-  /** status 200 Successful Response */ OfferViewRead;
+  /** status 200 Successful Response */ OfferView;
 export type AcceptOfferApiArg = {
   offerId: string;
 };
 export type DeclineOfferApiResponse =
-  /** status 200 Successful Response */ OfferViewRead;
+  /** status 200 Successful Response */ OfferView;
 export type DeclineOfferApiArg = {
   offerId: string;
 };
@@ -1624,16 +1623,6 @@ export type OfferView = {
   status: OfferStatus;
   createdAt: string;
   decidedAt: string | null;
-};
-export type OfferViewRead = {
-  id: string;
-  planName: string;
-  terms: string;
-  amount: string;
-  currency: string;
-  status: OfferStatus;
-  createdAt: string;
-  decidedAt: string | null;
   /** Relative to the API's address; it needs the session token. */
   invoicePdfUrl: string | null;
 };
@@ -1646,21 +1635,8 @@ export type PlanView = {
   /** Approved voters, summed over all elections */
   voterCount: number;
 };
-export type PlanViewRead = {
-  /** The most recently accepted offer */
-  offer: OfferViewRead | null;
-  pendingOfferCount: number;
-  /** Published elections */
-  electionCount: number;
-  /** Approved voters, summed over all elections */
-  voterCount: number;
-};
 export type PageOfferView = {
   items: OfferView[];
-  nextCursor: string | null;
-};
-export type PageOfferViewRead = {
-  items: OfferViewRead[];
   nextCursor: string | null;
 };
 export type CertificateItem = {

@@ -50,7 +50,7 @@ export function createAppStore(services: Services): { store: AppStore; persistor
 			await persistor.flush();
 		},
 	};
-	const store = configureStore({
+	const store: AppStore = configureStore({
 		reducer: persistReducer(
 			{
 				key: 'tallyseal',

@@ -83,7 +83,7 @@ export function PollResponseScreen({ route }: ScreenProps<'PollResponse'>): Reac
 											key={label}
 											title={label}
 											checked={index === selectedIndex}
-											onPress={() => setSelectedIndex(index)}
+											onSelect={() => setSelectedIndex(index)}
 										/>
 									))}
 								</RowGroup>

@@ -1,4 +1,4 @@
-[
+export const ANONYMOUS_ENDPOINT_NAMES = [
 	"answerPoll",
 	"castBallot",
 	"claimSession",
@@ -25,4 +25,4 @@
 	"signIn",
 	"signUp",
 	"verifyEmail"
-]
+];
