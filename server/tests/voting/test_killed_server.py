@@ -1,33 +1,13 @@
-import socket
-import subprocess
-import sys
 from concurrent.futures import ThreadPoolExecutor
-from contextlib import contextmanager
 
-import httpx2
 from sqlalchemy import select, text
 
 from tallyseal.participation.bitmap import read_voted_bits
 from tallyseal.voting.models import Ballot
 from tests.participation.locks import wait_until_blocked
 from tests.registration.factories import create_voter
+from tests.voting.api_process import run_api_process
 from tests.voting.factories import build_cast_body, create_open_election, post_ballot
-
-
-@contextmanager
-def run_api_process():
-    with socket.create_server(("127.0.0.1", 0)) as listener:
-        base_url = f"http://127.0.0.1:{listener.getsockname()[1]}"
-        command = [sys.executable, "-m", "uvicorn", "--factory", "tallyseal.app:create_app"]
-        process = subprocess.Popen(
-            [*command, f"--fd={listener.fileno()}"], pass_fds=[listener.fileno()]
-        )
-    try:
-        with httpx2.Client(base_url=base_url, timeout=60, trust_env=False) as http_client:
-            yield process, http_client
-    finally:
-        process.kill()
-        process.wait()
 
 
 def test_server_killed_between_the_bit_and_the_ballot_loses_no_vote(client, session):
