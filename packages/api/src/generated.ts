@@ -221,6 +221,140 @@ const injectedRtkApi = api.injectEndpoints({
       }),
       providesTags: ["ServerData"],
     }),
+    getBoard: build.query<GetBoardApiResponse, GetBoardApiArg>({
+      query: (queryArg) => ({
+        url: `/elections/${encodeURIComponent(String(queryArg.electionId))}/board`,
+      }),
+      providesTags: ["ServerData"],
+    }),
+    configureBoard: build.mutation<
+      ConfigureBoardApiResponse,
+      ConfigureBoardApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/elections/${encodeURIComponent(String(queryArg.electionId))}/board`,
+        method: "PUT",
+        body: queryArg.boardSettings,
+      }),
+    }),
+    removeBoard: build.mutation<RemoveBoardApiResponse, RemoveBoardApiArg>({
+      query: (queryArg) => ({
+        url: `/elections/${encodeURIComponent(String(queryArg.electionId))}/board`,
+        method: "DELETE",
+      }),
+    }),
+    restartBoard: build.mutation<RestartBoardApiResponse, RestartBoardApiArg>({
+      query: (queryArg) => ({
+        url: `/elections/${encodeURIComponent(String(queryArg.electionId))}/board/restart`,
+        method: "POST",
+      }),
+    }),
+    remindBoardMember: build.mutation<
+      RemindBoardMemberApiResponse,
+      RemindBoardMemberApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/elections/${encodeURIComponent(String(queryArg.electionId))}/board/members/${encodeURIComponent(String(queryArg.memberId))}/reminder`,
+        method: "POST",
+      }),
+    }),
+    listBoardMemberships: build.query<
+      ListBoardMembershipsApiResponse,
+      ListBoardMembershipsApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/board-memberships`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+      providesTags: ["ServerData"],
+    }),
+    getBoardMembership: build.query<
+      GetBoardMembershipApiResponse,
+      GetBoardMembershipApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/board-memberships/${encodeURIComponent(String(queryArg.electionId))}`,
+      }),
+      providesTags: ["ServerData"],
+    }),
+    submitBoardPackage: build.mutation<
+      SubmitBoardPackageApiResponse,
+      SubmitBoardPackageApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/board-memberships/${encodeURIComponent(String(queryArg.electionId))}/package`,
+        method: "PUT",
+        body: queryArg.packageSubmission,
+      }),
+    }),
+    submitSubShares: build.mutation<
+      SubmitSubSharesApiResponse,
+      SubmitSubSharesApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/board-memberships/${encodeURIComponent(String(queryArg.electionId))}/sub-shares`,
+        method: "POST",
+        body: queryArg.subShareSubmission,
+      }),
+    }),
+    confirmBoardKey: build.mutation<
+      ConfirmBoardKeyApiResponse,
+      ConfirmBoardKeyApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/board-memberships/${encodeURIComponent(String(queryArg.electionId))}/confirmation`,
+        method: "POST",
+        body: queryArg.possessionSubmission,
+      }),
+    }),
+    checkBoardKey: build.mutation<
+      CheckBoardKeyApiResponse,
+      CheckBoardKeyApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/board-memberships/${encodeURIComponent(String(queryArg.electionId))}/key-checks`,
+        method: "POST",
+        body: queryArg.possessionSubmission,
+      }),
+    }),
+    relayShare: build.mutation<RelayShareApiResponse, RelayShareApiArg>({
+      query: (queryArg) => ({
+        url: `/board-memberships/${encodeURIComponent(String(queryArg.electionId))}/relay`,
+        method: "PUT",
+        body: queryArg.relayedShare,
+      }),
+    }),
+    getRelayedShare: build.query<
+      GetRelayedShareApiResponse,
+      GetRelayedShareApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/board-memberships/${encodeURIComponent(String(queryArg.electionId))}/relay`,
+      }),
+      providesTags: ["ServerData"],
+    }),
+    deleteRelayedShare: build.mutation<
+      DeleteRelayedShareApiResponse,
+      DeleteRelayedShareApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/board-memberships/${encodeURIComponent(String(queryArg.electionId))}/relay`,
+        method: "DELETE",
+      }),
+    }),
+    submitBoardDecryption: build.mutation<
+      SubmitBoardDecryptionApiResponse,
+      SubmitBoardDecryptionApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/board-memberships/${encodeURIComponent(String(queryArg.electionId))}/decryption`,
+        method: "POST",
+        body: queryArg.decryptionSubmission,
+      }),
+    }),
     getCertificate: build.query<
       GetCertificateApiResponse,
       GetCertificateApiArg
@@ -984,6 +1118,80 @@ export type DownloadInvoiceApiResponse = unknown;
 export type DownloadInvoiceApiArg = {
   offerId: string;
 };
+export type GetBoardApiResponse =
+  /** status 200 Successful Response */ BoardProgress | null;
+export type GetBoardApiArg = {
+  electionId: string;
+};
+export type ConfigureBoardApiResponse =
+  /** status 200 Successful Response */ BoardProgress;
+export type ConfigureBoardApiArg = {
+  electionId: string;
+  boardSettings: BoardSettings;
+};
+export type RemoveBoardApiResponse = unknown;
+export type RemoveBoardApiArg = {
+  electionId: string;
+};
+export type RestartBoardApiResponse = unknown;
+export type RestartBoardApiArg = {
+  electionId: string;
+};
+export type RemindBoardMemberApiResponse = unknown;
+export type RemindBoardMemberApiArg = {
+  memberId: string;
+  electionId: string;
+};
+export type ListBoardMembershipsApiResponse =
+  /** status 200 Successful Response */ PageBoardProgress;
+export type ListBoardMembershipsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type GetBoardMembershipApiResponse =
+  /** status 200 Successful Response */ BoardMembership;
+export type GetBoardMembershipApiArg = {
+  electionId: string;
+};
+export type SubmitBoardPackageApiResponse = unknown;
+export type SubmitBoardPackageApiArg = {
+  electionId: string;
+  packageSubmission: PackageSubmission;
+};
+export type SubmitSubSharesApiResponse = unknown;
+export type SubmitSubSharesApiArg = {
+  electionId: string;
+  subShareSubmission: SubShareSubmission;
+};
+export type ConfirmBoardKeyApiResponse = unknown;
+export type ConfirmBoardKeyApiArg = {
+  electionId: string;
+  possessionSubmission: PossessionSubmission;
+};
+export type CheckBoardKeyApiResponse = unknown;
+export type CheckBoardKeyApiArg = {
+  electionId: string;
+  possessionSubmission: PossessionSubmission;
+};
+export type RelayShareApiResponse = unknown;
+export type RelayShareApiArg = {
+  electionId: string;
+  relayedShare: RelayedShare;
+};
+export type GetRelayedShareApiResponse =
+  /** status 200 Successful Response */ RelayedShare;
+export type GetRelayedShareApiArg = {
+  electionId: string;
+};
+export type DeleteRelayedShareApiResponse = unknown;
+export type DeleteRelayedShareApiArg = {
+  electionId: string;
+};
+export type SubmitBoardDecryptionApiResponse = unknown;
+export type SubmitBoardDecryptionApiArg = {
+  electionId: string;
+  decryptionSubmission: DecryptionSubmission;
+};
 export type GetCertificateApiResponse =
   /** status 200 Successful Response */ CertificateItem;
 export type GetCertificateApiArg = {
@@ -1376,7 +1584,14 @@ export type ErrorCode =
   | "already_registered"
   | "already_reviewed"
   | "already_voted"
+  | "board_attempt_outdated"
   | "board_key_not_ready"
+  | "board_member_is_observer"
+  | "board_member_repeated"
+  | "board_reminder_not_needed"
+  | "board_restart_required"
+  | "board_step_not_open"
+  | "board_step_repeated"
   | "body_too_large"
   | "candidate_name_missing"
   | "candidate_name_repeated"
@@ -1404,11 +1619,13 @@ export type ErrorCode =
   | "holds_key_share"
   | "image_too_large"
   | "invalid_ballot"
+  | "invalid_board_package"
   | "invalid_characters"
   | "invalid_email"
   | "invalid_image"
   | "invalid_input"
   | "invalid_partial_decryption"
+  | "invalid_possession_proof"
   | "invalid_tie_selection"
   | "invalid_value"
   | "invitation_not_pending"
@@ -1466,11 +1683,15 @@ export type ErrorCode =
   | "too_many_options"
   | "too_short"
   | "too_small"
+  | "transfer_expired"
+  | "transfer_not_found"
   | "unknown_credential"
   | "unknown_verify_code"
   | "write_in_already_moderated"
   | "write_in_limit_reached"
-  | "wrong_password";
+  | "wrong_commitment_count"
+  | "wrong_password"
+  | "wrong_sub_share_recipients";
 export type ErrorBody = {
   code: ErrorCode;
   message: string;
@@ -1639,6 +1860,117 @@ export type PageOfferView = {
   items: OfferView[];
   nextCursor: string | null;
 };
+export type ElectionState =
+  | "draft"
+  | "published"
+  | "open"
+  | "closed"
+  | "tallied"
+  | "certified"
+  | "cancelled";
+export type BoardStage =
+  | "packages"
+  | "sub_shares"
+  | "confirmations"
+  | "ready"
+  | "closing"
+  | "decryption"
+  | "opened"
+  | "cancelled";
+export type BoardMemberStatus =
+  | "left"
+  | "invited"
+  | "invitation_expired"
+  | "due"
+  | "waiting"
+  | "holds_share"
+  | "submitted";
+export type BoardMemberProgress = {
+  id: string;
+  accountId: string | null;
+  name: string | null;
+  email: string | null;
+  status: BoardMemberStatus;
+  completedStepCount: number;
+  keyCheckedAt: string | null;
+};
+export type BoardProgress = {
+  electionId: string;
+  title: string;
+  state: ElectionState;
+  timeZone: string;
+  closesAt: string | null;
+  attempt: number;
+  threshold: number;
+  stage: BoardStage;
+  members: BoardMemberProgress[];
+};
+export type BoardSettings = {
+  threshold: number;
+  emails: string[];
+  /** Whether the change may discard the steps that members have done */
+  allowRestart?: boolean;
+};
+export type PageBoardProgress = {
+  items: BoardProgress[];
+  nextCursor: string | null;
+};
+export type MemberPackage = {
+  accountId: string;
+  commitments: string[];
+  proofOfKnowledge: string;
+  transportPublicKey: string;
+};
+export type ReceivedSubShare = {
+  senderAccountId: string;
+  recipientAccountId: string;
+  ciphertext: string;
+};
+export type RecordAmendment = {
+  kind: "extension" | "withdrawal" | "cancellation";
+  reason: string;
+  amendedAt: string;
+  closesAt: string | null;
+  officeId: string | null;
+  optionId: string | null;
+};
+export type BoardPublication = {
+  configurationJson: string;
+  configSeal: string;
+  amendments: RecordAmendment[];
+};
+export type BoardMembership = {
+  board: BoardProgress;
+  /** Empty until every package is in */
+  packages: MemberPackage[];
+  subShares: ReceivedSubShare[];
+  checkNonce: string;
+  publication: BoardPublication | null;
+};
+export type PackageSubmission = {
+  attempt: number;
+  commitments: string[];
+  proofOfKnowledge: string;
+  transportPublicKey: string;
+};
+export type SentSubShare = {
+  recipientAccountId: string;
+  ciphertext: string;
+};
+export type SubShareSubmission = {
+  attempt: number;
+  subShares: SentSubShare[];
+};
+export type PossessionSubmission = {
+  attempt: number;
+  proof: string;
+};
+export type RelayedShare = {
+  blob: string;
+};
+export type DecryptionSubmission = {
+  factors: (string | null)[];
+};
 export type CertificateItem = {
   id: string;
   electionId: string;
@@ -1664,14 +1996,6 @@ export type TieSettlementRequest = {
   electedOptionIds: string[];
   statement: string;
 };
-export type ElectionState =
-  | "draft"
-  | "published"
-  | "open"
-  | "closed"
-  | "tallied"
-  | "certified"
-  | "cancelled";
 export type ElectionSummary = {
   pendingRegistrationCount: number;
   pendingWriteInCount: number;
@@ -2058,14 +2382,6 @@ export type ElectionResults = {
   certifiedAt: string | null;
   tieSettlements: RecordTieSettlement[];
 };
-export type RecordAmendment = {
-  kind: "extension" | "withdrawal" | "cancellation";
-  reason: string;
-  amendedAt: string;
-  closesAt: string | null;
-  officeId: string | null;
-  optionId: string | null;
-};
 export type RecordWriteIn = {
   officeId: string;
   optionId: string;
@@ -2339,6 +2655,25 @@ export const {
   useDeclineOfferMutation,
   useDownloadInvoiceQuery,
   useLazyDownloadInvoiceQuery,
+  useGetBoardQuery,
+  useLazyGetBoardQuery,
+  useConfigureBoardMutation,
+  useRemoveBoardMutation,
+  useRestartBoardMutation,
+  useRemindBoardMemberMutation,
+  useListBoardMembershipsQuery,
+  useLazyListBoardMembershipsQuery,
+  useGetBoardMembershipQuery,
+  useLazyGetBoardMembershipQuery,
+  useSubmitBoardPackageMutation,
+  useSubmitSubSharesMutation,
+  useConfirmBoardKeyMutation,
+  useCheckBoardKeyMutation,
+  useRelayShareMutation,
+  useGetRelayedShareQuery,
+  useLazyGetRelayedShareQuery,
+  useDeleteRelayedShareMutation,
+  useSubmitBoardDecryptionMutation,
   useGetCertificateQuery,
   useLazyGetCertificateQuery,
   useListCertificatesQuery,

@@ -329,6 +329,21 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "board",
+        sa.Column("election_id", sa.Uuid(), nullable=False),
+        sa.Column("attempt", sa.Integer(), nullable=False),
+        sa.Column(
+            "created_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("clock_timestamp()"),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["election_id"], ["election.id"], name=op.f("fk_board_election_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("election_id", name=op.f("pk_board")),
+    )
+    op.create_table(
         "election_record",
         sa.Column("election_id", sa.Uuid(), nullable=False),
         sa.Column("closing_json", sa.Text(), nullable=False),
@@ -720,6 +735,42 @@ def upgrade() -> None:
         ["election_id", "page_index"],
         unique=False,
         postgresql_where=sa.text("page_index IS NOT NULL"),
+    )
+    op.create_table(
+        "board_member",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("election_id", sa.Uuid(), nullable=False),
+        sa.Column("organisation_id", sa.Uuid(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=True),
+        sa.Column(
+            "package", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
+        ),
+        sa.Column("package_account_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "sub_shares", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
+        ),
+        sa.Column("key_checked_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("check_nonce", sa.Uuid(), nullable=False),
+        sa.Column("relayed_blob", sa.Text(), nullable=True),
+        sa.Column("relay_expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["election_id"],
+            ["board.election_id"],
+            name=op.f("fk_board_member_election_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["organisation_id"],
+            ["organisation.id"],
+            name=op.f("fk_board_member_organisation_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_board_member")),
+        sa.UniqueConstraint("election_id", "email", name=op.f("uq_board_member_election_id_email")),
+    )
+    op.create_index(
+        op.f("ix_board_member_organisation_id"), "board_member", ["organisation_id"], unique=False
     )
     op.create_table(
         "candidate",

@@ -1,0 +1,72 @@
+"""Queues the mail that tells members their next task. `mail.py` words it at send time."""
+
+from collections.abc import Iterable
+from datetime import timedelta
+from http import HTTPStatus
+from uuid import UUID
+
+from sqlalchemy import func
+from sqlalchemy.orm import Session
+
+from tallyseal.access.dependencies import Actor
+from tallyseal.access.models import Role
+from tallyseal.board.audit_actions import BoardAction
+from tallyseal.board.changes import record_board_change
+from tallyseal.board.errors import BoardError
+from tallyseal.board.models import Board, BoardMember
+from tallyseal.board.progress import get_member_status, get_stage
+from tallyseal.board.schemas import BoardMemberStatus, BoardStage
+from tallyseal.core.errors import ApiError, NotFoundError
+from tallyseal.core.rate_limits import RateLimit
+from tallyseal.invitations.service import send_invitation
+from tallyseal.notices.models import NoticeKind
+from tallyseal.notices.queue import queue_notice
+
+REMINDER_LIMIT = RateLimit("board_reminders_per_member", "3 per day")
+
+
+def queue_member_notices(
+    session: Session,
+    members: Iterable[BoardMember],
+    *,
+    delay: timedelta = timedelta(),
+    is_key_check: bool = False,
+) -> None:
+    """Queue a notice to each member with an account. It is dropped if nothing is due by then."""
+    for member in members:
+        if member.account is not None:
+            notice = queue_notice(
+                session,
+                NoticeKind.BOARD_REMINDER,
+                recipient=member.account.email,
+                name=member.account.name,
+                locale=member.account.locale,
+                organisation_id=member.organisation_id,
+                election_id=member.election_id,
+                account_id=member.account.id,
+                params={"isKeyCheck": is_key_check},
+            )
+            notice.next_attempt_at = func.now() + delay
+
+
+def remind_member(session: Session, actor: Actor, board: Board, member_id: UUID) -> None:
+    """Renew the member's invitation, or ask for their due step or for a key check."""
+    member = next((member for member in board.members if member.id == member_id), None)
+    if member is None:
+        raise NotFoundError("Board member")
+    stage = get_stage(board)
+    status = get_member_status(member, stage)
+    if member.email is not None and member.account is None:
+        send_invitation(session, actor, member.email, Role.BOARD)
+    elif status is BoardMemberStatus.DUE or (
+        status is BoardMemberStatus.HOLDS_SHARE and stage is BoardStage.READY
+    ):
+        REMINDER_LIMIT.consume(str(member.id))
+        queue_member_notices(session, [member], is_key_check=stage is BoardStage.READY)
+    else:
+        raise ApiError(
+            HTTPStatus.CONFLICT,
+            BoardError.BOARD_REMINDER_NOT_NEEDED,
+            f"The member's status is {status} in stage {stage}",
+        )
+    record_board_change(session, actor, board, BoardAction.MEMBER_REMINDED, memberId=member.id)
