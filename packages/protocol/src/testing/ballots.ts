@@ -1,8 +1,10 @@
 import { getItem } from '../arrays';
 import type { EncryptedBallot } from '../ballot/encrypt';
 import { prepareBallot } from '../ballot/prepare';
+import { computeReceiptHash } from '../ballot/statements';
 import { computeWriteInId, normalizeWriteInName } from '../ballot/write-ins';
-import type { OfficeSelection, OfficeWriteIns } from '../types/ballot';
+import { runSliced } from '../slices';
+import type { BallotOffice, OfficeSelection, OfficeWriteIns } from '../types/ballot';
 import type { Office, SealedConfiguration } from '../types/configuration';
 import type { ApprovedWriteIn } from '../types/tally';
 
@@ -13,6 +15,11 @@ export function createTestWriteIn(office: Office, name: string): ApprovedWriteIn
 	const normalizedName = normalizeWriteInName(name);
 	const optionId = computeWriteInId(office.id, normalizedName);
 	return { officeId: office.id, optionId, name, normalizedName };
+}
+
+/** The receipt hash that a server computes for a ballot. */
+export function hashBallot(configSeal: string, offices: readonly BallotOffice[]): Promise<string> {
+	return runSliced(computeReceiptHash(configSeal, offices));
 }
 
 function toSelection(office: Office, choices: string[]): OfficeSelection {

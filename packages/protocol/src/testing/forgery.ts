@@ -3,11 +3,11 @@ import { getItem } from '../arrays';
 import { encryptBallot, type EncryptedBallot } from '../ballot/encrypt';
 import { layOutBallot, type OfficeLayout } from '../ballot/layout';
 import { type Nonce, precomputeValues } from '../ballot/precomputation';
-import { computeReceiptHash } from '../ballot/statements';
 import { decodePoint, GENERATOR } from '../crypto/group';
 import { runSliced } from '../slices';
 import type { Ballot } from '../types/ballot';
 import type { SealedConfiguration } from '../types/configuration';
+import { hashBallot } from './ballots';
 
 export interface Forgery {
 	/** Changes the first office of a blank ballot before it is encrypted. */
@@ -58,7 +58,7 @@ export async function alterBallot(
 	alter(copy);
 	return {
 		ballot: copy,
-		receiptHash: await runSliced(computeReceiptHash(configSeal, copy.offices)),
+		receiptHash: await hashBallot(configSeal, copy.offices),
 	};
 }
 

@@ -1,6 +1,5 @@
 /** The test vectors as cases that run without a test framework, so that Hermes can run them too. */
 import { decodeCiphertexts, findRuleViolation } from '../../ballot/rules';
-import { computeReceiptHash } from '../../ballot/statements';
 import { createProofBatch, verifyProofBatch } from '../../ballot/verify-proofs';
 import { computeWriteInId, normalizeWriteInName } from '../../ballot/write-ins';
 import { BoardError } from '../../board/errors';
@@ -21,6 +20,7 @@ import { buildTally } from '../../tally/outcome';
 import type { Ballot } from '../../types/ballot';
 import type { BoardTranscript } from '../../types/board';
 import { verifyRecord } from '../../verifier/verify-record';
+import { hashBallot } from '../ballots';
 import { createMemorySource, deserializeRecord } from '../documents';
 import { buildBoardKey } from '../election';
 import { verifyPossessionProof } from '../possession';
@@ -57,7 +57,7 @@ function listBallotCases(vectors: BallotVectors): VectorCase[] {
 		title: `ballot: ${title} is ${expected === 'valid' ? 'valid' : `refused by ${expected}`}`,
 		expected: [receiptHash, expected],
 		computeActual: async () => [
-			await runSliced(computeReceiptHash(vectors.configSeal, ballot.offices)),
+			await hashBallot(vectors.configSeal, ballot.offices),
 			await classifyBallot(vectors, ballot, receiptHash),
 		],
 	}));

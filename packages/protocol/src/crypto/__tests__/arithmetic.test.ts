@@ -1,0 +1,80 @@
+import { pippenger } from '@noble/curves/abstract/curve.js';
+import fc from 'fast-check';
+
+import { EncodingError } from '../../errors';
+import { runSliced } from '../../slices';
+import { findDiscreteLogs } from '../discrete-log';
+import { EquationBatch } from '../equation-batch';
+import { decodePoint, encodePoint, GENERATOR, IDENTITY, Point, scalarField } from '../group';
+import { buildFixedBaseTable, multiplyAndSum, multiplyFixedBase } from '../multiplication';
+
+const scalars = fc.oneof(
+	fc.constantFrom(0n, 1n, 32n, 33n, 2n ** 128n - 1n, 2n ** 255n, scalarField.ORDER - 1n),
+	fc.bigInt({ min: 0n, max: scalarField.ORDER - 1n }),
+);
+
+function multiplyGenerator(value: number) {
+	return GENERATOR.multiplyUnsafe(BigInt(value));
+}
+
+test("fixed-base multiplication agrees with noble's", async () => {
+	const base = multiplyGenerator(12345);
+	const table = await runSliced(buildFixedBaseTable(base));
+
+	fc.assert(
+		fc.property(scalars, (scalar) =>
+			multiplyFixedBase(table, scalar).equals(base.multiplyUnsafe(scalar)),
+		),
+		{ seed: 1 },
+	);
+});
+
+test.each([0, 1, 7, 300])(
+	"a sum of %i products agrees with noble's pippenger",
+	async (termCount) => {
+		const factors = fc.sample(scalars, { numRuns: termCount, seed: termCount });
+		const points = factors.map((_, index) => multiplyGenerator(index % 50).double());
+
+		const sum = await runSliced(
+			multiplyAndSum(new Map(points.map((point, index) => [point, factors[index]!]))),
+		);
+
+		expect(sum.equals(pippenger(Point, points, factors))).toBe(true);
+	},
+);
+
+test('a batch refuses two false equations whose errors cancel', async () => {
+	const equations = new EquationBatch();
+	equations.addEquation(multiplyGenerator(5), [[-4n, GENERATOR]]);
+	equations.addEquation(multiplyGenerator(7), [[-8n, GENERATOR]]);
+
+	expect(await runSliced(equations.verifyEquations())).toBe(false);
+});
+
+test.each([0, 1, 15, 16, 250_000])(
+	'discrete logs are found from 0 to %i and not beyond',
+	async (maxValue) => {
+		const points = [
+			IDENTITY,
+			multiplyGenerator(maxValue),
+			multiplyGenerator(maxValue + 1),
+			GENERATOR.negate(),
+		];
+
+		expect(await runSliced(findDiscreteLogs(points, maxValue))).toEqual([0, maxValue, null, null]);
+	},
+);
+
+describe('decodePoint', () => {
+	// The point with x = 1 has a second encoding, x = p + 1, that fits in 32 bytes.
+	const smallPoint = encodePoint(Point.fromHex(`02${'1'.padStart(64, '0')}`));
+
+	test.each([
+		['a compressed point', GENERATOR.toHex(true)],
+		['upper-case hex', encodePoint(GENERATOR).toUpperCase()],
+		['a trailing newline', `${encodePoint(GENERATOR)}\n`],
+		['an unreduced coordinate', `04${(Point.Fp.ORDER + 1n).toString(16)}${smallPoint.slice(66)}`],
+	])('refuses %s', (_title, hex) => {
+		expect(() => decodePoint(hex)).toThrow(EncodingError);
+	});
+});
