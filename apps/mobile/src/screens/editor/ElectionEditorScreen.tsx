@@ -1,0 +1,108 @@
+import { useIsFocused } from '@react-navigation/native';
+import { hasErrorCode, useGetDraftQuery } from '@tallyseal/api';
+import { type ReactElement, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, EmptyState, ListRow, QueryState, RowGroup, Screen, Skeleton, useConfirm, useToast } from '../../components';
+import { useErrorMessage } from '../../hooks';
+import type { ScreenProps } from '../../navigation/types';
+import { useRootNavigation } from '../../navigation/use-root-navigation';
+import { useAppDispatch, useAppSelector } from '../../store';
+import { draftReceived } from '../../store/drafts-slice';
+import { selectAccount } from '../../store/session-slice';
+import { isUntouched, removeLocalDraft } from './draft-edits';
+import { deleteDraft, syncEditedDrafts } from './draft-sync';
+import { DraftScreen, RemovedItemScreen } from './DraftScreen';
+import { OfficesSection } from './OfficesSection';
+import { OptionsSection, VotersSection } from './OptionsSections';
+import { PublishFooter } from './PublishFooter';
+import { ScheduleCard } from './ScheduleCard';
+import { useDraftActions } from './use-draft-actions';
+import { type DraftEditor, useDraftEditor } from './use-draft-editor';
+import { useOnLeave } from './use-on-leave';
+
+/** Fetches a draft of which this phone holds no copy, or says why there is none. */
+function DraftLoader({ electionId }: { electionId: string }): ReactElement {
+	const { t } = useTranslation('editor');
+	const dispatch = useAppDispatch();
+	const navigation = useRootNavigation();
+	const accountId = useAppSelector(selectAccount)?.id;
+	const query = useGetDraftQuery({ electionId }, { skip: !useIsFocused() });
+	const saved = query.isSuccess && !query.isFetching ? query.currentData : undefined;
+
+	useEffect(() => {
+		if (accountId && saved?.state === 'draft') {
+			dispatch(draftReceived({ accountId, saved }));
+		}
+	}, [accountId, dispatch, saved]);
+
+	if (hasErrorCode(query.error, 'not_found')) {
+		return <RemovedItemScreen title={t('title')} />;
+	}
+	return (
+		<Screen title={t('title')}>
+			<QueryState query={query}>
+				{({ state }) =>
+					state === 'draft' ? (
+						<Skeleton shape="cards" />
+					) : (
+						<EmptyState
+							icon="lock"
+							title={t('frozen.title')}
+							message={t('frozen.message')}
+							action={{ label: t('frozen.action'), onPress: () => navigation.replace('ElectionOverview', { electionId }) }}
+						/>
+					)
+				}
+			</QueryState>
+		</Screen>
+	);
+}
+
+function ElectionForm({ editor }: { editor: DraftEditor }): ReactElement {
+	const { t } = useTranslation(['editor', 'common']);
+	const dispatch = useAppDispatch();
+	const navigation = useRootNavigation();
+	const confirm = useConfirm();
+	const showToast = useToast();
+	const getErrorMessage = useErrorMessage();
+	const { previewBallot, duplicateElection } = useDraftActions();
+	const { id, document } = editor;
+	useOnLeave(() => void dispatch(isUntouched(editor) ? removeLocalDraft(id) : syncEditedDrafts()));
+
+	const confirmDeletion = async (): Promise<void> => {
+		const isConfirmed = await confirm({
+			title: t('delete.title'),
+			message: t('delete.message'),
+			confirmLabel: t('common:actions.delete'),
+			destructive: true,
+		});
+		if (isConfirmed) {
+			await dispatch(deleteDraft(id)).then(
+				() => navigation.goBack(),
+				(error: unknown) => showToast(getErrorMessage(error), 'error'),
+			);
+		}
+	};
+
+	return (
+		<DraftScreen draft={editor} title={t('title')} footer={<PublishFooter draft={editor} />}>
+			<ScheduleCard editor={editor} />
+			<OfficesSection editor={editor} />
+			<OptionsSection editor={editor} />
+			<VotersSection editor={editor} />
+			{document.offices.length > 0 && (
+				<RowGroup>
+					<ListRow icon="eye" title={t('preview')} onPress={() => previewBallot(document)} />
+					<ListRow icon="clone" title={t('duplicate.action')} onPress={() => duplicateElection(document)} />
+				</RowGroup>
+			)}
+			{!isUntouched(editor) && <Button variant="dangerText" icon="trash" label={t('delete.action')} onPress={confirmDeletion} />}
+		</DraftScreen>
+	);
+}
+
+export function ElectionEditorScreen({ route }: ScreenProps<'ElectionEditor'>): ReactElement {
+	const { electionId } = route.params;
+	const editor = useDraftEditor(electionId);
+	return editor ? <ElectionForm editor={editor} /> : <DraftLoader electionId={electionId} />;
+}

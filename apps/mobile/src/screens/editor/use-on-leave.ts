@@ -1,0 +1,9 @@
+import { useEffect, useEffectEvent } from 'react';
+import { useRootNavigation } from '../../navigation/use-root-navigation';
+
+/** Calls `onLeave` when the user leaves the screen by any way back. */
+export function useOnLeave(onLeave: () => void): void {
+	const navigation = useRootNavigation();
+	const handleLeave = useEffectEvent(onLeave);
+	useEffect(() => navigation.addListener('beforeRemove', () => handleLeave()), [navigation]);
+}
