@@ -59,8 +59,21 @@ type DraftAction<Payload = unknown> = PayloadAction<DraftKey & Payload>;
 
 const NO_DRAFTS: DraftsById = {};
 
-export function createLocalDraft(id: string, document: DraftDocument, editedAt: string): LocalDraft {
-	return { id, document, baseRevision: 0, unsyncedEditCount: 0, editedAt, problems: [], conflict: null, syncError: null };
+export function createLocalDraft(
+	id: string,
+	document: DraftDocument,
+	editedAt: string,
+): LocalDraft {
+	return {
+		id,
+		document,
+		baseRevision: 0,
+		unsyncedEditCount: 0,
+		editedAt,
+		problems: [],
+		conflict: null,
+		syncError: null,
+	};
 }
 
 export const draftsSlice = createSlice({
@@ -98,7 +111,8 @@ export const draftsSlice = createSlice({
 	},
 });
 
-export const { draftCreated, draftReceived, draftRemoved, draftSynced, draftUpdated } = draftsSlice.actions;
+export const { draftCreated, draftReceived, draftRemoved, draftSynced, draftUpdated } =
+	draftsSlice.actions;
 
 function selectDraftsById(state: RootState): DraftsById {
 	const account = selectAccount(state);
@@ -109,8 +123,9 @@ export function selectLocalDraft(state: RootState, id: string): LocalDraft | und
 	return selectDraftsById(state)[id];
 }
 
-export const selectLocalDrafts: (state: RootState) => LocalDraft[] = createSelector(selectDraftsById, (drafts) =>
-	Object.values(drafts).filter((draft) => draft !== undefined),
+export const selectLocalDrafts: (state: RootState) => LocalDraft[] = createSelector(
+	selectDraftsById,
+	(drafts) => Object.values(drafts).filter((draft) => draft !== undefined),
 );
 
 export function selectUnsyncedDraftCount(state: RootState): number {

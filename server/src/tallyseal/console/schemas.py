@@ -29,20 +29,6 @@ class ElectionSummary(ConsoleBadges):
     ballot_count: int
 
 
-class DeliveryTotals(ResponseSchema):
-    queued: int = 0
-    sent: int = 0
-    delivered: int = 0
-    bounced: int = 0
-    failed: int = 0
-
-
-class CredentialChangeTotals(ResponseSchema):
-    resend: int = 0
-    address_change: int = 0
-    lost_code: int = 0
-
-
 class ElectionOverview(ElectionSummary):
     """Holds counts and no personal data, since observers read it too."""
 
@@ -58,5 +44,3 @@ class ElectionOverview(ElectionSummary):
     config_seal: str | None
     # The quorum for the current roll, or None without one.
     required_ballot_count: int | None
-    deliveries: DeliveryTotals
-    credential_changes: CredentialChangeTotals

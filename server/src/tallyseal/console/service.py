@@ -22,7 +22,7 @@ from tallyseal.notices.models import NEEDS_ATTENTION, Notice
 from tallyseal.participation.models import Participation
 from tallyseal.protocol.configuration import SealedQuorum
 from tallyseal.protocol.outcome import compute_required_ballot_count
-from tallyseal.registration.models import CredentialChange, Registrant, RegistrantStatus
+from tallyseal.registration.models import Registrant, RegistrantStatus
 from tallyseal.registration.notices import IS_ON_ROLL
 from tallyseal.write_ins.models import WriteIn, WriteInStatus
 
@@ -131,21 +131,8 @@ def build_overview(session: Session, election: Election) -> ElectionOverview:
         Election.config_seal,
     )
     row = session.execute(statement.where(Election.id == election.id)).one()
-    deliveries = select(Notice.status, func.count()).group_by(Notice.status)
-    changes = select(CredentialChange.kind, func.count()).group_by(CredentialChange.kind)
-    return ElectionOverview.model_validate(
-        {
-            **row._asdict(),
-            "required_ballot_count": (
-                compute_required_ballot_count(SealedQuorum(**election.quorum), row.voter_count)
-                if election.quorum
-                else None
-            ),
-            "deliveries": dict(
-                session.execute(deliveries.filter_by(election_id=election.id)).all()
-            ),
-            "credential_changes": dict(
-                session.execute(changes.filter_by(election_id=election.id)).all()
-            ),
-        }
-    )
+    required_ballot_count = None
+    if election.quorum is not None:
+        quorum = SealedQuorum(**election.quorum)
+        required_ballot_count = compute_required_ballot_count(quorum, row.voter_count)
+    return ElectionOverview(**row._asdict(), required_ballot_count=required_ballot_count)

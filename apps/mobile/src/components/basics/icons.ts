@@ -7,6 +7,7 @@ import { faArrowRightFromBracket } from '@fortawesome/free-solid-svg-icons/faArr
 import { faArrowRightToBracket } from '@fortawesome/free-solid-svg-icons/faArrowRightToBracket';
 import { faArrowUp } from '@fortawesome/free-solid-svg-icons/faArrowUp';
 import { faArrowUpFromBracket } from '@fortawesome/free-solid-svg-icons/faArrowUpFromBracket';
+import { faArrowsUpDown } from '@fortawesome/free-solid-svg-icons/faArrowsUpDown';
 import { faAward } from '@fortawesome/free-solid-svg-icons/faAward';
 import { faBan } from '@fortawesome/free-solid-svg-icons/faBan';
 import { faBell } from '@fortawesome/free-solid-svg-icons/faBell';
@@ -87,6 +88,7 @@ export const ICONS = {
 	'arrow-right-to-bracket': faArrowRightToBracket,
 	'arrow-up': faArrowUp,
 	'arrow-up-from-bracket': faArrowUpFromBracket,
+	'arrows-up-down': faArrowsUpDown,
 	award: faAward,
 	ban: faBan,
 	bell: faBell,

@@ -1,7 +1,19 @@
 import { hasErrorCode, type SavedDraft, useGetDraftQuery } from '@tallyseal/api';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, ButtonRow, Card, Inset, QueryState, Screen, Section, Stack, Text, useConfirm, useToast } from '../../components';
+import {
+	Button,
+	ButtonRow,
+	Card,
+	Inset,
+	QueryState,
+	Screen,
+	Section,
+	Stack,
+	Text,
+	useConfirm,
+	useToast,
+} from '../../components';
 import { useFormat } from '../../hooks';
 import type { ScreenProps } from '../../navigation/types';
 import { useAppDispatch, useAppSelector } from '../../store';
@@ -38,7 +50,10 @@ function Differences({ local, saved }: { local: LocalDraft; saved: SavedDraft })
 }
 
 /** Lets the organiser settle edits on this phone that the server refused as out of date. */
-export function DraftConflictScreen({ route, navigation }: ScreenProps<'DraftConflict'>): ReactElement {
+export function DraftConflictScreen({
+	route,
+	navigation,
+}: ScreenProps<'DraftConflict'>): ReactElement {
 	const { t } = useTranslation('editor');
 	const { electionId } = route.params;
 	const dispatch = useAppDispatch();
@@ -57,7 +72,10 @@ export function DraftConflictScreen({ route, navigation }: ScreenProps<'DraftCon
 	const kind: ConflictKind = isDeleted ? 'deleted' : (serverKind ?? local.conflict);
 
 	const openEditor = (id: string): void =>
-		navigation.reset({ index: 1, routes: [{ name: 'Console' }, { name: 'ElectionEditor', params: { electionId: id } }] });
+		navigation.reset({
+			index: 1,
+			routes: [{ name: 'Console' }, { name: 'ElectionEditor', params: { electionId: id } }],
+		});
 	const confirmChoice = (choice: 'discard' | 'overwrite'): Promise<boolean> =>
 		confirm({
 			title: t(`conflict.${choice}.title`),
@@ -97,18 +115,33 @@ export function DraftConflictScreen({ route, navigation }: ScreenProps<'DraftCon
 			heading={t(`conflict.${kind}.title`)}
 			footer={
 				<>
-					<Button label={t(kind === 'changed' ? 'conflict.keepBoth' : 'conflict.keepAsDraft')} onPress={keepAsCopy} />
+					<Button
+						label={t(kind === 'changed' ? 'conflict.keepBoth' : 'conflict.keepAsDraft')}
+						onPress={keepAsCopy}
+					/>
 					<ButtonRow>
 						{saved?.state === 'draft' && (
-							<Button variant="outline" label={t('conflict.overwrite.action')} onPress={() => overwriteServer(saved.revision)} />
+							<Button
+								variant="outline"
+								label={t('conflict.overwrite.action')}
+								onPress={() => overwriteServer(saved.revision)}
+							/>
 						)}
-						<Button variant="outline" label={t(kind === 'changed' ? 'conflict.useTheirs' : 'conflict.discard.action')} onPress={discardLocal} />
+						<Button
+							variant="outline"
+							label={t(kind === 'changed' ? 'conflict.useTheirs' : 'conflict.discard.action')}
+							onPress={discardLocal}
+						/>
 					</ButtonRow>
 				</>
 			}
 		>
 			<Text>{t(`conflict.${kind}.message`)}</Text>
-			{!isDeleted && <QueryState query={query}>{(data) => <Differences local={local} saved={data} />}</QueryState>}
+			{!isDeleted && (
+				<QueryState query={query}>
+					{(data) => <Differences local={local} saved={data} />}
+				</QueryState>
+			)}
 		</Screen>
 	);
 }

@@ -1,6 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner, Button, EmptyState, ErrorBanner, Screen, type ScreenLayoutProps } from '../../components';
+import {
+	Banner,
+	Button,
+	EmptyState,
+	ErrorBanner,
+	Screen,
+	type ScreenLayoutProps,
+} from '../../components';
 import { useIsOnline } from '../../hooks';
 import { useRootNavigation } from '../../navigation/use-root-navigation';
 import { useAppDispatch } from '../../store';
@@ -39,7 +46,9 @@ export function DraftScreen({ draft, children, ...props }: DraftScreenProps): Re
 					}}
 				/>
 			)}
-			{isOnline && <ErrorBanner error={draft.syncError} onRetry={() => dispatch(syncDraft(draft.id))} />}
+			{isOnline && (
+				<ErrorBanner error={draft.syncError} onRetry={() => dispatch(syncDraft(draft.id))} />
+			)}
 			{children}
 		</Screen>
 	);

@@ -2,7 +2,17 @@ import { useIsFocused } from '@react-navigation/native';
 import { hasErrorCode, useGetDraftQuery } from '@tallyseal/api';
 import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, EmptyState, ListRow, QueryState, RowGroup, Screen, Skeleton, useConfirm, useToast } from '../../components';
+import {
+	Button,
+	EmptyState,
+	ListRow,
+	QueryState,
+	RowGroup,
+	Screen,
+	Skeleton,
+	useConfirm,
+	useToast,
+} from '../../components';
 import { useErrorMessage } from '../../hooks';
 import type { ScreenProps } from '../../navigation/types';
 import { useRootNavigation } from '../../navigation/use-root-navigation';
@@ -49,7 +59,10 @@ function DraftLoader({ electionId }: { electionId: string }): ReactElement {
 							icon="lock"
 							title={t('frozen.title')}
 							message={t('frozen.message')}
-							action={{ label: t('frozen.action'), onPress: () => navigation.replace('ElectionOverview', { electionId }) }}
+							action={{
+								label: t('frozen.action'),
+								onPress: () => navigation.replace('ElectionOverview', { electionId }),
+							}}
 						/>
 					)
 				}
@@ -93,10 +106,21 @@ function ElectionForm({ editor }: { editor: DraftEditor }): ReactElement {
 			{document.offices.length > 0 && (
 				<RowGroup>
 					<ListRow icon="eye" title={t('preview')} onPress={() => previewBallot(document)} />
-					<ListRow icon="clone" title={t('duplicate.action')} onPress={() => duplicateElection(document)} />
+					<ListRow
+						icon="clone"
+						title={t('duplicate.action')}
+						onPress={() => duplicateElection(document)}
+					/>
 				</RowGroup>
 			)}
-			{!isUntouched(editor) && <Button variant="dangerText" icon="trash" label={t('delete.action')} onPress={confirmDeletion} />}
+			{!isUntouched(editor) && (
+				<Button
+					variant="dangerText"
+					icon="trash"
+					label={t('delete.action')}
+					onPress={confirmDeletion}
+				/>
+			)}
 		</DraftScreen>
 	);
 }

@@ -19,7 +19,8 @@ export function ElectionRulesScreen({ route }: ScreenProps<'ElectionRules'>): Re
 	}
 
 	const { quorum, randomCandidateOrder } = editor.document;
-	const setQuorum = (value: Quorum | null): void => editor.edit((document) => (document.quorum = value));
+	const setQuorum = (value: Quorum | null): void =>
+		editor.edit((document) => (document.quorum = value));
 
 	return (
 		<DraftScreen draft={editor} title={t('options.more')}>
@@ -33,7 +34,11 @@ export function ElectionRulesScreen({ route }: ScreenProps<'ElectionRules'>): Re
 			</RowGroup>
 			<Section title={t('quorum.title')}>
 				<RowGroup role="radiogroup" aria-label={t('quorum.title')}>
-					<RadioRow title={t('quorum.none')} checked={quorum === null} onSelect={() => setQuorum(null)} />
+					<RadioRow
+						title={t('quorum.none')}
+						checked={quorum === null}
+						onSelect={() => setQuorum(null)}
+					/>
 					{(['percentage', 'count'] as const).map((kind) => (
 						<RadioRow
 							key={kind}

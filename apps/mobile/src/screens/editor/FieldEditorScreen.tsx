@@ -12,9 +12,7 @@ import { useDraftEditor } from './use-draft-editor';
 const FIELD_TYPES = ['text', 'number', 'choice'] as const;
 
 function splitChoices(text: string): string[] {
-	return text
-		.split('\n', DRAFT_LIMITS.choiceCount)
-		.map(truncateLine);
+	return text.split('\n', DRAFT_LIMITS.choiceCount).map(truncateLine);
 }
 
 export function FieldEditorScreen({ route }: ScreenProps<'FieldEditor'>): ReactElement {
@@ -27,7 +25,11 @@ export function FieldEditorScreen({ route }: ScreenProps<'FieldEditor'>): ReactE
 	}
 
 	const changeField = (changes: Partial<DraftField>): void =>
-		editor.editItem((document) => document.registrationFields, fieldId, (draft) => Object.assign(draft, changes));
+		editor.editItem(
+			(document) => document.registrationFields,
+			fieldId,
+			(draft) => Object.assign(draft, changes),
+		);
 
 	return (
 		<DraftScreen draft={editor} title={t('field.title')}>
@@ -73,7 +75,11 @@ export function FieldEditorScreen({ route }: ScreenProps<'FieldEditor'>): ReactE
 				</Stack>
 			</Card>
 			<RowGroup>
-				<SwitchRow title={t('field.required')} value={field.required} onChange={(required) => changeField({ required })} />
+				<SwitchRow
+					title={t('field.required')}
+					value={field.required}
+					onChange={(required) => changeField({ required })}
+				/>
 			</RowGroup>
 			<RemoveButton
 				kind="field"

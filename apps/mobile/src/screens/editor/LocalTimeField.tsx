@@ -17,7 +17,14 @@ interface LocalTimeFieldProps {
 	onChange: (value: string) => void;
 }
 
-export function LocalTimeField({ value, suggestedValue, timeZone, error, onChange, ...field }: LocalTimeFieldProps): ReactElement {
+export function LocalTimeField({
+	value,
+	suggestedValue,
+	timeZone,
+	error,
+	onChange,
+	...field
+}: LocalTimeFieldProps): ReactElement {
 	const { t } = useTranslation(['editor', 'common']);
 	const { DateTimePicker } = useServices();
 	const { formatDate } = useFormat();
@@ -38,7 +45,11 @@ export function LocalTimeField({ value, suggestedValue, timeZone, error, onChang
 				<DateTimePicker
 					value={(value ?? suggestedValue).slice(0, 'YYYY-MM-DDTHH:mm'.length)}
 					languageTag={language}
-					labels={{ title: field.label, confirm: t('schedule.setTime'), cancel: t('common:actions.cancel') }}
+					labels={{
+						title: field.label,
+						confirm: t('schedule.setTime'),
+						cancel: t('common:actions.cancel'),
+					}}
 					onCancel={() => setIsPicking(false)}
 					onConfirm={(time) => {
 						setIsPicking(false);

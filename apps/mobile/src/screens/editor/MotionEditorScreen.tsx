@@ -22,8 +22,13 @@ export function MotionEditorScreen({ route }: ScreenProps<'MotionEditor'>): Reac
 	}
 
 	const changeOffice = (changes: Partial<LocalOffice>): void =>
-		editor.editItem((document) => document.offices, officeId, (draft) => Object.assign(draft, changes));
-	const changeMotion = (changes: Partial<Motion>): void => changeOffice({ motion: { ...motion, ...changes } });
+		editor.editItem(
+			(document) => document.offices,
+			officeId,
+			(draft) => Object.assign(draft, changes),
+		);
+	const changeMotion = (changes: Partial<Motion>): void =>
+		changeOffice({ motion: { ...motion, ...changes } });
 
 	return (
 		<DraftScreen draft={editor} title={t('motion.title')}>
@@ -47,7 +52,11 @@ export function MotionEditorScreen({ route }: ScreenProps<'MotionEditor'>): Reac
 					/>
 				</Stack>
 			</Card>
-			<MotionRuleSection rule={motion} error={editor.getFieldError(officeId, 'motionRule')} onChange={changeMotion} />
+			<MotionRuleSection
+				rule={motion}
+				error={editor.getFieldError(officeId, 'motionRule')}
+				onChange={changeMotion}
+			/>
 			<RemoveButton
 				kind="motion"
 				isBlank={!office.title && !motion.text}

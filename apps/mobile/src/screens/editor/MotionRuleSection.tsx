@@ -47,7 +47,10 @@ export function MotionRuleSection({ rule, error, onChange }: MotionRuleSectionPr
 					<Stack>
 						<SelectField
 							label={t('rule.comparison')}
-							options={COMPARISONS.map((value) => ({ value, label: t(`rule.comparisons.${value}`) }))}
+							options={COMPARISONS.map((value) => ({
+								value,
+								label: t(`rule.comparisons.${value}`),
+							}))}
 							value={rule.comparison}
 							onChange={(comparison) => onChange({ comparison })}
 						/>

@@ -11,7 +11,10 @@ import { RemoveButton } from './RemoveButton';
 import { useDraftEditor } from './use-draft-editor';
 import { usePhotoUri } from './use-photo-uri';
 
-export function OfficeEditorScreen({ route, navigation }: ScreenProps<'OfficeEditor'>): ReactElement {
+export function OfficeEditorScreen({
+	route,
+	navigation,
+}: ScreenProps<'OfficeEditor'>): ReactElement {
 	const { t } = useTranslation('editor');
 	const { electionId, officeId } = route.params;
 	const getPhotoUri = usePhotoUri();
@@ -68,10 +71,17 @@ export function OfficeEditorScreen({ route, navigation }: ScreenProps<'OfficeEdi
 						error: editor.getFirstError([candidate]),
 						onPress: () => openCandidate(candidate.id),
 					})}
-					onMove={(fromIndex, toIndex) => editOffice((draft) => moveItem(draft.candidates, fromIndex, toIndex))}
+					onMove={(fromIndex, toIndex) =>
+						editOffice((draft) => moveItem(draft.candidates, fromIndex, toIndex))
+					}
 				/>
 				{office.candidates.length < DRAFT_LIMITS.candidateCount ? (
-					<Button variant="tonal" icon="plus" label={t('office.addCandidate')} onPress={addCandidate} />
+					<Button
+						variant="tonal"
+						icon="plus"
+						label={t('office.addCandidate')}
+						onPress={addCandidate}
+					/>
 				) : (
 					<Text variant="supporting" color="textSecondary">
 						{t('office.limit', { count: DRAFT_LIMITS.candidateCount })}

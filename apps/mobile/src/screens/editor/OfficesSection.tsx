@@ -20,7 +20,10 @@ function CandidateAvatars({ candidates }: { candidates: LocalCandidate[] }): Rea
 	return (
 		<Row gap="none" aria-hidden>
 			{candidates.slice(0, MAX_AVATAR_COUNT).map((candidate, index) => (
-				<View key={candidate.id} style={[styles.avatar, { borderColor: colors.card }, index > 0 && styles.overlapping]}>
+				<View
+					key={candidate.id}
+					style={[styles.avatar, { borderColor: colors.card }, index > 0 && styles.overlapping]}
+				>
 					<Avatar name={candidate.name} photoUri={getPhotoUri(candidate)} size={AVATAR_SIZE} />
 				</View>
 			))}
@@ -46,7 +49,15 @@ export function OfficesSection({ editor }: { editor: DraftEditor }): ReactElemen
 	return (
 		<Section
 			title={t(offices.some(({ motion }) => motion) ? 'offices.withMotions' : 'offices.title')}
-			action={canAdd && <LinkButton icon="plus" label={t('offices.add')} onPress={() => addOffice(createOffice())} />}
+			action={
+				canAdd && (
+					<LinkButton
+						icon="plus"
+						label={t('offices.add')}
+						onPress={() => addOffice(createOffice())}
+					/>
+				)
+			}
 		>
 			{offices.length === 0 && (
 				<RowGroup tone={error ? 'error' : undefined}>
@@ -70,11 +81,23 @@ export function OfficesSection({ editor }: { editor: DraftEditor }): ReactElemen
 					title: getOfficeTitle(t, office),
 					subtitle: describeOffice(t, office),
 					error: getFirstError([office, ...office.candidates]),
-					trailing: office.candidates.length > 0 && <CandidateAvatars candidates={office.candidates} />,
+					trailing: office.candidates.length > 0 && (
+						<CandidateAvatars candidates={office.candidates} />
+					),
 					onPress: () => openOffice(office),
 				})}
-				onMove={(fromIndex, toIndex) => edit((document) => moveItem(document.offices, fromIndex, toIndex))}
-				extraAction={canAdd && <LinkButton icon="plus" label={t('offices.addMotion')} onPress={() => addOffice(createMotion())} />}
+				onMove={(fromIndex, toIndex) =>
+					edit((document) => moveItem(document.offices, fromIndex, toIndex))
+				}
+				extraAction={
+					canAdd && (
+						<LinkButton
+							icon="plus"
+							label={t('offices.addMotion')}
+							onPress={() => addOffice(createMotion())}
+						/>
+					)
+				}
 			/>
 			{!canAdd && (
 				<Text variant="supporting" color="textSecondary">

@@ -44,7 +44,11 @@ export function VotersSection({ editor }: { editor: DraftEditor }): ReactElement
 			<RowGroup>
 				<SwitchRow
 					title={t('voters.selfRegistration')}
-					subtitle={t(document.allowSelfRegistration ? 'voters.selfRegistrationOn' : 'voters.selfRegistrationOff')}
+					subtitle={t(
+						document.allowSelfRegistration
+							? 'voters.selfRegistrationOn'
+							: 'voters.selfRegistrationOff',
+					)}
 					value={document.allowSelfRegistration}
 					onChange={(value) => edit((draft) => (draft.allowSelfRegistration = value))}
 				/>

@@ -1,6 +1,13 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IconButton, LinkButton, ListRow, type ListRowProps, Row, RowGroup } from '../../components';
+import {
+	IconButton,
+	LinkButton,
+	ListRow,
+	type ListRowProps,
+	Row,
+	RowGroup,
+} from '../../components';
 
 interface OrderedRowsProps<Item> {
 	items: Item[];
@@ -11,7 +18,12 @@ interface OrderedRowsProps<Item> {
 }
 
 /** A card of rows, with a mode in which each row has buttons to move it up and down. */
-export function OrderedRows<Item extends { id: string }>({ items, describeItem, onMove, extraAction }: OrderedRowsProps<Item>): ReactElement {
+export function OrderedRows<Item extends { id: string }>({
+	items,
+	describeItem,
+	onMove,
+	extraAction,
+}: OrderedRowsProps<Item>): ReactElement {
 	const { t } = useTranslation('editor');
 	const [isReordering, setIsReordering] = useState(false);
 	const canReorder = items.length > 1;

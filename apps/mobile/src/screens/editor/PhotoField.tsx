@@ -16,15 +16,27 @@ interface PhotoFieldProps {
 	onRemove: () => void;
 }
 
-export function PhotoField({ name, photoUri, error, onPick, onRemove }: PhotoFieldProps): ReactElement {
+export function PhotoField({
+	name,
+	photoUri,
+	error,
+	onPick,
+	onRemove,
+}: PhotoFieldProps): ReactElement {
 	const { t } = useTranslation(['editor', 'common']);
 	const { photos } = useServices();
 	const [failure, setFailure] = useState<PhotoFailure | null>(null);
 
 	const pickPhoto = async (source: PhotoSource): Promise<void> => {
-		const labels = { title: t('photo.crop'), confirm: t('photo.use'), cancel: t('common:actions.cancel') };
+		const labels = {
+			title: t('photo.crop'),
+			confirm: t('photo.use'),
+			cancel: t('common:actions.cancel'),
+		};
 		setFailure(null);
-		const result = await photos.pickPhoto(source, labels).catch(() => ({ status: 'unreadable' as const }));
+		const result = await photos
+			.pickPhoto(source, labels)
+			.catch(() => ({ status: 'unreadable' as const }));
 		if (result.status === 'picked') {
 			onPick(result.photo.name);
 		} else if (result.status !== 'cancelled') {
@@ -40,8 +52,20 @@ export function PhotoField({ name, photoUri, error, onPick, onRemove }: PhotoFie
 				{photoUri && <LinkButton color="error" label={t('photo.remove')} onPress={onRemove} />}
 			</Stack>
 			<ButtonRow>
-				<Button compact variant="tonal" icon="camera" label={t('photo.take')} onPress={() => pickPhoto('camera')} />
-				<Button compact variant="tonal" icon="image" label={t('photo.choose')} onPress={() => pickPhoto('library')} />
+				<Button
+					compact
+					variant="tonal"
+					icon="camera"
+					label={t('photo.take')}
+					onPress={() => pickPhoto('camera')}
+				/>
+				<Button
+					compact
+					variant="tonal"
+					icon="image"
+					label={t('photo.choose')}
+					onPress={() => pickPhoto('library')}
+				/>
 			</ButtonRow>
 			{(failure ?? error) && (
 				<Banner

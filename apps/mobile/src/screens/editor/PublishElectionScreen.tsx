@@ -1,7 +1,24 @@
-import { useGetDraftQuery, useGetPublicationSummaryQuery, usePublishElectionMutation } from '@tallyseal/api';
+import {
+	useGetDraftQuery,
+	useGetPublicationSummaryQuery,
+	usePublishElectionMutation,
+} from '@tallyseal/api';
 import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner, Button, EmptyState, ErrorBanner, ListRow, Note, QueryState, RowGroup, Screen, Section, Skeleton, useToast } from '../../components';
+import {
+	Banner,
+	Button,
+	EmptyState,
+	ErrorBanner,
+	ListRow,
+	Note,
+	QueryState,
+	RowGroup,
+	Screen,
+	Section,
+	Skeleton,
+	useToast,
+} from '../../components';
 import { useIsOnline } from '../../hooks';
 import type { ScreenProps } from '../../navigation/types';
 import { describeOffice, getOfficeTitle } from './describe-draft';
@@ -9,7 +26,10 @@ import { SettingsSection } from './SettingsSection';
 import { VotingPeriodCard } from './VotingPeriodCard';
 
 /** Shows the server's copy of the draft, and publishes exactly the revision that it shows. */
-export function PublishElectionScreen({ route, navigation }: ScreenProps<'PublishElection'>): ReactElement {
+export function PublishElectionScreen({
+	route,
+	navigation,
+}: ScreenProps<'PublishElection'>): ReactElement {
 	const { t } = useTranslation('editor');
 	const { electionId } = route.params;
 	const showToast = useToast();
@@ -20,7 +40,8 @@ export function PublishElectionScreen({ route, navigation }: ScreenProps<'Publis
 	const summary = summaryQuery.currentData;
 	const saved = draftQuery.currentData;
 	const isPublished = publication.isSuccess || (saved !== undefined && saved.state !== 'draft');
-	const isCurrent = summary?.revision === route.params.revision && saved?.revision === route.params.revision;
+	const isCurrent =
+		summary?.revision === route.params.revision && saved?.revision === route.params.revision;
 	const hasChanged = Math.max(summary?.revision ?? 0, saved?.revision ?? 0) > route.params.revision;
 	const [problem] = summary?.problems ?? [];
 
@@ -28,12 +49,18 @@ export function PublishElectionScreen({ route, navigation }: ScreenProps<'Publis
 	useEffect(() => {
 		if (isPublished) {
 			showToast(t('publish.done'));
-			navigation.reset({ index: 1, routes: [{ name: 'Console' }, { name: 'ElectionOverview', params: { electionId } }] });
+			navigation.reset({
+				index: 1,
+				routes: [{ name: 'Console' }, { name: 'ElectionOverview', params: { electionId } }],
+			});
 		}
 	}, [electionId, isPublished, navigation, showToast, t]);
 
 	const publish = async (): Promise<void> => {
-		const { error } = await publishElection({ electionId, publicationRequest: { revision: route.params.revision } });
+		const { error } = await publishElection({
+			electionId,
+			publicationRequest: { revision: route.params.revision },
+		});
 		if (error) {
 			await draftQuery.refetch();
 		}
@@ -78,21 +105,38 @@ export function PublishElectionScreen({ route, navigation }: ScreenProps<'Publis
 								<Skeleton />
 							) : (
 								<>
-									<VotingPeriodCard opensAt={opensAt} closesAt={closesAt} timeZone={draft.timeZone} now={checkedAt} />
+									<VotingPeriodCard
+										opensAt={opensAt}
+										closesAt={closesAt}
+										timeZone={draft.timeZone}
+										now={checkedAt}
+									/>
 									<Banner tone="warning" icon="lock" message={t('publish.freezeWarning')} />
 									<Note icon="envelope">
 										{voterCount > 0
 											? t('publish.voterCount', { count: voterCount })
-											: t(draft.allowSelfRegistration ? 'publish.noVotersOpen' : 'publish.noVotersClosed')}
+											: t(
+													draft.allowSelfRegistration
+														? 'publish.noVotersOpen'
+														: 'publish.noVotersClosed',
+												)}
 									</Note>
 									<Section title={t('publish.ballot')}>
 										<RowGroup>
 											{draft.offices.map((office) => (
-												<ListRow key={office.id} title={getOfficeTitle(t, office)} subtitle={describeOffice(t, office)} />
+												<ListRow
+													key={office.id}
+													title={getOfficeTitle(t, office)}
+													subtitle={describeOffice(t, office)}
+												/>
 											))}
 										</RowGroup>
 									</Section>
-									<SettingsSection draft={draft} boardThreshold={boardThreshold} boardSize={boardSize} />
+									<SettingsSection
+										draft={draft}
+										boardThreshold={boardThreshold}
+										boardSize={boardSize}
+									/>
 								</>
 							)
 						}

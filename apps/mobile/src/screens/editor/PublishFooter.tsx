@@ -20,7 +20,10 @@ export function PublishFooter({ draft }: { draft: LocalDraft }): ReactElement {
 	const isOnline = useIsOnline();
 	const [isChecking, setIsChecking] = useState(false);
 	const electionId = draft.id;
-	const problemNotice = draft.problems.length > 0 ? t('publish.problemCount', { count: draft.problems.length }) : undefined;
+	const problemNotice =
+		draft.problems.length > 0
+			? t('publish.problemCount', { count: draft.problems.length })
+			: undefined;
 	useAnnouncement(problemNotice);
 
 	const checkDraft = async (): Promise<void> => {
@@ -34,7 +37,10 @@ export function PublishFooter({ draft }: { draft: LocalDraft }): ReactElement {
 			return showToast(getErrorMessage(local?.syncError), 'error');
 		}
 		const { data, error } = await dispatch(
-			api.endpoints.getPublicationSummary.initiate({ electionId }, { subscribe: false, forceRefetch: true }),
+			api.endpoints.getPublicationSummary.initiate(
+				{ electionId },
+				{ subscribe: false, forceRefetch: true },
+			),
 		);
 		if (error || !data) {
 			return showToast(getErrorMessage(error), 'error');

@@ -8,7 +8,10 @@ import { DraftScreen, RemovedItemScreen } from './DraftScreen';
 import { OrderedRows } from './OrderedRows';
 import { useDraftEditor } from './use-draft-editor';
 
-export function RegistrationFieldsScreen({ route, navigation }: ScreenProps<'RegistrationFields'>): ReactElement {
+export function RegistrationFieldsScreen({
+	route,
+	navigation,
+}: ScreenProps<'RegistrationFields'>): ReactElement {
 	const { t } = useTranslation('editor');
 	const { electionId } = route.params;
 	const editor = useDraftEditor(electionId);
@@ -17,7 +20,8 @@ export function RegistrationFieldsScreen({ route, navigation }: ScreenProps<'Reg
 	}
 
 	const fields = editor.document.registrationFields;
-	const openField = (fieldId: string): void => navigation.navigate('FieldEditor', { electionId, fieldId });
+	const openField = (fieldId: string): void =>
+		navigation.navigate('FieldEditor', { electionId, fieldId });
 	const addField = (): void => {
 		const field = createField();
 		editor.edit((document) => document.registrationFields.push(field));
@@ -27,7 +31,11 @@ export function RegistrationFieldsScreen({ route, navigation }: ScreenProps<'Reg
 	return (
 		<DraftScreen draft={editor} title={t('fields.title')}>
 			{fields.length === 0 ? (
-				<EmptyState icon="list-check" title={t('fields.emptyTitle')} message={t('fields.introduction')} />
+				<EmptyState
+					icon="list-check"
+					title={t('fields.emptyTitle')}
+					message={t('fields.introduction')}
+				/>
 			) : (
 				<Note icon="circle-info">{t('fields.introduction')}</Note>
 			)}
@@ -39,7 +47,9 @@ export function RegistrationFieldsScreen({ route, navigation }: ScreenProps<'Reg
 					error: editor.getFirstError([field]),
 					onPress: () => openField(field.id),
 				})}
-				onMove={(fromIndex, toIndex) => editor.edit((document) => moveItem(document.registrationFields, fromIndex, toIndex))}
+				onMove={(fromIndex, toIndex) =>
+					editor.edit((document) => moveItem(document.registrationFields, fromIndex, toIndex))
+				}
 			/>
 			{fields.length < DRAFT_LIMITS.fieldCount ? (
 				<Button variant="tonal" icon="plus" label={t('fields.add')} onPress={addField} />

@@ -30,5 +30,7 @@ export function RemoveButton({ kind, isBlank, onRemove }: RemoveButtonProps): Re
 			onRemove();
 		}
 	};
-	return <Button variant="dangerText" icon="trash" label={t(`${kind}.remove`)} onPress={removeItem} />;
+	return (
+		<Button variant="dangerText" icon="trash" label={t(`${kind}.remove`)} onPress={removeItem} />
+	);
 }

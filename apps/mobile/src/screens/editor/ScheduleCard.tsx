@@ -25,7 +25,10 @@ export function ScheduleCard({ editor }: { editor: DraftEditor }): ReactElement 
 	const now = useNow(60_000);
 	const [isPickingTimeZone, setIsPickingTimeZone] = useState(false);
 	const timeZoneOptions = useMemo(() => listTimeZoneOptions(timeZone), [timeZone]);
-	const timeFieldStyle = [styles.timeField, { flexBasis: MIN_TIME_FIELD_WIDTH * useWindowDimensions().fontScale }];
+	const timeFieldStyle = [
+		styles.timeField,
+		{ flexBasis: MIN_TIME_FIELD_WIDTH * useWindowDimensions().fontScale },
+	];
 	const suggestedOpensAt = suggestTime(toLocalTime(now, timeZone), 1, '09:00:00');
 	const offset = formatUtcOffset(localOpensAt ? parseAsUtc(localOpensAt) : now, timeZone);
 
@@ -55,7 +58,11 @@ export function ScheduleCard({ editor }: { editor: DraftEditor }): ReactElement 
 							<LocalTimeField
 								label={t('schedule.closes')}
 								value={localClosesAt}
-								suggestedValue={suggestTime(localOpensAt ?? suggestedOpensAt, SUGGESTED_VOTING_DAYS, '20:00:00')}
+								suggestedValue={suggestTime(
+									localOpensAt ?? suggestedOpensAt,
+									SUGGESTED_VOTING_DAYS,
+									'20:00:00',
+								)}
 								timeZone={timeZone}
 								error={getFieldError(id, 'localClosesAt')}
 								onChange={(time) => edit((document) => (document.localClosesAt = time))}

@@ -11,7 +11,11 @@ interface SettingsSectionProps {
 }
 
 /** An election's options and key holder, read-only. */
-export function SettingsSection({ draft, boardThreshold, boardSize }: SettingsSectionProps): ReactElement {
+export function SettingsSection({
+	draft,
+	boardThreshold,
+	boardSize,
+}: SettingsSectionProps): ReactElement {
 	const { t } = useTranslation('editor');
 	return (
 		<Section title={t('options.title')}>
@@ -21,7 +25,11 @@ export function SettingsSection({ draft, boardThreshold, boardSize }: SettingsSe
 				))}
 				<ListRow
 					title={t('key.title')}
-					subtitle={boardSize === null ? t('key.server') : t('key.board', { threshold: boardThreshold, size: boardSize })}
+					subtitle={
+						boardSize === null
+							? t('key.server')
+							: t('key.board', { threshold: boardThreshold, size: boardSize })
+					}
 				/>
 			</RowGroup>
 		</Section>

@@ -14,16 +14,25 @@ interface VotingPeriodCardProps {
 	now?: string;
 }
 
-function getDayPeriod(localTime: string): 'midnight' | 'noon' | 'night' | 'morning' | 'afternoon' | 'evening' {
+function getDayPeriod(
+	localTime: string,
+): 'midnight' | 'noon' | 'night' | 'morning' | 'afternoon' | 'evening' {
 	const timeOfDay = localTime.slice(11, 16);
 	if (timeOfDay === '00:00' || timeOfDay === '12:00') {
 		return timeOfDay === '00:00' ? 'midnight' : 'noon';
 	}
-	return (['night', 'morning', 'afternoon', 'evening'] as const)[Math.floor(Number(timeOfDay.slice(0, 2)) / 6)]!;
+	return (['night', 'morning', 'afternoon', 'evening'] as const)[
+		Math.floor(Number(timeOfDay.slice(0, 2)) / 6)
+	]!;
 }
 
 /** Spells out both times and the duration, so that a slip such as noon for midnight shows. */
-export function VotingPeriodCard({ opensAt, closesAt, timeZone, now = opensAt }: VotingPeriodCardProps): ReactElement {
+export function VotingPeriodCard({
+	opensAt,
+	closesAt,
+	timeZone,
+	now = opensAt,
+}: VotingPeriodCardProps): ReactElement {
 	const { t } = useTranslation('editor');
 	const { formatDate, formatDuration } = useFormat();
 	const opensAtOnce = Date.parse(opensAt) < Date.parse(now);
@@ -31,22 +40,37 @@ export function VotingPeriodCard({ opensAt, closesAt, timeZone, now = opensAt }:
 	const explainTime = (instant: string): string =>
 		joinDetails(
 			t(`period.dayPeriods.${getDayPeriod(toLocalTime(Date.parse(instant), timeZone))}`),
-			t('period.zone', { city: getTimeZoneCity(timeZone), offset: formatUtcOffset(Date.parse(instant), timeZone) }),
+			t('period.zone', {
+				city: getTimeZoneCity(timeZone),
+				offset: formatUtcOffset(Date.parse(instant), timeZone),
+			}),
 		);
 	return (
 		<RowGroup>
 			<ListRow
 				icon="lock-open"
 				iconTone="success"
-				title={opensAtOnce ? t('period.opensAtOnce') : t('period.opens', { time: formatTime(opensAt) })}
-				subtitle={opensAtOnce ? t('period.openTimePassed', { time: formatTime(opensAt) }) : explainTime(opensAt)}
+				title={
+					opensAtOnce ? t('period.opensAtOnce') : t('period.opens', { time: formatTime(opensAt) })
+				}
+				subtitle={
+					opensAtOnce
+						? t('period.openTimePassed', { time: formatTime(opensAt) })
+						: explainTime(opensAt)
+				}
 			/>
-			<ListRow icon="lock" title={t('period.closes', { time: formatTime(closesAt) })} subtitle={explainTime(closesAt)} />
+			<ListRow
+				icon="lock"
+				title={t('period.closes', { time: formatTime(closesAt) })}
+				subtitle={explainTime(closesAt)}
+			/>
 			<ListRow
 				icon="hourglass-half"
 				iconTone="neutral"
 				title={t('period.duration', {
-					duration: formatDuration(Math.max(60_000, Date.parse(closesAt) - Date.parse(opensAtOnce ? now : opensAt))),
+					duration: formatDuration(
+						Math.max(60_000, Date.parse(closesAt) - Date.parse(opensAtOnce ? now : opensAt)),
+					),
 				})}
 			/>
 		</RowGroup>

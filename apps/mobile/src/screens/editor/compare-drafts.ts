@@ -1,7 +1,13 @@
 import { type Formatter, getTimeZoneCity } from '@tallyseal/i18n';
 import type { TFunction } from 'i18next';
 import type { DraftDocument } from '../../store/drafts-slice';
-import { describeField, describeOffice, describeSettings, getOfficeTitle, joinDetails } from './describe-draft';
+import {
+	describeField,
+	describeOffice,
+	describeSettings,
+	getOfficeTitle,
+	joinDetails,
+} from './describe-draft';
 import { parseAsUtc } from './local-time';
 
 export interface DraftDifference {
@@ -20,20 +26,40 @@ interface DraftPart {
 }
 
 /** Flattens a draft into parts, keyed so that the two versions of one part match. */
-function listParts(t: TFunction<'editor'>, { formatDate }: Formatter, draft: DraftDocument): Map<string, DraftPart> {
-	const formatTime = (time: string | null): string => (time ? formatDate(parseAsUtc(time), 'fullDateTime', 'UTC') : '');
+function listParts(
+	t: TFunction<'editor'>,
+	{ formatDate }: Formatter,
+	draft: DraftDocument,
+): Map<string, DraftPart> {
+	const formatTime = (time: string | null): string =>
+		time ? formatDate(parseAsUtc(time), 'fullDateTime', 'UTC') : '';
 	const parts = new Map<string, DraftPart>([
 		['title', { label: t('schedule.title'), text: draft.title.trim() }],
 		['opens', { label: t('schedule.opens'), text: formatTime(draft.localOpensAt) }],
 		['closes', { label: t('schedule.closes'), text: formatTime(draft.localClosesAt) }],
 		['timeZone', { label: t('schedule.timeZone'), text: getTimeZoneCity(draft.timeZone) }],
-		['offices', { label: t('publish.ballot'), text: draft.offices.map((office) => getOfficeTitle(t, office).trim()).join(', ') }],
-		['fields', { label: t('fields.title'), text: draft.registrationFields.map(({ label }) => label.trim()).join(', ') }],
+		[
+			'offices',
+			{
+				label: t('publish.ballot'),
+				text: draft.offices.map((office) => getOfficeTitle(t, office).trim()).join(', '),
+			},
+		],
+		[
+			'fields',
+			{
+				label: t('fields.title'),
+				text: draft.registrationFields.map(({ label }) => label.trim()).join(', '),
+			},
+		],
 	]);
 	for (const office of draft.offices) {
 		const label = getOfficeTitle(t, office);
 		const names = office.candidates.map(({ name }) => name.trim()).join(', ');
-		parts.set(office.id, { label, text: joinDetails(describeOffice(t, office), office.motion?.text.trim(), names) });
+		parts.set(office.id, {
+			label,
+			text: joinDetails(describeOffice(t, office), office.motion?.text.trim(), names),
+		});
 		for (const { id, name, statement, photoName, photoHash } of office.candidates) {
 			const photo = photoName ?? photoHash;
 			if (statement || photo) {
@@ -43,8 +69,12 @@ function listParts(t: TFunction<'editor'>, { formatDate }: Formatter, draft: Dra
 		}
 	}
 	for (const field of draft.registrationFields) {
-		const detail = field.type === 'choice' ? field.choices.filter(Boolean).join(', ') : field.pattern;
-		parts.set(field.id, { label: field.label || t('untitled.field'), text: joinDetails(describeField(t, field), detail) });
+		const detail =
+			field.type === 'choice' ? field.choices.filter(Boolean).join(', ') : field.pattern;
+		parts.set(field.id, {
+			label: field.label || t('untitled.field'),
+			text: joinDetails(describeField(t, field), detail),
+		});
 	}
 	describeSettings(t, draft).forEach((part) => parts.set(part.label, part));
 	return parts;
@@ -64,6 +94,8 @@ export function compareDrafts(
 		if (local?.text !== server?.text) {
 			return { key, label, localText: local?.text, serverText: server?.text };
 		}
-		return local?.photo === server?.photo ? [] : { key, label, localText: t('conflict.otherPhoto'), serverText: t('conflict.withPhoto') };
+		return local?.photo === server?.photo
+			? []
+			: { key, label, localText: t('conflict.otherPhoto'), serverText: t('conflict.withPhoto') };
 	});
 }

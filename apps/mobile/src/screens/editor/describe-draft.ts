@@ -13,14 +13,20 @@ export function getOfficeTitle(t: Translate, { title, motion }: DraftOffice): st
 	return title || t(motion ? 'untitled.motion' : 'untitled.office');
 }
 
-export function describeRule(t: Translate, { comparison, base, numerator, denominator }: MotionRule): string {
+export function describeRule(
+	t: Translate,
+	{ comparison, base, numerator, denominator }: MotionRule,
+): string {
 	return t(`rule.sentence.${comparison}.${base}`, { numerator, denominator });
 }
 
 export function describeOffice(t: Translate, { seats, candidates, motion }: DraftOffice): string {
 	return motion
 		? joinDetails(t('motion.title'), describeRule(t, motion))
-		: joinDetails(t('office.seatCount', { count: seats }), t('office.candidateCount', { count: candidates.length }));
+		: joinDetails(
+				t('office.seatCount', { count: seats }),
+				t('office.candidateCount', { count: candidates.length }),
+			);
 }
 
 export function describeField(t: Translate, { type, required }: DraftField): string {
@@ -36,7 +42,10 @@ export function describeQuorum(t: Translate, quorum: Quorum | null): string {
 		: t('quorum.percentOfRoll', { value: quorum.value });
 }
 
-export function describeSettings(t: Translate, draft: ElectionDraft): { label: string; text: string }[] {
+export function describeSettings(
+	t: Translate,
+	draft: ElectionDraft,
+): { label: string; text: string }[] {
 	const describeSwitch = (isOn: boolean): string => t(isOn ? 'settings.on' : 'settings.off');
 	return [
 		{ label: t('settings.writeIns'), text: describeSwitch(draft.allowWriteIns) },

@@ -1,6 +1,11 @@
 import type { DraftField } from '@tallyseal/api';
 import { v4 as createUuid } from 'uuid';
-import type { DraftDocument, LocalCandidate, LocalOffice, LocalProblem } from '../../store/drafts-slice';
+import type {
+	DraftDocument,
+	LocalCandidate,
+	LocalOffice,
+	LocalProblem,
+} from '../../store/drafts-slice';
 import { RULE_PRESETS } from './motion-rules';
 
 /** The server's bounds on a draft. The editor's inputs stop at them, so a draft always saves. */
@@ -61,7 +66,9 @@ export function copyDocument(document: DraftDocument): DraftDocument {
 	const renewId = <Item extends Identified>(item: Item): Item => ({ ...item, id: createUuid() });
 	return {
 		...document,
-		offices: document.offices.map((office) => renewId({ ...office, candidates: office.candidates.map(renewId) })),
+		offices: document.offices.map((office) =>
+			renewId({ ...office, candidates: office.candidates.map(renewId) }),
+		),
 		registrationFields: document.registrationFields.map(renewId),
 	};
 }
@@ -93,7 +100,10 @@ export function listPhotoNames(document: DraftDocument): string[] {
 
 /** Returns the office, candidate or registration field with this id. */
 function findItem(document: DraftDocument, id: string): Identified | undefined {
-	return findById<Identified>([...document.offices, ...listCandidates(document), ...document.registrationFields], id);
+	return findById<Identified>(
+		[...document.offices, ...listCandidates(document), ...document.registrationFields],
+		id,
+	);
 }
 
 function getCheckedValue(document: DraftDocument, { subjectId, field }: LocalProblem): unknown {
@@ -108,6 +118,12 @@ function getCheckedValue(document: DraftDocument, { subjectId, field }: LocalPro
 }
 
 /** Keeps the problems whose subject an edit left alone. Unedited items keep their identity. */
-export function filterRemainingProblems(problems: LocalProblem[], before: DraftDocument, after: DraftDocument): LocalProblem[] {
-	return problems.filter((problem) => getCheckedValue(before, problem) === getCheckedValue(after, problem));
+export function filterRemainingProblems(
+	problems: LocalProblem[],
+	before: DraftDocument,
+	after: DraftDocument,
+): LocalProblem[] {
+	return problems.filter(
+		(problem) => getCheckedValue(before, problem) === getCheckedValue(after, problem),
+	);
 }

@@ -14,7 +14,12 @@ import {
 	selectLocalDrafts,
 } from '../../store/drafts-slice';
 import { selectAccount } from '../../store/session-slice';
-import { copyDocument, createDocument, filterRemainingProblems, listPhotoNames } from './draft-document';
+import {
+	copyDocument,
+	createDocument,
+	filterRemainingProblems,
+	listPhotoNames,
+} from './draft-document';
 
 /** Mutates a draft of the document. */
 export type DocumentRecipe = (document: DraftDocument) => unknown;
@@ -38,7 +43,8 @@ function addDraft(document: DraftDocument, unsyncedEditCount: number): AppThunk<
 
 /** Returns the id of a blank draft, which is neither listed nor synced until its first edit. */
 export function startDraft(): AppThunk<string> {
-	return (dispatch, _getState, { services }) => dispatch(addDraft(createDocument(services.locale.getTimeZone()), 0));
+	return (dispatch, _getState, { services }) =>
+		dispatch(addDraft(createDocument(services.locale.getTimeZone()), 0));
 }
 
 /** Returns the id of a new draft with the content of `document`. */
@@ -88,7 +94,9 @@ export function removeLocalDraft(id: string): AppThunk {
 /** Deletes the photo files of `previousDocument` that no draft uses any more. */
 function deleteUnusedPhotos(previousDocument: DraftDocument): AppThunk {
 	return async (_dispatch, getState, { services, flushStorage }) => {
-		const usedNames = new Set(selectLocalDrafts(getState()).flatMap(({ document }) => listPhotoNames(document)));
+		const usedNames = new Set(
+			selectLocalDrafts(getState()).flatMap(({ document }) => listPhotoNames(document)),
+		);
 		const unusedNames = listPhotoNames(previousDocument).filter((name) => !usedNames.has(name));
 		if (unusedNames.length > 0) {
 			// Otherwise a restart could restore a draft that names a deleted file.

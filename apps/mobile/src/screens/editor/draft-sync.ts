@@ -1,5 +1,11 @@
 /** Exchanges the drafts on this phone with the server. */
-import { api, type ElectionSummary, hasErrorCode, isRequestError, type RequestError } from '@tallyseal/api';
+import {
+	api,
+	type ElectionSummary,
+	hasErrorCode,
+	isRequestError,
+	type RequestError,
+} from '@tallyseal/api';
 import type { AppThunk } from '../../store';
 import {
 	type ConflictKind,
@@ -19,7 +25,11 @@ const CONFLICT_KINDS: Partial<Record<RequestError['code'], ConflictKind>> = {
 	election_frozen: 'published',
 	not_found: 'deleted',
 };
-const PHOTO_REFUSALS: RequestError['code'][] = ['invalid_image', 'image_too_large', 'body_too_large'];
+const PHOTO_REFUSALS: RequestError['code'][] = [
+	'invalid_image',
+	'image_too_large',
+	'body_too_large',
+];
 
 const lastRequestByDraftId = new Map<string, Promise<unknown>>();
 
@@ -31,7 +41,10 @@ function enqueueRequest(id: string, sendRequest: () => Promise<void>): Promise<v
 }
 
 /** Replaces a local photo by its hash. A refused photo is dropped and reported as a problem. */
-function uploadPhoto(id: string, { id: subjectId, photoName }: LocalCandidate & { photoName: string }): AppThunk {
+function uploadPhoto(
+	id: string,
+	{ id: subjectId, photoName }: LocalCandidate & { photoName: string },
+): AppThunk {
 	return async (dispatch, getState, { services }) => {
 		const body = new FormData();
 		await services.files.appendToFormData(body, 'file', services.photos.getPhoto(photoName));
@@ -53,7 +66,12 @@ function uploadPhoto(id: string, { id: subjectId, photoName }: LocalCandidate & 
 		);
 		const local = selectLocalDraft(getState(), id);
 		if (refusal && local) {
-			const problem: LocalProblem = { subjectId, field: 'photo', code: refusal.code, params: refusal.params };
+			const problem: LocalProblem = {
+				subjectId,
+				field: 'photo',
+				code: refusal.code,
+				params: refusal.params,
+			};
 			dispatch(updateDraft(id, { problems: [...local.problems, problem] }));
 		}
 	};
@@ -92,7 +110,9 @@ export function syncDraft(id: string): AppThunk<Promise<boolean>> {
 				? error
 				: { code: 'unexpected_error', message: String(error), params: {} };
 			const conflict = CONFLICT_KINDS[syncError.code];
-			dispatch(draftUpdated({ ...key, changes: conflict ? { conflict, syncError: null } : { syncError } }));
+			dispatch(
+				draftUpdated({ ...key, changes: conflict ? { conflict, syncError: null } : { syncError } }),
+			);
 			return false;
 		}
 	};
@@ -117,7 +137,8 @@ function refreshDraft(id: string): AppThunk {
 		const { data, error } = await dispatch(
 			api.endpoints.getDraft.initiate({ electionId: id }, { subscribe: false, forceRefetch: true }),
 		);
-		const isGone = hasErrorCode(error, 'not_found') || (data !== undefined && data.state !== 'draft');
+		const isGone =
+			hasErrorCode(error, 'not_found') || (data !== undefined && data.state !== 'draft');
 		if (isGone && selectLocalDraft(getState(), id)?.unsyncedEditCount === 0) {
 			await dispatch(removeLocalDraft(id));
 		} else if (!error && data?.state === 'draft') {
@@ -132,7 +153,9 @@ export function mirrorDrafts(summaries: ElectionSummary[]): AppThunk {
 		const serverRevisions = new Map(
 			summaries.filter(({ state }) => state === 'draft').map(({ id, revision }) => [id, revision]),
 		);
-		const missingIds = [...serverRevisions.keys()].filter((id) => !selectLocalDraft(getState(), id));
+		const missingIds = [...serverRevisions.keys()].filter(
+			(id) => !selectLocalDraft(getState(), id),
+		);
 		const staleIds = selectLocalDrafts(getState())
 			.filter(({ baseRevision, unsyncedEditCount }) => baseRevision > 0 && unsyncedEditCount === 0)
 			.filter(({ id, baseRevision }) => serverRevisions.get(id) !== baseRevision)
@@ -146,7 +169,9 @@ export function deleteDraft(id: string): AppThunk {
 	return (dispatch, getState) =>
 		enqueueRequest(id, async () => {
 			if (selectLocalDraft(getState(), id)?.baseRevision) {
-				const { error } = await dispatch(api.endpoints.deleteDraft.initiate({ electionId: id }, { track: false }));
+				const { error } = await dispatch(
+					api.endpoints.deleteDraft.initiate({ electionId: id }, { track: false }),
+				);
 				if (error && !hasErrorCode(error, 'not_found')) {
 					throw error as Error;
 				}
@@ -158,6 +183,8 @@ export function deleteDraft(id: string): AppThunk {
 /** Removes the signed-in account's drafts and their photos from the phone, synced or not. */
 export function discardAccountDrafts(): AppThunk {
 	return async (dispatch, getState) => {
-		await Promise.all(selectLocalDrafts(getState()).map(({ id }) => dispatch(removeLocalDraft(id))));
+		await Promise.all(
+			selectLocalDrafts(getState()).map(({ id }) => dispatch(removeLocalDraft(id))),
+		);
 	};
 }

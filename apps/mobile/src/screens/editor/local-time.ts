@@ -20,8 +20,12 @@ export function parseAsUtc(localTime: string): number {
 export function resolveLocalTime(localTime: string, timeZone: string): number | null {
 	const wallClockMs = parseAsUtc(localTime);
 	// The offsets of the day before and the day after cover both sides of any transition.
-	const instants = [-DAY_MS, DAY_MS].map((shift) => wallClockMs - getOffsetMs(wallClockMs + shift, timeZone));
-	return instants.find((instant) => instant + getOffsetMs(instant, timeZone) === wallClockMs) ?? null;
+	const instants = [-DAY_MS, DAY_MS].map(
+		(shift) => wallClockMs - getOffsetMs(wallClockMs + shift, timeZone),
+	);
+	return (
+		instants.find((instant) => instant + getOffsetMs(instant, timeZone) === wallClockMs) ?? null
+	);
 }
 
 /** Returns, for example, "UTC+05:30". */

@@ -13,6 +13,8 @@ export const RULE_PRESET_NAMES = Object.keys(RULE_PRESETS) as RulePresetName[];
 
 export function findRulePreset(rule: MotionRule): RulePresetName | undefined {
 	return RULE_PRESET_NAMES.find((name) =>
-		Object.entries(RULE_PRESETS[name]).every(([key, value]) => rule[key as keyof MotionRule] === value),
+		Object.entries(RULE_PRESETS[name]).every(
+			([key, value]) => rule[key as keyof MotionRule] === value,
+		),
 	);
 }

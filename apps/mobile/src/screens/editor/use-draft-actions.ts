@@ -33,12 +33,17 @@ export function useDraftActions(): DraftActions {
 				randomCandidateOrder,
 				offices: offices.map((office) => ({
 					...office,
-					candidates: office.candidates.map((candidate) => ({ ...candidate, photoUri: getPhotoUri(candidate) })),
+					candidates: office.candidates.map((candidate) => ({
+						...candidate,
+						photoUri: getPhotoUri(candidate),
+					})),
 				})),
 			}),
 		duplicateElection(document) {
 			const title = getCopyTitle(document.title);
-			const electionId = dispatch(copyDraft({ ...document, title, localOpensAt: null, localClosesAt: null }));
+			const electionId = dispatch(
+				copyDraft({ ...document, title, localOpensAt: null, localClosesAt: null }),
+			);
 			navigation.push('ElectionEditor', { electionId });
 			showToast(t('duplicate.done'));
 		},

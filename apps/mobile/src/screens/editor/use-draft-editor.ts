@@ -1,6 +1,11 @@
 import { useErrorMessage } from '../../hooks';
 import { useAppDispatch, useAppSelector } from '../../store';
-import { type DraftDocument, type LocalDraft, type LocalProblem, selectLocalDraft } from '../../store/drafts-slice';
+import {
+	type DraftDocument,
+	type LocalDraft,
+	type LocalProblem,
+	selectLocalDraft,
+} from '../../store/drafts-slice';
 import { findById } from './draft-document';
 import { type DocumentRecipe, editDraft } from './draft-edits';
 
@@ -39,7 +44,9 @@ export function useDraftEditor(electionId: string): DraftEditor | undefined {
 				const item = findById(getItems(document), id);
 				return item && recipe(item);
 			}),
-		getFieldError: (subjectId, field) => findMessage((problem) => problem.subjectId === subjectId && problem.field === field),
-		getFirstError: (subjects) => findMessage((problem) => subjects.some(({ id }) => id === problem.subjectId)),
+		getFieldError: (subjectId, field) =>
+			findMessage((problem) => problem.subjectId === subjectId && problem.field === field),
+		getFirstError: (subjects) =>
+			findMessage((problem) => subjects.some(({ id }) => id === problem.subjectId)),
 	};
 }

@@ -1,5 +1,27 @@
 import type { RouteTable } from '../../navigation/route-table';
+import {
+	CancelElectionScreen,
+	ExtendVotingScreen,
+	WithdrawCandidateScreen,
+} from './AmendmentFormScreens';
+import { AmendmentsScreen } from './AmendmentsScreen';
+import { ElectionConfigurationScreen } from './ElectionConfigurationScreen';
+import { ElectionOverviewScreen } from './ElectionOverviewScreen';
 
-export type ElectionsParamList = Record<never, never>;
+export type ElectionsParamList = {
+	ElectionOverview: { electionId: string };
+	ElectionConfiguration: { electionId: string };
+	Amendments: { electionId: string };
+	ExtendVoting: { electionId: string };
+	WithdrawCandidate: { electionId: string };
+	CancelElection: { electionId: string };
+};
 
-export const electionsRoutes: RouteTable<ElectionsParamList> = {};
+export const electionsRoutes: RouteTable<ElectionsParamList> = {
+	ElectionOverview: { component: ElectionOverviewScreen, access: 'signedIn' },
+	ElectionConfiguration: { component: ElectionConfigurationScreen, access: 'signedIn' },
+	Amendments: { component: AmendmentsScreen, access: 'signedIn' },
+	ExtendVoting: { component: ExtendVotingScreen, access: 'signedIn' },
+	WithdrawCandidate: { component: WithdrawCandidateScreen, access: 'signedIn' },
+	CancelElection: { component: CancelElectionScreen, access: 'signedIn' },
+};

@@ -1,0 +1,194 @@
+import type { ElectionSummary } from '@tallyseal/api';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import {
+	Badge,
+	CountBadge,
+	Icon,
+	ListRow,
+	type ListRowProps,
+	ProgressBar,
+	Row,
+	RowGroup,
+	SealMark,
+	Stack,
+	Text,
+	Touchable,
+} from '../../components';
+import { useFormat } from '../../hooks';
+import { useRootNavigation } from '../../navigation/use-root-navigation';
+import { SPACING } from '../../theme';
+import { joinDetails } from '../editor/describe-draft';
+import type { DraftItem, PublishedItem } from './console-items';
+import { TurnoutSentence } from './Turnout';
+import { useIsOrganiser } from './use-is-organiser';
+
+const MINUTE_MS = 60_000;
+
+const ALERTS = [
+	{ countName: 'undeliveredCount', routeName: 'DeliveryMonitor', color: 'error' },
+	{ countName: 'pendingRegistrationCount', routeName: 'RegistrationReview', color: 'warning' },
+	{ countName: 'pendingWriteInCount', routeName: 'WriteInModeration', color: 'warning' },
+] as const;
+
+function splitTimeLeft(durationMs: number): { unit: 'days' | 'hours' | 'minutes'; count: number } {
+	const minutes = Math.max(1, Math.ceil(durationMs / MINUTE_MS));
+	const hours = Math.floor(minutes / 60);
+	if (hours >= 24) {
+		return { unit: 'days', count: Math.floor(hours / 24) };
+	}
+	return hours >= 1 ? { unit: 'hours', count: hours } : { unit: 'minutes', count: minutes };
+}
+
+function AlertRow({
+	election,
+	alert,
+}: {
+	election: ElectionSummary;
+	alert: (typeof ALERTS)[number];
+}): ReactElement {
+	const { t } = useTranslation('console');
+	const navigation = useRootNavigation();
+	const { formatNumber } = useFormat();
+	const count = election[alert.countName];
+	return (
+		<Touchable onPress={() => navigation.navigate(alert.routeName, { electionId: election.id })}>
+			<Row style={styles.alertRow}>
+				{alert.color === 'error' ? (
+					<CountBadge count={count} />
+				) : (
+					<Badge tone={alert.color} label={formatNumber(count)} />
+				)}
+				<Text variant="label" color={alert.color} style={styles.fill}>
+					{t(`alerts.${alert.countName}`, { count })}
+				</Text>
+				<Icon name="chevron-right" size={13} color="outline" />
+			</Row>
+		</Touchable>
+	);
+}
+
+function OpenElectionDetails({
+	election,
+	now,
+}: {
+	election: PublishedItem;
+	now: number;
+}): ReactElement {
+	const { t } = useTranslation('console');
+	const { formatZonedTime, formatPercent } = useFormat();
+	const { title, closesAt, timeZone, ballotCount, voterCount } = election;
+	const { unit, count } = splitTimeLeft(Date.parse(closesAt) - now);
+	return (
+		<Stack gap="sm" style={styles.openDetails}>
+			<Stack gap="none">
+				<Row spread wrap gap="xs">
+					<Text variant="cardTitle" style={styles.title}>
+						{title}
+					</Text>
+					<Badge dot tone="success" label={t(`timeLeft.${unit}`, { count })} />
+				</Row>
+				<Text variant="supporting" color="textSecondary">
+					{t('closes', { time: formatZonedTime(closesAt, timeZone) })}
+				</Text>
+			</Stack>
+			<Row spread>
+				<TurnoutSentence ballotCount={ballotCount} voterCount={voterCount} />
+				<Text variant="label">{formatPercent(ballotCount, voterCount)}</Text>
+			</Row>
+			<ProgressBar value={ballotCount} total={voterCount} tone="success" />
+		</Stack>
+	);
+}
+
+export function ElectionCard({
+	election,
+	now,
+}: {
+	election: PublishedItem;
+	now: number;
+}): ReactElement {
+	const { t } = useTranslation('console');
+	const navigation = useRootNavigation();
+	const { formatDate, formatPercent } = useFormat();
+	const isOrganiser = useIsOrganiser();
+	const { id, state, title, timeZone, opensAt, closesAt, cancelledAt, ballotCount, voterCount } =
+		election;
+	const openOverview = (): void => navigation.navigate('ElectionOverview', { electionId: id });
+
+	const outcome = joinDetails(
+		formatDate(closesAt, 'date', timeZone),
+		t('turnout.percent', { percent: formatPercent(ballotCount, voterCount) }),
+	);
+	const rows = {
+		published: {
+			icon: 'calendar-day',
+			subtitle: joinDetails(
+				t('opens', { time: formatDate(opensAt, 'dateTime', timeZone) }),
+				t('voterCount', { count: voterCount }),
+			),
+		},
+		closed: { icon: 'hourglass-half', iconTone: 'warning', subtitle: outcome },
+		tallied: { icon: 'chart-simple', subtitle: outcome },
+		certified: { leading: <SealMark tone="success" size={36} />, subtitle: outcome },
+		cancelled: {
+			icon: 'ban',
+			iconTone: 'neutral',
+			subtitle: cancelledAt && formatDate(cancelledAt, 'date', timeZone),
+		},
+	} satisfies Record<string, Partial<ListRowProps>>;
+
+	return (
+		<RowGroup>
+			{state === 'open' ? (
+				<Touchable onPress={openOverview}>
+					<OpenElectionDetails election={election} now={now} />
+				</Touchable>
+			) : (
+				<ListRow title={title} {...rows[state]} onPress={openOverview} />
+			)}
+			{ALERTS.filter(({ countName }) => isOrganiser && election[countName] > 0).map((alert) => (
+				<AlertRow key={alert.countName} election={election} alert={alert} />
+			))}
+		</RowGroup>
+	);
+}
+
+export function DraftCard({ draft, now }: { draft: DraftItem; now: number }): ReactElement {
+	const { t } = useTranslation(['console', 'editor']);
+	const navigation = useRootNavigation();
+	const { formatRelativeTime } = useFormat();
+	const { id, title, officeCount, motionCount, editedAt, syncStatus } = draft;
+	const editTime =
+		now - Date.parse(editedAt) < MINUTE_MS
+			? t('draft.editedNow')
+			: t('draft.edited', { time: formatRelativeTime(editedAt, now) });
+	return (
+		<RowGroup>
+			<ListRow
+				icon="pen"
+				iconTone={syncStatus === 'conflict' ? 'error' : 'neutral'}
+				title={title || t('editor:untitled.election')}
+				subtitle={joinDetails(
+					officeCount > 0 && t('draft.officeCount', { count: officeCount }),
+					motionCount > 0 && t('draft.motionCount', { count: motionCount }),
+					syncStatus ? t('editor:status.local') : editTime,
+				)}
+				error={syncStatus === 'conflict' ? t('draft.conflict') : undefined}
+				onPress={() =>
+					navigation.navigate(syncStatus === 'conflict' ? 'DraftConflict' : 'ElectionEditor', {
+						electionId: id,
+					})
+				}
+			/>
+		</RowGroup>
+	);
+}
+
+const styles = StyleSheet.create({
+	fill: { flex: 1 },
+	title: { flexShrink: 1 },
+	openDetails: { paddingTop: SPACING.md, paddingBottom: SPACING.lg },
+	alertRow: { minHeight: 48 },
+});

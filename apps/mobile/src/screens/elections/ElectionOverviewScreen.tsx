@@ -1,0 +1,162 @@
+import { useIsFocused } from '@react-navigation/native';
+import { type ElectionOverview, useGetElectionOverviewQuery } from '@tallyseal/api';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+	Banner,
+	Button,
+	Card,
+	EmptyState,
+	ListRow,
+	QueryState,
+	RowGroup,
+	Screen,
+	Skeleton,
+	Timeline,
+} from '../../components';
+import { useFormat } from '../../hooks';
+import type { ScreenProps } from '../../navigation/types';
+import { useRootNavigation } from '../../navigation/use-root-navigation';
+import { isPublished, type Published } from './console-items';
+import { ObserverSections } from './ObserverSections';
+import { OrganiserRows } from './OrganiserRows';
+import { OverviewHero } from './OverviewHero';
+import { buildTimelineSteps } from './timeline-steps';
+import { TURNOUT_POLLING_INTERVAL_MS, TurnoutCard } from './Turnout';
+import { useIsOrganiser } from './use-is-organiser';
+
+function OverviewBody({ election }: { election: Published<ElectionOverview> }): ReactElement {
+	const { t } = useTranslation('console');
+	const navigation = useRootNavigation();
+	const formatter = useFormat();
+	const isOrganiser = useIsOrganiser();
+	const { id: electionId, state, boardThreshold } = election;
+	const isBeforeClose = state === 'published' || state === 'open';
+	return (
+		<>
+			{state === 'cancelled' && (
+				<Banner tone="warning" icon="ban" message={t('overview.cancelled')} />
+			)}
+			{state === 'closed' && (
+				<Banner
+					tone="primary"
+					icon="hourglass-half"
+					message={
+						boardThreshold
+							? t('overview.waitingForBoard', { count: boardThreshold })
+							: t('overview.counting')
+					}
+				/>
+			)}
+			<TurnoutCard election={election} />
+			{isOrganiser && <OrganiserRows election={election} />}
+			<Card>
+				<Timeline steps={buildTimelineSteps(t, formatter, election)} />
+			</Card>
+			<RowGroup>
+				<ListRow
+					icon="file-lines"
+					title={t('configuration.title')}
+					onPress={() => navigation.navigate('ElectionConfiguration', { electionId })}
+				/>
+				{isOrganiser && isBeforeClose && (
+					<ListRow
+						icon="reply"
+						title={t('rows.mailSettings')}
+						onPress={() => navigation.navigate('MailSettings', { electionId })}
+					/>
+				)}
+				<ListRow
+					icon="gavel"
+					title={t('amendments.title')}
+					subtitle={isOrganiser && isBeforeClose && t('rows.amendmentsHint')}
+					onPress={() => navigation.navigate('Amendments', { electionId })}
+				/>
+				{!isBeforeClose && (
+					<ListRow
+						icon="shield-halved"
+						title={t('rows.verification')}
+						onPress={() => navigation.navigate('Verification', { electionId })}
+					/>
+				)}
+			</RowGroup>
+			{!isOrganiser && <ObserverSections electionId={electionId} />}
+		</>
+	);
+}
+
+export function ElectionOverviewScreen({
+	route,
+	navigation,
+}: ScreenProps<'ElectionOverview'>): ReactElement {
+	const { t } = useTranslation(['console', 'editor']);
+	const { electionId } = route.params;
+	const isOrganiser = useIsOrganiser();
+	const query = useGetElectionOverviewQuery(
+		{ electionId },
+		{
+			pollingInterval: useIsFocused() ? TURNOUT_POLLING_INTERVAL_MS : 0,
+			skipPollingIfUnfocused: true,
+		},
+	);
+	const election = query.currentData;
+
+	const renderFooter = (): ReactElement | null => {
+		if (election?.state === 'tallied' || election?.state === 'certified') {
+			return (
+				<Button
+					icon="chart-simple"
+					label={t('overview.results')}
+					onPress={() => navigation.navigate('Results', { electionId })}
+				/>
+			);
+		}
+		const canRegister =
+			election?.allowSelfRegistration &&
+			(election.state === 'published' || election.state === 'open');
+		return isOrganiser && canRegister ? (
+			<Button
+				variant="outline"
+				icon="arrow-up-from-bracket"
+				label={t('overview.shareRegistration')}
+				onPress={() => navigation.navigate('RegistrationShare', { electionId })}
+			/>
+		) : null;
+	};
+
+	return (
+		<Screen
+			title={election?.title ?? t('overview.title')}
+			hero={
+				election &&
+				isPublished(election) && (
+					<OverviewHero
+						election={election}
+						receivedAt={query.fulfilledTimeStamp ?? 0}
+						onElapsed={() => void query.refetch()}
+					/>
+				)
+			}
+			footer={renderFooter()}
+			onRefresh={query.refetch}
+		>
+			<QueryState query={query} skeleton={<Skeleton shape="cards" />}>
+				{(data) =>
+					isPublished(data) ? (
+						<OverviewBody election={data} />
+					) : (
+						<EmptyState
+							icon="pen"
+							title={t('overview.draftTitle')}
+							message={t('empty.message')}
+							action={{
+								label: t('editor:title'),
+								onPress: () => navigation.replace('ElectionEditor', { electionId }),
+							}}
+						/>
+					)
+				}
+			</QueryState>
+		</Screen>
+	);
+}

@@ -1,0 +1,59 @@
+import type { ElectionOverview } from '@tallyseal/api';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Badge, Countdown, Row, Stack, Text } from '../../components';
+import { useFormat } from '../../hooks';
+import type { Tone } from '../../theme';
+import type { Published, PublishedItem } from './console-items';
+
+const STATE_TONES: Record<PublishedItem['state'], Tone> = {
+	published: 'primary',
+	open: 'success',
+	closed: 'warning',
+	tallied: 'primary',
+	certified: 'success',
+	cancelled: 'error',
+};
+
+interface OverviewHeroProps {
+	election: Published<ElectionOverview>;
+	/** The device's time when `election` arrived, which relates its clock to the server's. */
+	receivedAt: number;
+	onElapsed: () => void;
+}
+
+export function OverviewHero({ election, receivedAt, onElapsed }: OverviewHeroProps): ReactElement {
+	const { t } = useTranslation('console');
+	const { formatZonedTime } = useFormat();
+	const { state, timeZone, opensAt, closesAt, cancelledAt, serverTime } = election;
+	const time = state === 'published' ? opensAt : (cancelledAt ?? closesAt);
+	const sentenceKeys = {
+		published: 'opens',
+		open: 'closes',
+		closed: 'closed',
+		tallied: 'closed',
+		certified: 'closed',
+		cancelled: 'cancelled',
+	} as const;
+	return (
+		<Stack>
+			{(state === 'published' || state === 'open') && (
+				<Countdown
+					key={time}
+					target={time}
+					clockOffsetMs={Date.parse(serverTime) - receivedAt}
+					onElapsed={onElapsed}
+				/>
+			)}
+			<Row spread>
+				<Text variant="supporting" color="textSecondary" style={styles.sentence}>
+					{t(sentenceKeys[state], { time: formatZonedTime(time, timeZone) })}
+				</Text>
+				<Badge dot={state === 'open'} tone={STATE_TONES[state]} label={t(`states.${state}`)} />
+			</Row>
+		</Stack>
+	);
+}
+
+const styles = StyleSheet.create({ sentence: { flex: 1 } });

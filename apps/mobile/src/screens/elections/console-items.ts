@@ -1,0 +1,78 @@
+import type { ElectionState, ElectionSummary } from '@tallyseal/api';
+import type { LocalDraft } from '../../store/drafts-slice';
+import { isUntouched } from '../editor/draft-edits';
+
+export interface DraftItem extends Pick<
+	ElectionSummary,
+	'id' | 'title' | 'editedAt' | 'officeCount' | 'motionCount'
+> {
+	state: 'draft';
+	syncStatus?: 'unsynced' | 'conflict';
+}
+
+/** An election after Publish, which sets both times. */
+export type Published<Election extends ElectionSummary> = Election & {
+	state: Exclude<ElectionState, 'draft'>;
+	opensAt: string;
+	closesAt: string;
+};
+
+export type PublishedItem = Published<ElectionSummary>;
+
+export type ConsoleItem = DraftItem | PublishedItem;
+
+const STATES_ABOVE_DRAFTS: ElectionState[] = ['open', 'closed', 'published'];
+
+export function isPublished<Election extends ElectionSummary>(
+	election: Election,
+): election is Published<Election> {
+	return election.state !== 'draft';
+}
+
+function toDraftItem({
+	id,
+	document,
+	editedAt,
+	conflict,
+	unsyncedEditCount,
+}: LocalDraft): DraftItem {
+	const motionCount = document.offices.filter(({ motion }) => motion).length;
+	const unsyncedStatus = unsyncedEditCount > 0 ? 'unsynced' : undefined;
+	return {
+		id,
+		state: 'draft',
+		title: document.title,
+		editedAt,
+		officeCount: document.offices.length - motionCount,
+		motionCount,
+		syncStatus: conflict ? 'conflict' : unsyncedStatus,
+	};
+}
+
+/**
+ * Merges the drafts on this phone into the server's list, which is grouped by state. Unsynced edits
+ * of an election that was published meanwhile stay listed as a draft, beside that election.
+ */
+export function listConsoleItems(
+	summaries: ElectionSummary[],
+	localDrafts: LocalDraft[],
+): ConsoleItem[] {
+	const published = summaries.filter(isPublished);
+	const draftsById = new Map<string, DraftItem>();
+	for (const summary of summaries.filter(({ state }) => state === 'draft')) {
+		draftsById.set(summary.id, { ...summary, state: 'draft' });
+	}
+	for (const local of localDrafts) {
+		const isObsolete = local.unsyncedEditCount === 0 && published.some(({ id }) => id === local.id);
+		if (!isObsolete && !isUntouched(local)) {
+			draftsById.set(local.id, toDraftItem(local));
+		}
+	}
+	return [
+		...published.filter(({ state }) => STATES_ABOVE_DRAFTS.includes(state)),
+		...[...draftsById.values()].sort(
+			(first, second) => Date.parse(second.editedAt) - Date.parse(first.editedAt),
+		),
+		...published.filter(({ state }) => !STATES_ABOVE_DRAFTS.includes(state)),
+	];
+}
