@@ -2018,18 +2018,6 @@ export type PageElectionSummary = {
   items: ElectionSummary[];
   nextCursor: string | null;
 };
-export type DeliveryTotals = {
-  queued: number;
-  sent: number;
-  delivered: number;
-  bounced: number;
-  failed: number;
-};
-export type CredentialChangeTotals = {
-  resend: number;
-  addressChange: number;
-  lostCode: number;
-};
 export type ElectionOverview = {
   pendingRegistrationCount: number;
   pendingWriteInCount: number;
@@ -2058,8 +2046,6 @@ export type ElectionOverview = {
   boardSize: number | null;
   configSeal: string | null;
   requiredBallotCount: number | null;
-  deliveries: DeliveryTotals;
-  credentialChanges: CredentialChangeTotals;
 };
 export type ConsoleBadges = {
   pendingRegistrationCount: number;

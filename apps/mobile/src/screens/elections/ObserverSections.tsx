@@ -11,8 +11,9 @@ const CREDENTIAL_CHANGE_KINDS = ['resend', 'addressChange', 'lostCode'] as const
 export function ObserverSections({ electionId }: { electionId: string }): ReactElement {
 	const { t } = useTranslation('console');
 	const { formatNumber } = useFormat();
+	const query = useGetDeliverySummaryQuery({ electionId });
 	return (
-		<QueryState query={useGetDeliverySummaryQuery({ electionId })}>
+		<QueryState query={query}>
 			{({ noticeCounts, credentialChanges }) => (
 				<>
 					<Section title={t('observer.deliveries')}>
