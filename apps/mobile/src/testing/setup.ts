@@ -7,3 +7,8 @@ jest.mock(
 );
 
 configure({ asyncUtilTimeout: 20_000 });
+
+// Replies of the in-memory API arrive outside act(), so tests wait for their effects instead.
+beforeEach(() => {
+	globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});

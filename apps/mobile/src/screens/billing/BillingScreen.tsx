@@ -1,10 +1,9 @@
 import { api, useGetPlanQuery } from '@tallyseal/api';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, PagedList, Stack } from '../../components';
+import { Note, PagedList } from '../../components';
 import { usePagedQuery } from '../../hooks';
 import { ConsoleScreen } from '../account/ConsoleScreen';
-import { InvoiceCard } from './InvoiceCard';
 import { OfferCard } from './OfferCard';
 import { PlanSection } from './PlanSection';
 
@@ -12,29 +11,25 @@ export function BillingScreen(): ReactElement {
 	const { t } = useTranslation('billing');
 	const offers = usePagedQuery(api.endpoints.listOffers, {});
 	const { data: plan } = useGetPlanQuery();
-	const planSection = plan && <PlanSection plan={plan} />;
-	// A pending offer comes first, because it needs an answer.
-	const hasPendingOffer = offers.items[0]?.status === 'pending';
+	const pendingOffers = offers.items.filter(({ status }) => status === 'pending');
+	const decidedOffers = offers.items.filter(({ status }) => status !== 'pending');
 	return (
 		<ConsoleScreen title={t('title')} body="list">
 			<PagedList
-				query={offers}
+				query={{ ...offers, items: decidedOffers }}
 				appearance="cards"
-				header={!hasPendingOffer && !offers.isLoading && planSection}
-				footer={hasPendingOffer && planSection}
-				getKey={(offer) => offer.id}
-				getSectionTitle={(offer) =>
-					t(offer.status === 'pending' ? 'pendingOffers' : 'earlierOffers')
+				header={
+					<>
+						{pendingOffers.map((offer) => (
+							<OfferCard key={offer.id} offer={offer} />
+						))}
+						{plan && <PlanSection plan={plan} />}
+					</>
 				}
-				renderItem={(offer) => (
-					<Stack>
-						<OfferCard offer={offer} />
-						{offer.invoicePdfUrl && (
-							<InvoiceCard offer={offer} invoicePdfUrl={offer.invoicePdfUrl} />
-						)}
-					</Stack>
-				)}
-				empty={<EmptyState icon="tag" title={t('empty.title')} message={t('empty.message')} />}
+				getKey={(offer) => offer.id}
+				getSectionTitle={() => t('earlierOffers')}
+				renderItem={(offer) => <OfferCard offer={offer} />}
+				empty={pendingOffers.length === 0 && <Note icon="tag">{t('noOffers')}</Note>}
 			/>
 		</ConsoleScreen>
 	);

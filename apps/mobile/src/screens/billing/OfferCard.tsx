@@ -14,6 +14,7 @@ import {
 	useToast,
 } from '../../components';
 import { useFormat } from '../../hooks';
+import { InvoiceCard } from './InvoiceCard';
 
 const STATUS_BADGES = {
 	pending: { tone: 'warning', icon: 'clock' },
@@ -65,35 +66,38 @@ export function OfferCard({ offer }: { offer: OfferView }): ReactElement {
 	const { formatAmount, formatDate } = useFormat();
 	const isPending = offer.status === 'pending';
 	return (
-		<Card tone={isPending ? 'primary' : undefined}>
-			<Stack>
-				<Row spread wrap>
-					<Text variant="rowTitle" role="heading">
-						{offer.planName}
-					</Text>
-					<Badge label={t(`status.${offer.status}`)} {...STATUS_BADGES[offer.status]} />
-				</Row>
-				<Text variant={isPending ? 'display' : 'figure'}>
-					{formatAmount(offer.amount, offer.currency)}
-				</Text>
-				<Inset>
-					<Stack gap="xs">
-						<Text variant="badge" color="textSecondary">
-							{t('terms')}
+		<Stack>
+			<Card tone={isPending ? 'primary' : undefined}>
+				<Stack>
+					<Row spread wrap>
+						<Text variant="rowTitle" role="heading">
+							{offer.planName}
 						</Text>
-						<Text variant="supporting" selectable>
-							{offer.terms}
-						</Text>
-					</Stack>
-				</Inset>
-				{offer.decidedAt === null ? (
-					<OfferDecision offer={offer} />
-				) : (
-					<Text variant="supporting" color="textSecondary">
-						{t('decidedAt', { date: formatDate(offer.decidedAt, 'date') })}
+						<Badge label={t(`status.${offer.status}`)} {...STATUS_BADGES[offer.status]} />
+					</Row>
+					<Text variant={isPending ? 'display' : 'figure'}>
+						{formatAmount(offer.amount, offer.currency)}
 					</Text>
-				)}
-			</Stack>
-		</Card>
+					<Inset>
+						<Stack gap="xs">
+							<Text variant="badge" color="textSecondary">
+								{t('terms')}
+							</Text>
+							<Text variant="supporting" selectable>
+								{offer.terms}
+							</Text>
+						</Stack>
+					</Inset>
+					{offer.decidedAt === null ? (
+						<OfferDecision offer={offer} />
+					) : (
+						<Text variant="supporting" color="textSecondary">
+							{t('decidedAt', { date: formatDate(offer.decidedAt, 'date') })}
+						</Text>
+					)}
+				</Stack>
+			</Card>
+			{offer.invoicePdfUrl && <InvoiceCard offer={offer} invoicePdfUrl={offer.invoicePdfUrl} />}
+		</Stack>
 	);
 }

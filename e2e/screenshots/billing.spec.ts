@@ -1,0 +1,28 @@
+import { createOrganiser } from '@tallyseal/dev/scenarios/accounts';
+import { prepareOffer } from '@tallyseal/dev/scenarios/billing';
+import { getButton, signIn } from '../support/accounts';
+import { test } from '../support/fixtures';
+import { captureScreen } from '../support/screenshot';
+
+test('billing', async ({ page, stack }) => {
+	const organiser = await createOrganiser(stack);
+	await signIn(page, stack, organiser);
+	await page.getByRole('tab', { name: 'Billing' }).click();
+	await page.getByText('No offers yet').waitFor();
+	await captureScreen(page, 'billing-empty');
+
+	await prepareOffer(stack.environment, organiser.email);
+	await getButton(page, 'Accept offer').waitFor();
+	await captureScreen(page, 'billing-offer');
+
+	await getButton(page, 'Accept offer').click();
+	await captureScreen(page, 'billing-confirm');
+
+	await getButton(page, 'Accept offer').last().click();
+	await page.getByText('Active').waitFor();
+	await captureScreen(page, 'billing-plan');
+
+	await getButton(page, /^Invoice/).click();
+	await page.getByTitle('Invoice').waitFor();
+	await captureScreen(page, 'billing-invoice');
+});

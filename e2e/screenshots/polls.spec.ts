@@ -1,0 +1,42 @@
+import { createOrganiser } from '@tallyseal/dev/scenarios/accounts';
+import { answerPoll, createPoll } from '@tallyseal/dev/scenarios/polls';
+import { getButton, signIn } from '../support/accounts';
+import { openInApp, test } from '../support/fixtures';
+import { captureScreen } from '../support/screenshot';
+
+test('polls', async ({ page, stack }) => {
+	const organiser = await createOrganiser(stack);
+	await signIn(page, stack, organiser);
+	await page.getByRole('tab', { name: 'Polls' }).click();
+	await page.getByText('Ask a quick question').waitFor();
+	await captureScreen(page, 'polls-empty');
+
+	await getButton(page, 'New poll').click();
+	await getButton(page, 'Add option').click();
+	await getButton(page, 'Create poll').click();
+	await captureScreen(page, 'polls-new-errors');
+
+	const closedPoll = await createPoll(organiser.client, {
+		question: 'Should the laundry room open an hour earlier at weekends?',
+		options: ['Yes', 'No'],
+	});
+	await organiser.client.closePoll({ slug: closedPoll.slug });
+	const poll = await createPoll(organiser.client);
+	await answerPoll(stack, poll.slug, [0, 1, 1, 1, 2, 1, 0]);
+	await page.reload();
+	await page.getByRole('tab', { name: 'Polls' }).click();
+	await page.getByText(poll.question).waitFor();
+	await captureScreen(page, 'polls-list');
+
+	await page.getByText(poll.question).click();
+	await page.getByText('Live counts').waitFor();
+	await captureScreen(page, 'polls-details');
+
+	await openInApp(page, poll.url);
+	await page.getByRole('radio', { name: 'Saturday' }).click();
+	await captureScreen(page, 'polls-response');
+
+	await getButton(page, 'Send answer').click();
+	await page.getByText('Live counts').waitFor();
+	await captureScreen(page, 'polls-answered');
+});
