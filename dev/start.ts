@@ -77,7 +77,7 @@ void result.then(
 for (const url of [`${backend.serverUrl}/health`, backend.inboxUrl]) {
 	await waitUntil(url, () => fetch(url).catch(() => null));
 }
-await seedOnce(backend, config.databaseUrl, environment);
+const votingCodes = await seedOnce(backend, config);
 
 console.log(`
 Tallyseal is running. Ctrl-C stops it.
@@ -87,5 +87,5 @@ Tallyseal is running. Ctrl-C stops it.
   API and public pages  ${backend.serverUrl}
   Metro                 ${getLocalUrl(METRO_PORT)}
 
-${describeLogins()}
+${describeLogins(votingCodes)}
 `);

@@ -48,6 +48,8 @@ export function createEnvironment({
 		MAIL_FROM: 'elections@example.org',
 		MAIL_RATE_PER_SECOND: '1000',
 		SCHEDULER_INTERVAL_SECONDS: '1',
+		// The seed and all tests come from 127.0.0.1.
+		IP_RATE_LIMIT_FACTOR: '10000',
 		INBOX_PORT: String(ports.inbox),
 		VITE_SERVER_URL: getLocalUrl(ports.api),
 	};

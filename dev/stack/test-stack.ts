@@ -41,9 +41,6 @@ export interface TestStackOptions {
 	environment?: Record<string, string>;
 }
 
-// Every test comes from 127.0.0.1.
-const RELAXED_RATE_LIMITS = { IP_RATE_LIMIT_FACTOR: '10000' };
-
 async function createConfig(): Promise<StackConfig> {
 	const name = `tallyseal_test_${randomBytes(4).toString('hex')}`;
 	return {
@@ -64,7 +61,6 @@ export async function startTestStack(options: TestStackOptions = {}): Promise<Te
 	const config = await createConfig();
 	const environment = {
 		...createEnvironment(config),
-		...RELAXED_RATE_LIMITS,
 		...options.environment,
 	};
 	const stack: TestStack = {
