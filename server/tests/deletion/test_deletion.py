@@ -52,7 +52,9 @@ def test_deletion_needs_the_password(client, session, organiser):
 
 def test_organisation_stays_while_it_has_another_organiser(client, session, organiser):
     headers = build_auth_headers(create_account(session, organiser.organisation))
-    client.put("/account", json={"name": "Ann", "locale": "en"}, headers=build_auth_headers(organiser))
+    client.put(
+        "/account", json={"name": "Ann", "locale": "en"}, headers=build_auth_headers(organiser)
+    )
 
     delete_account(client, organiser, False)
 
@@ -145,7 +147,9 @@ def test_organisers_who_remove_each_other_leave_one(client, session, organiser):
     other = create_account(session, organiser.organisation)
 
     with ThreadPoolExecutor() as executor:
-        responses = executor.map(remove_member, [client] * 2, [organiser, other], [other, organiser])
+        responses = executor.map(
+            remove_member, [client] * 2, [organiser, other], [other, organiser]
+        )
 
     assert sorted(response.status_code for response in responses) == [204, 403]
 

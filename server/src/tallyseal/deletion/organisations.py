@@ -24,7 +24,9 @@ def has_unfinished_election(session: Session, organisation_id: UUID) -> bool:
 
 def lock_elections(session: Session, organisation_id: UUID) -> None:
     """Keep any draft from being published until this transaction ends."""
-    session.execute(select(Election.id).filter_by(organisation_id=organisation_id).with_for_update())
+    session.execute(
+        select(Election.id).filter_by(organisation_id=organisation_id).with_for_update()
+    )
 
 
 def delete_organisation(session: Session, organisation_id: UUID) -> None:

@@ -38,7 +38,9 @@ def plan_deletion(session: Session, account: Account) -> DeletionPlan:
     )
     is_last_organiser = not session.scalar(select(has_other_organiser))
     obstacle = None
-    if is_last_organiser and organisations.has_unfinished_election(session, account.organisation_id):
+    if is_last_organiser and organisations.has_unfinished_election(
+        session, account.organisation_id
+    ):
         obstacle = DeletionError.ELECTIONS_UNFINISHED
     return DeletionPlan(deletes_organisation=is_last_organiser, obstacle=obstacle)
 
@@ -87,14 +89,18 @@ def remove_team_member(session: Session, actor: Actor, account_id: UUID) -> None
 def _lock_team(session: Session, account: Account) -> None:
     """Serialise departures, so that two at once cannot leave an organisation without organiser."""
     session.execute(
-        select(Organisation.id).filter_by(id=account.organisation_id).with_for_update(key_share=True)
+        select(Organisation.id)
+        .filter_by(id=account.organisation_id)
+        .with_for_update(key_share=True)
     )
     session.refresh(account)
 
 
 def _release_member(session: Session, organisation_id: UUID, member: Account) -> None:
     """Delete what the organisation holds about `member` as a team member, not as a voter."""
-    session.execute(delete(Invitation).filter_by(organisation_id=organisation_id, email=member.email))
+    session.execute(
+        delete(Invitation).filter_by(organisation_id=organisation_id, email=member.email)
+    )
     session.execute(
         delete(Notice).filter_by(
             organisation_id=organisation_id, recipient=member.email, registrant_id=None

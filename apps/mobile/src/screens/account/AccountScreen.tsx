@@ -106,6 +106,13 @@ export function AccountScreen({ navigation }: ScreenProps<'Account'>): ReactElem
 					showsChevron={false}
 					onPress={confirmSignOut}
 				/>
+				<ListRow
+					icon="trash"
+					iconTone="error"
+					titleColor="error"
+					title={t('deletion.title')}
+					onPress={() => navigation.navigate('DeleteAccount')}
+				/>
 			</RowGroup>
 			<LanguageSheet
 				visible={isLanguageSheetOpen}

@@ -3,6 +3,7 @@ import { AccountScreen } from './AccountScreen';
 import { ChangeNameScreen } from './ChangeNameScreen';
 import { ChangePasswordScreen } from './ChangePasswordScreen';
 import { ConfirmEmailScreen } from './ConfirmEmailScreen';
+import { DeleteAccountScreen } from './DeleteAccountScreen';
 import { ForgotPasswordScreen } from './ForgotPasswordScreen';
 import { InviteScreen } from './InviteScreen';
 import { OrganisationFormScreen } from './OrganisationFormScreen';
@@ -24,6 +25,7 @@ export type AccountParamList = {
 	Account: undefined;
 	ChangeName: undefined;
 	ChangePassword: undefined;
+	DeleteAccount: undefined;
 	OrganisationForm: undefined;
 	Team: undefined;
 	Invite: undefined;
@@ -41,6 +43,7 @@ export const accountRoutes: RouteTable<AccountParamList> = {
 	Account: { component: AccountScreen, access: 'public' },
 	ChangeName: { component: ChangeNameScreen, access: 'public' },
 	ChangePassword: { component: ChangePasswordScreen, access: 'public' },
+	DeleteAccount: { component: DeleteAccountScreen, access: 'public' },
 	OrganisationForm: { component: OrganisationFormScreen, access: 'public' },
 	Team: { component: TeamScreen, access: 'signedIn' },
 	Invite: { component: InviteScreen, access: 'signedIn' },

@@ -1,5 +1,9 @@
+import type { AuditEntryDetails } from '@tallyseal/api';
 import type { RouteTable } from '../../navigation/route-table';
+import { AuditEntryScreen } from './AuditEntryScreen';
 
-export type AuditParamList = Record<never, never>;
+export type AuditParamList = { AuditEntry: { entry: AuditEntryDetails } };
 
-export const auditRoutes: RouteTable<AuditParamList> = {};
+export const auditRoutes: RouteTable<AuditParamList> = {
+	AuditEntry: { component: AuditEntryScreen, access: 'signedIn' },
+};
