@@ -4,6 +4,7 @@ from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
 from tallyseal.access.dependencies import Actor
+from tallyseal.board.key import find_confirmed_key
 from tallyseal.core.database import get_database_time
 from tallyseal.core.errors import ApiError
 from tallyseal.elections.audit_actions import ElectionAction
@@ -28,7 +29,7 @@ def summarise_publication(session: Session, election: Election) -> PublicationSu
     require_draft(election)
     now = get_database_time(session)
     problems = list(find_draft_problems(election.id, read_draft(election), now))
-    if election.board_size is not None:
+    if election.board_size is not None and find_confirmed_key(session, election) is None:
         problems.append(build_problem(election.id, "board", PublicationError.BOARD_KEY_NOT_READY))
     voter_count = select(func.count()).where(Registrant.election_id == election.id, IS_ON_ROLL)
     return PublicationSummary(
@@ -49,7 +50,7 @@ def publish_draft(session: Session, actor: Actor, election: Election, revision: 
     require_revision(election, revision)
     if summary.problems:
         raise _build_refusal(summary.problems[0])
-    key = create_server_key(session, election.id)
+    key = find_confirmed_key(session, election) or create_server_key(session, election.id)
     seal_election(election, actor.organisation.name, key, summary.checked_at)
     create_participation(session, election.id)
     notice_count = queue_credential_notices(session, election)

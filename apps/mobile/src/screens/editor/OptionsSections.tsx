@@ -1,8 +1,11 @@
+import { useGetRollSummaryQuery } from '@tallyseal/api';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow, RowGroup, Section, SwitchRow } from '../../components';
-import { useFormat } from '../../hooks';
+import { useFormat, useIsOnline } from '../../hooks';
 import { useRootNavigation } from '../../navigation/use-root-navigation';
+import { useAppDispatch } from '../../store';
+import { syncDraft } from './draft-sync';
 import type { DraftEditor } from './use-draft-editor';
 
 export function OptionsSection({ editor }: { editor: DraftEditor }): ReactElement {
@@ -38,7 +41,23 @@ export function OptionsSection({ editor }: { editor: DraftEditor }): ReactElemen
 
 export function VotersSection({ editor }: { editor: DraftEditor }): ReactElement {
 	const { t } = useTranslation('editor');
-	const { document, edit } = editor;
+	const dispatch = useAppDispatch();
+	const navigation = useRootNavigation();
+	const isOnline = useIsOnline();
+	const { formatNumber } = useFormat();
+	const { id: electionId, baseRevision, document, edit } = editor;
+	const { currentData: roll } = useGetRollSummaryQuery(
+		{ electionId },
+		{ skip: baseRevision === 0 },
+	);
+
+	// These screens work on the server's copy, which a new draft does not have yet.
+	const openAfterSync = async (routeName: 'RegistrationReview' | 'MailSettings'): Promise<void> => {
+		if (await dispatch(syncDraft(electionId))) {
+			navigation.navigate(routeName, { electionId });
+		}
+	};
+
 	return (
 		<Section title={t('voters.title')}>
 			<RowGroup>
@@ -51,6 +70,19 @@ export function VotersSection({ editor }: { editor: DraftEditor }): ReactElement
 					)}
 					value={document.allowSelfRegistration}
 					onChange={(value) => edit((draft) => (draft.allowSelfRegistration = value))}
+				/>
+				<ListRow
+					title={t('voters.roll')}
+					subtitle={t(isOnline ? 'voters.rollHint' : 'voters.needsConnection')}
+					value={roll && formatNumber(roll.approvedCount)}
+					disabled={!isOnline}
+					onPress={() => openAfterSync('RegistrationReview')}
+				/>
+				<ListRow
+					title={t('voters.mail')}
+					subtitle={t(isOnline ? 'voters.mailHint' : 'voters.needsConnection')}
+					disabled={!isOnline}
+					onPress={() => openAfterSync('MailSettings')}
 				/>
 			</RowGroup>
 		</Section>

@@ -8,6 +8,7 @@ import { useRootNavigation } from '../../navigation/use-root-navigation';
 import { useAppDispatch, useAppSelector } from '../../store';
 import { selectLocalDrafts } from '../../store/drafts-slice';
 import { ConsoleScreen } from '../account/ConsoleScreen';
+import { OfferBanner } from '../billing/OfferBanner';
 import { startDraft } from '../editor/draft-edits';
 import { listConsoleItems } from './console-items';
 import { DraftCard, ElectionCard } from './ElectionCard';
@@ -64,6 +65,7 @@ export function ElectionsScreen(): ReactElement {
 			<PagedList
 				query={{ ...query, items, error: isOnline || items.length === 0 ? query.error : undefined }}
 				appearance="cards"
+				header={isOrganiser && <OfferBanner />}
 				getKey={({ id, state }) => `${state}:${id}`}
 				getSectionTitle={({ state }) => t(`states.${state}`)}
 				renderItem={(item) =>
