@@ -1,11 +1,5 @@
-import {
-	type EncryptedBallot,
-	type Office,
-	type OfficeSelection,
-	type OfficeWriteIns,
-	openConfiguration,
-	prepareBallot,
-} from '@tallyseal/protocol';
+import { type EncryptedBallot, openConfiguration } from '@tallyseal/protocol';
+import { buildTestBallots } from '@tallyseal/protocol/testing';
 import { createApiClient } from './api-client';
 import type { Backend } from './backend';
 
@@ -14,26 +8,6 @@ import type { Backend } from './backend';
  * or `abstain`. An office that is left out is blank.
  */
 export type Votes = Record<string, string[]>;
-
-function buildSelection(
-	office: Office,
-	writeIns: OfficeWriteIns[],
-	names: string[],
-): OfficeSelection {
-	if (office.motion) {
-		return { officeId: office.id, optionIds: names };
-	}
-	const approved = writeIns.find(({ officeId }) => officeId === office.id)?.approved ?? [];
-	const optionIdsByName = new Map([
-		...office.candidates.map(({ name, id }) => [name, id] as const),
-		...approved.map(({ name, optionId }) => [name, optionId] as const),
-	]);
-	return {
-		officeId: office.id,
-		optionIds: names.flatMap((name) => optionIdsByName.get(name) ?? []),
-		writeInName: names.find((name) => !optionIdsByName.has(name)),
-	};
-}
 
 /** Looks `credential` up and encrypts `votes` as a phone does, without casting them. */
 export async function encryptVotes(
@@ -45,14 +19,17 @@ export async function encryptVotes(
 		backend,
 	).lookUpCredential({ credentialLookup: { credential } });
 	const sealed = openConfiguration(configurationJson, configSeal);
-	const selections = Object.entries(votes).map(([title, names]) => {
-		const office = sealed.configuration.offices.find((candidate) => candidate.title === title);
-		if (office === undefined) {
-			throw new Error(`Election ${electionId} has no office titled "${title}"`);
-		}
-		return buildSelection(office, writeIns, names);
-	});
-	return { electionId, ...(await prepareBallot(sealed, writeIns).build(selections)) };
+	const titles = sealed.configuration.offices.map(({ title }) => title);
+	const unknownTitle = Object.keys(votes).find((title) => !titles.includes(title));
+	if (unknownTitle !== undefined) {
+		throw new Error(`Election ${electionId} has no office titled "${unknownTitle}"`);
+	}
+	const [encrypted] = await buildTestBallots(
+		sealed,
+		[titles.map((title) => votes[title] ?? [])],
+		writeIns,
+	);
+	return { electionId, ...encrypted! };
 }
 
 /** Casts `votes` through the real protocol and returns the receipt hash. */

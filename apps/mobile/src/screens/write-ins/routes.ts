@@ -1,5 +1,10 @@
 import type { RouteTable } from '../../navigation/route-table';
+import { WriteInModerationScreen } from './WriteInModerationScreen';
 
-export type WriteInsParamList = Record<never, never>;
+export type WriteInsParamList = {
+	WriteInModeration: { electionId: string };
+};
 
-export const writeInsRoutes: RouteTable<WriteInsParamList> = {};
+export const writeInsRoutes: RouteTable<WriteInsParamList> = {
+	WriteInModeration: { component: WriteInModerationScreen, access: 'signedIn' },
+};

@@ -1,0 +1,85 @@
+import { hasErrorCode, isRequestError } from '@tallyseal/api';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Banner, Button, ErrorBanner, Strong, Text, useAnnouncement } from '../../../components';
+import { useIsOnline } from '../../../hooks';
+import type { CastState } from './use-cast-ballot';
+
+const FINAL_REFUSAL_CODES = [
+	'already_voted',
+	'election_closed',
+	'election_cancelled',
+	'unknown_credential',
+] as const;
+
+/** True if no retry with this credential can succeed. */
+export function isFinallyRefused(castState: CastState): boolean {
+	return (
+		castState.status === 'failed' &&
+		FINAL_REFUSAL_CODES.some((code) => hasErrorCode(castState.error, code))
+	);
+}
+
+/** True if the ballot was sent and no answer says whether it is stored. */
+export function isUnconfirmed(castState: CastState): boolean {
+	return (
+		castState.status === 'failed' &&
+		isRequestError(castState.error) &&
+		(castState.error.code === 'network_error' || castState.error.code === 'unexpected_error')
+	);
+}
+
+interface CastFooterProps {
+	castState: CastState;
+	isValid: boolean;
+	onCast: () => unknown;
+	onClose: () => void;
+}
+
+export function CastFooter({ castState, isValid, onCast, onClose }: CastFooterProps): ReactElement {
+	const { t } = useTranslation(['voting', 'common']);
+	const isOnline = useIsOnline();
+	const { status } = castState;
+	const progressLabel =
+		status === 'encrypting' || status === 'sending' ? t(`cast.${status}`) : undefined;
+	useAnnouncement(progressLabel);
+
+	const renderNotice = (): ReactElement => {
+		if (isUnconfirmed(castState)) {
+			return (
+				<Banner
+					tone="error"
+					icon="plug-circle-xmark"
+					title={t('offline.title')}
+					message={t('cast.unconfirmed')}
+				/>
+			);
+		}
+		if (castState.status === 'failed') {
+			return <ErrorBanner error={castState.error} />;
+		}
+		return (
+			<Text variant="supporting" color="textSecondary" align="center">
+				<Strong>{t('cast.finalTitle')}</Strong> {t('cast.finalMessage')}
+			</Text>
+		);
+	};
+
+	return (
+		<>
+			{renderNotice()}
+			{isFinallyRefused(castState) ? (
+				<Button variant="outline" label={t('common:actions.close')} onPress={onClose} />
+			) : (
+				<Button
+					icon="lock"
+					label={progressLabel ?? t('cast.action')}
+					busy={progressLabel !== undefined || status === 'cast'}
+					disabled={!isValid || (!isOnline && progressLabel === undefined)}
+					onPress={onCast}
+				/>
+			)}
+		</>
+	);
+}

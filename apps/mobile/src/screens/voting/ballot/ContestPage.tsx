@@ -1,0 +1,139 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
+
+import {
+	Badge,
+	Button,
+	IconButton,
+	List,
+	Screen,
+	StepBar,
+	Strong,
+	Text,
+} from '../../../components';
+import { type BallotPageProps, useBallot } from './ballot-context';
+import { CandidateCard } from './CandidateCard';
+import { BLANK_CHOICE, changeWriteInName, resolveChoice, toggleOption } from './choices';
+import { MotionQuestion } from './MotionQuestion';
+import { WriteInField } from './WriteInField';
+
+export function ContestPage({ navigation, route }: BallotPageProps<'Contest'>): ReactElement {
+	const { t } = useTranslation(['voting', 'common']);
+	const { contests, choices, onChangeChoice, photoUris, subtitle, offlineNotice, onClose } =
+		useBallot();
+	const { index, isChange } = route.params;
+	const contest = contests[index];
+	if (contest === undefined) {
+		throw new RangeError(`Contest index ${index} is outside 0..${contests.length - 1}.`);
+	}
+	const { office } = contest;
+	const choice = choices[office.id] ?? BLANK_CHOICE;
+	const resolved = resolveChoice(contest, choice);
+	const isAtLimit = office.seats > 1 && resolved.voteCount === office.seats;
+	const hasMotions = contests.some((other) => other.office.motion !== null);
+
+	const toggle = (optionId: string): void => {
+		const newChoice = toggleOption(contest, choice, optionId);
+		if (newChoice === choice) {
+			AccessibilityInfo.announceForAccessibility(
+				`${t('contest.limitReached', { count: office.seats })} ${t('contest.limitHint')}`,
+			);
+		}
+		onChangeChoice(office.id, newChoice);
+	};
+
+	const getNextAction = (): { label: string; onPress: () => void } => {
+		const nextContest = contests[index + 1];
+		if (isChange) {
+			return { label: t('contest.backToReview'), onPress: () => navigation.goBack() };
+		}
+		if (nextContest === undefined) {
+			return { label: t('contest.review'), onPress: () => navigation.navigate('Review') };
+		}
+		return {
+			label: t(nextContest.office.motion ? 'contest.nextMotion' : 'contest.nextOffice'),
+			onPress: () => navigation.isFocused() && navigation.push('Contest', { index: index + 1 }),
+		};
+	};
+
+	return (
+		<Screen
+			title={t(hasMotions ? 'contest.stepTitle' : 'contest.officeTitle', {
+				position: index + 1,
+				total: contests.length,
+			})}
+			subtitle={subtitle}
+			actions={<IconButton icon="xmark" label={t('leave.action')} onPress={onClose} />}
+			hero={<StepBar value={index + 1} total={contests.length} />}
+			heading={office.title}
+			description={
+				office.motion
+					? t('contest.motionInstruction')
+					: t('contest.instruction', { count: office.seats })
+			}
+			headingAccessory={
+				!office.motion && (
+					<Badge
+						label={t('contest.selectedCount', { count: resolved.voteCount, total: office.seats })}
+					/>
+				)
+			}
+			offlineNotice={offlineNotice}
+			body={office.motion ? 'scroll' : 'list'}
+			footer={
+				<>
+					{resolved.problem ? (
+						<Text variant="label" color="error" align="center">
+							{t('contest.fixWriteIn')}
+						</Text>
+					) : (
+						isAtLimit && (
+							<Text variant="supporting" color="textSecondary" align="center">
+								<Strong>{t('contest.limitReached', { count: office.seats })}</Strong>{' '}
+								{t('contest.limitHint')}
+							</Text>
+						)
+					)}
+					<Button {...getNextAction()} disabled={resolved.problem !== null} />
+				</>
+			}
+		>
+			{office.motion ? (
+				<MotionQuestion
+					title={office.title}
+					motion={office.motion}
+					selectedOptionIds={resolved.optionIds}
+					onToggle={toggle}
+				/>
+			) : (
+				<List
+					appearance="cards"
+					items={contest.candidates}
+					getKey={({ id }) => id}
+					renderItem={(candidate) => (
+						<CandidateCard
+							candidate={candidate}
+							photoUri={photoUris[candidate.id]}
+							role={office.seats === 1 ? 'radio' : 'checkbox'}
+							isSelected={resolved.optionIds.includes(candidate.id)}
+							onToggle={() => toggle(candidate.id)}
+						/>
+					)}
+					footer={
+						contest.hasWriteInField && (
+							<WriteInField
+								contest={contest}
+								value={choice.writeInName}
+								resolved={resolved}
+								onChangeText={(text) =>
+									onChangeChoice(office.id, changeWriteInName(contest, choice, text))
+								}
+							/>
+						)
+					}
+				/>
+			)}
+		</Screen>
+	);
+}

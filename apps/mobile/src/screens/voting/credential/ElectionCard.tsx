@@ -1,0 +1,112 @@
+import { describeAmendments, useLocalizer } from '@tallyseal/verification';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Badge, Banner, Card, Countdown, Note, Row, Stack, Text } from '../../../components';
+import { useFormat } from '../../../hooks';
+import type { VoterSession } from '../voter-session';
+
+export type VotingPhase = 'upcoming' | 'open' | 'closed' | 'cancelled';
+
+const PHASE_TONES = {
+	upcoming: 'primary',
+	open: 'success',
+	closed: 'neutral',
+	cancelled: 'error',
+} as const;
+
+export function getVotingPhase({ state }: VoterSession): VotingPhase {
+	if (state === 'published') {
+		return 'upcoming';
+	}
+	return state === 'open' || state === 'cancelled' ? state : 'closed';
+}
+
+interface ElectionCardProps {
+	session: VoterSession;
+	/** Called when the countdown reaches the opening or the close. */
+	onPhaseEnd: () => void;
+}
+
+export function ElectionCard({ session, onPhaseEnd }: ElectionCardProps): ReactElement {
+	const { t } = useTranslation('voting');
+	const { formatZonedTime } = useFormat();
+	const { title, organisationName, opensAt, timeZone, offices } = session.sealed.configuration;
+	const phase = getVotingPhase(session);
+	const canVote = phase === 'upcoming' || (phase === 'open' && !session.hasVoted);
+	const countdownTarget = phase === 'upcoming' ? opensAt : session.closesAt;
+	const motionCount = offices.filter(({ motion }) => motion !== null).length;
+	const officeCount = offices.length - motionCount;
+	return (
+		<Card>
+			<Stack gap="none">
+				<Row spread align="flex-start">
+					<Stack fill>
+						<Text role="heading" variant="cardTitle">
+							{title}
+						</Text>
+					</Stack>
+					<Badge
+						dot={phase === 'open'}
+						tone={PHASE_TONES[phase]}
+						label={t(`election.phases.${phase}`)}
+					/>
+				</Row>
+				<Text variant="supporting" color="textSecondary">
+					{organisationName}
+				</Text>
+			</Stack>
+			{canVote && (
+				<Stack gap="sm">
+					<Text variant="label">
+						{t(phase === 'upcoming' ? 'election.timeToOpen' : 'election.timeLeft')}
+					</Text>
+					<Countdown
+						key={countdownTarget}
+						target={countdownTarget}
+						clockOffsetMs={session.clockOffsetMs}
+						onElapsed={onPhaseEnd}
+					/>
+				</Stack>
+			)}
+			{phase !== 'cancelled' && (
+				<Stack gap="sm">
+					{phase === 'upcoming' && (
+						<Note icon="clock">
+							{t('election.opens', { time: formatZonedTime(opensAt, timeZone) })}
+						</Note>
+					)}
+					<Note icon="calendar-day">
+						{t(phase === 'closed' ? 'election.closed' : 'election.closes', {
+							time: formatZonedTime(session.closesAt, timeZone),
+						})}
+					</Note>
+					{canVote && officeCount > 0 && (
+						<Note icon="list-check">{t('election.officeCount', { count: officeCount })}</Note>
+					)}
+					{canVote && motionCount > 0 && (
+						<Note icon="gavel">{t('election.motionCount', { count: motionCount })}</Note>
+					)}
+				</Stack>
+			)}
+		</Card>
+	);
+}
+
+export function AmendmentBanners({ session }: { session: VoterSession }): ReactElement {
+	const localizer = useLocalizer();
+	const approvedWriteIns = session.writeIns.flatMap(({ approved }) => approved);
+	const amendments = describeAmendments(
+		session.amendments,
+		session.sealed.configuration,
+		approvedWriteIns,
+		localizer,
+	);
+	return (
+		<>
+			{amendments.map(({ title, description }, index) => (
+				<Banner key={index} tone="warning" title={title} message={description} />
+			))}
+		</>
+	);
+}

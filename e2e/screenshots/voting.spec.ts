@@ -1,0 +1,139 @@
+import type { Page } from '@playwright/test';
+import { createOrganiser } from '@tallyseal/dev/scenarios/accounts';
+import { closeVotingNow, waitForResults } from '@tallyseal/dev/scenarios/closing';
+import {
+	buildMotion,
+	buildOffice,
+	createElection,
+	uploadPhoto,
+} from '@tallyseal/dev/scenarios/elections';
+import { createVoter } from '@tallyseal/dev/scenarios/registration';
+import { createElectionWithVoters } from '@tallyseal/dev/scenarios/voter-election';
+import { expect, openInApp, test } from '../support/fixtures';
+import { captureScreen } from '../support/screenshot';
+import { castReviewedBallot, getBallotOption, goToNextPage, openBallot } from '../support/voting';
+
+const HOUR_MS = 3_600_000;
+const STATEMENT =
+	'I have lived in Block B for nine years and work as a building surveyor. I want every repair logged where members can see it, and the roof fixed before next winter.';
+
+async function drawPortrait(page: Page, hue: number) {
+	await page.setContent(`<svg width="256" height="256" viewBox="0 0 64 64" style="background: hsl(${hue} 70% 88%)">
+		<circle cx="32" cy="26" r="15" fill="hsl(25 40% 20%)"/><circle cx="32" cy="30" r="12" fill="hsl(25 55% 66%)"/>
+		<ellipse cx="32" cy="64" rx="24" ry="18" fill="hsl(${hue} 50% 38%)"/></svg>`);
+	return new Uint8Array(await page.locator('svg').screenshot());
+}
+
+test('ballot, from the code to the counted receipt', async ({ page, context, stack }) => {
+	const { client } = await createOrganiser(stack);
+	const buildCandidate = async (name: string, hue: number) => ({
+		name,
+		statement: STATEMENT,
+		photoHash: await uploadPhoto(client, await drawPortrait(page, hue)),
+	});
+	const chair = buildOffice('Chair', 1, [
+		await buildCandidate('Miriam Adeyemi', 130),
+		'Tom Halloran',
+		'Rosa Ferreira',
+	]);
+	const committee = buildOffice('Repairs Committee', 2, [
+		await buildCandidate('Noor Haddad', 20),
+		await buildCandidate('Callum Reid', 210),
+		await buildCandidate('Ewa Sobczak', 280),
+	]);
+	const motion = buildMotion(
+		'Allow pets',
+		'Rule 14 is amended so that a member may keep one cat or one dog.',
+	);
+	const election = await createElection(client, {
+		title: 'Annual Election 2027',
+		timeZone: 'Europe/London',
+		closesAt: Date.now() + 58 * HOUR_MS,
+		allowWriteIns: true,
+		offices: [chair, committee, motion],
+	});
+	const { code } = await createVoter(stack, client, election.id);
+	await client.withdrawCandidate({
+		electionId: election.id,
+		withdrawalRequest: {
+			officeId: chair.id,
+			optionId: chair.candidates[2]!.id,
+			reason: 'Moving away',
+		},
+	});
+
+	await openInApp(page, `/c#${code}`);
+	await expect(page.getByText('We found your election')).toBeVisible();
+	await captureScreen(page, 'voting-code-found');
+	await page.getByRole('button', { name: 'Start voting' }).click();
+	await page.getByRole('textbox').fill('Owen Pritchard');
+	await captureScreen(page, 'voting-one-seat');
+	await goToNextPage(page);
+	await getBallotOption(page, 'Noor Haddad').click();
+	await page.getByRole('button', { name: 'Read statement: Noor Haddad' }).click();
+	await captureScreen(page, 'voting-statement');
+
+	await page.getByRole('button', { name: 'Hide statement: Noor Haddad' }).click();
+	await getBallotOption(page, 'Callum Reid').click();
+	await context.setOffline(true);
+	await captureScreen(page, 'voting-offline-at-limit');
+	await context.setOffline(false);
+	await getBallotOption(page, 'Callum Reid').click();
+	await goToNextPage(page);
+	await getBallotOption(page, 'Yes').click();
+	await captureScreen(page, 'voting-motion');
+	await goToNextPage(page);
+	await captureScreen(page, 'voting-review');
+
+	await page.route('**/ballots', (route) => route.abort(), { times: 1 });
+	await page.getByRole('button', { name: 'Cast ballot' }).click();
+	await expect(page.getByText('has not confirmed your ballot')).toBeVisible();
+	await captureScreen(page, 'voting-unconfirmed');
+	await castReviewedBallot(page);
+	await captureScreen(page, 'voting-receipt');
+
+	await closeVotingNow(stack.databaseUrl, election.id);
+	await waitForResults(stack, election.id);
+	await openInApp(page, `/c#${code}`);
+	await expect(page.getByText('You have already voted')).toBeVisible();
+	await captureScreen(page, 'voting-code-used');
+	await page.getByRole('button', { name: 'My receipts' }).click();
+	await page.getByRole('button', { name: 'Annual Election 2027' }).click();
+	await expect(page.getByText('Your ballot was counted', { exact: true })).toBeVisible();
+	await captureScreen(page, 'voting-receipt-counted');
+	await page.getByRole('button', { name: 'Back' }).click();
+	await captureScreen(page, 'voting-receipts');
+});
+
+test('code entry refusals', async ({ page, stack }) => {
+	const { voter } = await createElectionWithVoters(stack, { opensAt: Date.now() + 5 * HOUR_MS });
+	await openInApp(page, '/c#AAAA-BBBB-CCCC');
+	await expect(page.getByText('We do not recognise this code')).toBeVisible();
+	await captureScreen(page, 'voting-code-unknown');
+	await page.getByRole('textbox', { name: 'Voting code' }).fill(voter.code);
+	await expect(page.getByText('Voting has not opened yet')).toBeVisible();
+	await captureScreen(page, 'voting-code-early');
+});
+
+test('long names on a small phone', async ({ page, stack }) => {
+	const longName = 'Małgorzata Wiśniewska-Żółkiewska von Hohenberg';
+	const office = buildOffice('Representative of the Retired and Honorary Members', 2, [
+		{ name: longName, statement: STATEMENT },
+		'Al Wu',
+	]);
+	const { voter } = await createElectionWithVoters(stack, {
+		title: 'Extraordinary General Meeting of the Northern Branch',
+		offices: [office],
+	});
+	await page.setViewportSize({ width: 320, height: 568 });
+	await openInApp(page, `/c#${voter.code}`);
+	await expect(page.getByText('We found your election')).toBeVisible();
+	await captureScreen(page, 'voting-small-code');
+	await openBallot(page, voter.code);
+	await getBallotOption(page, longName).click();
+	await captureScreen(page, 'voting-small-office');
+	await goToNextPage(page);
+	await captureScreen(page, 'voting-small-review');
+	await castReviewedBallot(page);
+	await captureScreen(page, 'voting-small-receipt');
+});
