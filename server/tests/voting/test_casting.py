@@ -92,6 +92,14 @@ def test_used_credential_is_already_voted_after_close_too(client, session, elect
     assert post_ballot(client, election, body).json()["code"] == "already_voted"
 
 
+def test_used_credential_is_already_voted_whatever_the_ballot(client, election, credential):
+    body = build_cast_body(election, credential)
+    post_ballot(client, election, body)
+    body["ballot"]["proofs"] = ""
+
+    assert post_ballot(client, election, body).json()["code"] == "already_voted"
+
+
 def test_twenty_concurrent_casts_with_one_credential_store_one_ballot(
     client, session, election, credential
 ):

@@ -1,3 +1,5 @@
+from uuid import uuid4
+
 import pytest
 from sqlalchemy import select
 
@@ -7,7 +9,7 @@ from tallyseal.write_ins.models import WriteIn
 from tests.protocol.encryption import OfficeChoice, select_candidates
 from tests.registration.factories import create_voter
 from tests.results.factories import end_voting, read_votes
-from tests.voting.factories import cast_choices
+from tests.voting.factories import build_cast_body, cast_choices, post_ballot
 from tests.write_ins.factories import build_proposal, get_option_id, moderate, propose_name
 
 
@@ -92,3 +94,23 @@ def test_voters_get_the_ten_oldest_pending_ids(client, session, election):
     pending_ids = look_up_write_ins(client, session, election)["pendingOptionIds"]
 
     assert pending_ids == sorted(option_ids[:10])
+
+
+@pytest.mark.parametrize(
+    "changes",
+    [
+        pytest.param({"offices": []}, id="no offices"),
+        pytest.param({"writeIns": [{"officeId": str(uuid4()), "name": "A"}]}, id="unknown office"),
+    ],
+)
+def test_malformed_write_in_ballot_is_invalid(client, session, election, changes):
+    body = build_cast_body(election, create_voter(session, election)[1])
+    body["ballot"].update(changes)
+
+    assert post_ballot(client, election, body).json()["code"] == "invalid_ballot"
+
+
+def test_name_that_grows_under_normalisation_is_queued(session, election):
+    name = "\ufdfa" * 80
+
+    assert propose_name(session, election, name).name == name

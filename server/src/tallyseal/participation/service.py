@@ -7,7 +7,7 @@ from collections.abc import Collection
 from http import HTTPStatus
 from uuid import UUID
 
-from sqlalchemy import LargeBinary, false, func, select, update
+from sqlalchemy import Integer, LargeBinary, Update, bindparam, false, func, select, update
 from sqlalchemy.orm import Session
 
 from tallyseal.core.errors import ApiError
@@ -17,6 +17,32 @@ from tallyseal.participation.errors import ParticipationError
 from tallyseal.participation.models import Participation
 
 _STATES_BEFORE_CLOSE = (ElectionState.DRAFT, ElectionState.PUBLISHED, ElectionState.OPEN)
+
+
+def _build_mark_voted_statement() -> Update:
+    roll_index = bindparam("roll_index", type_=Integer)
+    missing_byte_count = roll_index // 8 + 1 - func.length(Participation.voted_bits)
+    padding = func.decode(func.repeat("00", missing_byte_count), "hex", type_=LargeBinary)
+    padded_bits = Participation.voted_bits.concat(padding)
+    return (
+        update(Participation)
+        .where(
+            Participation.election_id == bindparam("target_id"),
+            ~Participation.is_closed,
+            func.get_bit(padded_bits, roll_index) == 0,
+            Election.id == Participation.election_id,
+            Election.state == ElectionState.OPEN,
+        )
+        .values(
+            voted_bits=func.set_bit(padded_bits, roll_index, 1),
+            ballot_count=Participation.ballot_count + 1,
+        )
+        .returning(Participation.election_id)
+    )
+
+
+# The statements of a cast are built once: building them costs more than running them.
+_MARK_VOTED = _build_mark_voted_statement()
 
 
 def create_participation(session: Session, election_id: UUID) -> None:
@@ -60,26 +86,8 @@ def require_may_vote(session: Session, election_id: UUID, roll_index: int) -> No
 
 def mark_voted(session: Session, election_id: UUID, roll_index: int) -> None:
     """Set the voter's bit, or raise. Casts of the election then wait for this transaction."""
-    missing_byte_count = roll_index // 8 + 1 - func.length(Participation.voted_bits)
-    padding = func.decode(func.repeat("00", missing_byte_count), "hex", type_=LargeBinary)
-    padded_bits = Participation.voted_bits.concat(padding)
-    is_marked = session.scalar(
-        update(Participation)
-        .where(
-            Participation.election_id == election_id,
-            ~Participation.is_closed,
-            func.get_bit(padded_bits, roll_index) == 0,
-            Election.id == Participation.election_id,
-            Election.state == ElectionState.OPEN,
-        )
-        .values(
-            voted_bits=func.set_bit(padded_bits, roll_index, 1),
-            ballot_count=Participation.ballot_count + 1,
-        )
-        .returning(Participation.election_id)
-        .execution_options(synchronize_session=False)
-    )
-    if is_marked is None:
+    parameters = {"target_id": election_id, "roll_index": roll_index}
+    if session.connection().scalar(_MARK_VOTED, parameters) is None:
         require_may_vote(session, election_id, roll_index)
         # The close time had passed at the update, and an extension committed since.
         raise _build_state_error(ElectionState.CLOSED)

@@ -143,4 +143,5 @@ def _generate_weight() -> int:
     libsecp256k1 splits a scalar into k1 + k2·λ and doubles once per bit of the longer half, so two
     64-bit halves multiply a third faster than a plain 128-bit integer.
     """
-    return (secrets.randbits(64) + secrets.randbits(64) * _ENDOMORPHISM_EIGENVALUE) % GROUP_ORDER
+    high_half, low_half = divmod(secrets.randbits(128), 2**64)
+    return (low_half + high_half * _ENDOMORPHISM_EIGENVALUE) % GROUP_ORDER

@@ -14,24 +14,20 @@ from tallyseal.protocol.record import PublishedBallot
 from tallyseal.voting.models import Ballot
 
 _OFFICES_ADAPTER = TypeAdapter(list[BallotOffice])
+_INSERT_BALLOT = insert(Ballot).on_conflict_do_nothing().returning(Ballot.id)
 
 
 def insert_ballot(
     session: Session, election_id: UUID, receipt_hash: str, ballot: EncryptedBallot
 ) -> bool:
     """Return False, and store nothing, if the election has a ballot with `receipt_hash`."""
-    ballot_id = session.scalar(
-        insert(Ballot)
-        .values(
-            election_id=election_id,
-            receipt_hash=receipt_hash,
-            encrypted_choices=_OFFICES_ADAPTER.dump_json(ballot.offices).decode(),
-            proofs=bytes.fromhex(ballot.proofs),
-        )
-        .on_conflict_do_nothing()
-        .returning(Ballot.id)
-    )
-    return ballot_id is not None
+    row = {
+        "election_id": election_id,
+        "receipt_hash": receipt_hash,
+        "encrypted_choices": _OFFICES_ADAPTER.dump_json(ballot.offices).decode(),
+        "proofs": bytes.fromhex(ballot.proofs),
+    }
+    return session.connection().scalar(_INSERT_BALLOT, row) is not None
 
 
 def is_receipt_stored(session: Session, election_id: UUID, receipt_hash: str) -> bool:

@@ -4,8 +4,8 @@ from http import HTTPStatus
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import select
-from sqlalchemy.orm import Session
+from sqlalchemy import bindparam, select
+from sqlalchemy.orm import Session, undefer
 
 from tallyseal.core.database import get_database_time
 from tallyseal.core.errors import ApiError
@@ -33,6 +33,17 @@ from tallyseal.write_ins.models import WriteInStatus
 
 # A valid code is never counted or refused, so voters who share an address cannot be locked out.
 UNKNOWN_CREDENTIAL_LIMIT = RateLimit("unknown_credential", "30 per 10 minutes", is_per_ip=True)
+
+_FIND_VOTER = (
+    select(Election, Registrant.roll_index)
+    .join(Registrant, Registrant.election_id == Election.id)
+    .where(
+        Registrant.credential_hash == bindparam("credential_hash"),
+        Registrant.status == RegistrantStatus.APPROVED,
+        Election.published_at.is_not(None),
+    )
+    .options(undefer(Election.configuration))
+)
 
 
 class _Voter(NamedTuple):
@@ -63,9 +74,15 @@ def cast_ballot(
     election, roll_index = _authenticate_voter(session, submission.credential, client_ip)
     if election.id != election_id:
         raise _build_unknown_credential_error()
-    require_may_vote(session, election_id, roll_index)
     ballot = submission.ballot
-    receipt_hash = _verify_ballot(session, get_sealed_configuration(election), ballot)
+    try:
+        receipt_hash = _verify_ballot(session, get_sealed_configuration(election), ballot)
+    except ProtocolError as error:
+        # "already voted" and "closed" come first: another ballot would not help.
+        require_may_vote(session, election_id, roll_index)
+        raise ApiError(
+            HTTPStatus.UNPROCESSABLE_ENTITY, VotingError.INVALID_BALLOT, f"Invalid ballot: {error}"
+        ) from error
 
     mark_voted(session, election_id, roll_index)
     if not insert_ballot(session, election_id, receipt_hash, ballot):
@@ -81,15 +98,7 @@ def cast_ballot(
 
 
 def _authenticate_voter(session: Session, credential: str, client_ip: str) -> _Voter:
-    row = session.execute(
-        select(Election, Registrant.roll_index)
-        .join(Registrant, Registrant.election_id == Election.id)
-        .where(
-            Registrant.credential_hash == hash_credential(credential),
-            Registrant.status == RegistrantStatus.APPROVED,
-            Election.published_at.is_not(None),
-        )
-    ).first()
+    row = session.execute(_FIND_VOTER, {"credential_hash": hash_credential(credential)}).first()
     if row is None:
         UNKNOWN_CREDENTIAL_LIMIT.consume(client_ip)
         raise _build_unknown_credential_error()
@@ -99,14 +108,9 @@ def _authenticate_voter(session: Session, credential: str, client_ip: str) -> _V
 def _verify_ballot(session: Session, sealed: SealedConfiguration, ballot: EncryptedBallot) -> str:
     statuses = find_ballot_write_ins(session, sealed.configuration, ballot)
     approved = {key for key, status in statuses.items() if status is WriteInStatus.APPROVED}
-    try:
-        check_ballot_rules(sealed.configuration, ballot, approved)
-        check_proposed_write_ins(ballot, statuses.keys())
-        return verify_ballot_proofs(sealed, ballot)
-    except ProtocolError as error:
-        raise ApiError(
-            HTTPStatus.UNPROCESSABLE_ENTITY, VotingError.INVALID_BALLOT, f"Invalid ballot: {error}"
-        ) from error
+    check_ballot_rules(sealed.configuration, ballot, approved)
+    check_proposed_write_ins(ballot, statuses.keys())
+    return verify_ballot_proofs(sealed, ballot)
 
 
 def _build_unknown_credential_error() -> ApiError:

@@ -20,7 +20,7 @@ class WriteIn(Base):
     __tablename__ = "write_in"
     __table_args__ = (
         UniqueConstraint("office_id", "option_id"),
-        Index(None, "election_id", "status", "normalized_name"),
+        Index(None, "election_id", "status"),
     )
 
     id: Mapped[UuidPrimaryKey]
