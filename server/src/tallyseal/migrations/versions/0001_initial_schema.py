@@ -1107,8 +1107,5 @@ def upgrade() -> None:
         sa.UniqueConstraint("office_id", "option_id", name=op.f("uq_write_in_office_id_option_id")),
     )
     op.create_index(
-        op.f("ix_write_in_election_id_status_normalized_name"),
-        "write_in",
-        ["election_id", "status", "normalized_name"],
-        unique=False,
+        op.f("ix_write_in_election_id_status"), "write_in", ["election_id", "status"], unique=False
     )
