@@ -9,6 +9,7 @@ import {
 } from './pages/landing/confirmation-pages';
 import { LandingPage } from './pages/landing/LandingPage';
 import { NotFoundPage } from './pages/NotFoundPage';
+import { PollPage } from './pages/poll/PollPage';
 import { VerificationPage } from './pages/verification/VerificationPage';
 
 /** Certificates print /v as the address at which to type their code. */
@@ -35,7 +36,7 @@ function selectPage(url: string): ReactElement {
 		case 'certificate':
 			return <VerificationPage link={link} />;
 		case 'poll':
-			return <NotFoundPage />;
+			return <PollPage slug={link.slug} />;
 	}
 }
 

@@ -38,7 +38,7 @@ export function MismatchCard({ state, linkUrl }: MismatchCardProps): ReactElemen
 					</thead>
 					<tbody>
 						{differences.map(({ key, name, officeTitle, publishedText, recountedText }) => (
-							<tr key={key}>
+							<tr key={key} data-testid="total-difference">
 								<th scope="row">
 									<p>{name}</p>
 									<p className="hint">{officeTitle}</p>
