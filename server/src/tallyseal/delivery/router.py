@@ -89,7 +89,7 @@ def resend_notice(
     notice_id: UUID,
     body: ResendRequest,
 ) -> None:
-    """Resend a notice. A credential, or any notice with a new address, replaces the voter's code."""
+    """Resend a notice. Resending a credential or changing the address replaces the code."""
     resend.resend_notice(session, actor, election, notice_id, body.email)
 
 

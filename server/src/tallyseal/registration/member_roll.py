@@ -66,7 +66,7 @@ def has_registrant(election_id: UUID, condition: ColumnElement[bool]) -> ColumnE
 def approve_pending_members(
     session: Session, election: Election, condition: ColumnElement[bool]
 ) -> int:
-    """Link pending registrants to the members that meet `condition`, by address, and approve them."""
+    """Approve the pending registrants whose address is that of a member who meets `condition`."""
     members = select(Member.id, Member.email).where(condition).subquery()
     session.connection().execute(
         update(Registrant)

@@ -1,0 +1,132 @@
+import { TZDate } from '@date-fns/tz';
+import { useCreateReminderMutation, useGetRemindersQuery } from '@tallyseal/api';
+import { addDays } from 'date-fns/addDays';
+import { format } from 'date-fns/format';
+import type { ReactElement } from 'react';
+import { Controller, useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import {
+	Button,
+	Card,
+	FormError,
+	Note,
+	QueryState,
+	Screen,
+	SwitchRow,
+	useConfirm,
+	useLeaveConfirmation,
+	useServerErrors,
+	useToast,
+} from '../../components';
+import type { ScreenProps } from '../../navigation/types';
+import { LocalTimeField } from '../editor/LocalTimeField';
+import { MessageField } from './MessageField';
+
+interface ReminderValues {
+	message: string;
+	isScheduled: boolean;
+	localSendAt: string | null;
+}
+
+function getTomorrowMorning(timeZone: string): string {
+	return format(addDays(TZDate.tz(timeZone), 1), "yyyy-MM-dd'T09:00:00'");
+}
+
+export function NewReminderScreen({ navigation, route }: ScreenProps<'NewReminder'>): ReactElement {
+	const { electionId } = route.params;
+	const { t } = useTranslation('deliveries');
+	const confirm = useConfirm();
+	const showToast = useToast();
+	const query = useGetRemindersQuery({ electionId });
+	const overview = query.currentData;
+	const [createReminder, { isLoading }] = useCreateReminderMutation();
+	const form = useForm<ReminderValues>({
+		defaultValues: { message: '', isScheduled: false, localSendAt: null },
+	});
+	const { control } = form;
+	const isScheduled = useWatch({ control, name: 'isScheduled' });
+	const showErrors = useServerErrors(form);
+	const { allowLeaving } = useLeaveConfirmation(form.formState.isDirty);
+
+	const confirmSending = (): Promise<boolean> =>
+		confirm({
+			title: t('newReminder.confirm.title', { count: overview?.voterCount ?? 0 }),
+			message: t('newReminder.confirm.message'),
+			confirmLabel: t('newReminder.confirm.button'),
+		});
+
+	const submitForm = form.handleSubmit(async ({ message, localSendAt }) => {
+		if (!isScheduled && !(await confirmSending())) {
+			return;
+		}
+		const reminderRequest = { message, localSendAt: isScheduled ? localSendAt : null };
+		await createReminder({ electionId, reminderRequest })
+			.unwrap()
+			.then(() => {
+				showToast(t(isScheduled ? 'newReminder.scheduled' : 'newReminder.sent'));
+				allowLeaving();
+				navigation.goBack();
+			}, showErrors);
+	});
+
+	return (
+		<Screen
+			title={t('newReminder.title')}
+			subtitle={overview?.title}
+			leading="close"
+			footer={
+				overview && (
+					<Button
+						icon={isScheduled ? 'clock' : 'paper-plane'}
+						label={t(isScheduled ? 'newReminder.schedule' : 'newReminder.sendNow')}
+						busy={isLoading}
+						onPress={submitForm}
+					/>
+				)
+			}
+		>
+			<FormError control={control} />
+			<QueryState query={query}>
+				{({ timeZone }) => (
+					<>
+						<Card>
+							<MessageField
+								electionId={electionId}
+								kind="reminder"
+								control={control}
+								name="message"
+							/>
+						</Card>
+						<Card>
+							<SwitchRow
+								title={t('newReminder.sendLater')}
+								value={isScheduled}
+								onChange={(value) => form.setValue('isScheduled', value)}
+							/>
+							{isScheduled && (
+								<Controller
+									control={control}
+									name="localSendAt"
+									rules={{ required: t('newReminder.timeRequired') }}
+									render={({ field, fieldState }) => (
+										<LocalTimeField
+											label={t('newReminder.time')}
+											hint={t('newReminder.timeHint')}
+											value={field.value}
+											suggestedValue={getTomorrowMorning(timeZone)}
+											timeZone={timeZone}
+											error={fieldState.error?.message}
+											onChange={field.onChange}
+										/>
+									)}
+								/>
+							)}
+						</Card>
+						<Note icon="shield-halved">{t('reminders.wholeRoll')}</Note>
+					</>
+				)}
+			</QueryState>
+		</Screen>
+	);
+}

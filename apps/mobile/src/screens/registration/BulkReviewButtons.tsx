@@ -1,0 +1,63 @@
+import {
+	type RollSummary,
+	useApproveAllRegistrantsMutation,
+	useRejectAllRegistrantsMutation,
+} from '@tallyseal/api';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Button, Row, useConfirm } from '../../components';
+import { useRequestFeedback } from './use-request-feedback';
+
+interface BulkReviewButtonsProps {
+	electionId: string;
+	summary: RollSummary;
+}
+
+export function BulkReviewButtons({ electionId, summary }: BulkReviewButtonsProps): ReactElement {
+	const { t } = useTranslation('registration');
+	const confirm = useConfirm();
+	const reportRequest = useRequestFeedback();
+	const [approveAll, approval] = useApproveAllRegistrantsMutation();
+	const [rejectAll, rejection] = useRejectAllRegistrantsMutation();
+	const { pendingCount: count, registrantCount } = summary;
+
+	// The closure keeps the counts of the press, so whoever registers during the dialog is left out.
+	async function decideAll(decision: 'approveAll' | 'rejectAll'): Promise<void> {
+		const isConfirmed = await confirm({
+			title: t(`review.${decision}.title`, { count }),
+			message: t(`review.${decision}.message`),
+			confirmLabel: t(`review.${decision}.confirm`),
+			destructive: decision === 'rejectAll',
+		});
+		if (isConfirmed) {
+			const sendDecision = decision === 'approveAll' ? approveAll : rejectAll;
+			await reportRequest(
+				sendDecision({ electionId, bulkReviewRequest: { registrantCount } }),
+				(result) => t(`review.${decision}.done`, { count: result.count }),
+			);
+		}
+	}
+
+	return (
+		<Row wrap gap="sm">
+			<Button
+				variant="text"
+				label={t('review.rejectAll.button')}
+				busy={rejection.isLoading}
+				disabled={approval.isLoading}
+				onPress={() => decideAll('rejectAll')}
+			/>
+			<Button
+				label={t('review.approveAll.button', { count })}
+				busy={approval.isLoading}
+				disabled={rejection.isLoading}
+				onPress={() => decideAll('approveAll')}
+				style={styles.mainButton}
+			/>
+		</Row>
+	);
+}
+
+const styles = StyleSheet.create({ mainButton: { flexGrow: 1 } });

@@ -1,0 +1,71 @@
+import { hasErrorCode, useGetRegistrationFormQuery } from '@tallyseal/api';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState, QueryState, Screen } from '../../components';
+import type { ScreenProps } from '../../navigation/types';
+import { AwaitingApproval } from './AwaitingApproval';
+import { RegistrationFormPage } from './RegistrationFormPage';
+import { isRegistrationPeriod } from './roll-state';
+
+function VoterRegistration({ navigation, route }: ScreenProps<'VoterRegistration'>): ReactElement {
+	const { electionId } = route.params;
+	const { t } = useTranslation('registration');
+	const query = useGetRegistrationFormQuery({ electionId });
+	const [registeredEmail, setRegisteredEmail] = useState<string>();
+	const election = query.currentData;
+
+	if (election === undefined) {
+		return (
+			<Screen title={t('register.title')}>
+				{hasErrorCode(query.error, 'not_found') ? (
+					<EmptyState
+						icon="link"
+						title={t('register.notFound.title')}
+						message={t('register.notFound.message')}
+					/>
+				) : (
+					<QueryState query={query}>{() => null}</QueryState>
+				)}
+			</Screen>
+		);
+	}
+	if (registeredEmail !== undefined) {
+		return <AwaitingApproval election={election} email={registeredEmail} />;
+	}
+	const isRunning = isRegistrationPeriod(election.state);
+	if (isRunning && election.allowSelfRegistration) {
+		return (
+			<RegistrationFormPage
+				electionId={electionId}
+				election={election}
+				onRegistered={setRegisteredEmail}
+			/>
+		);
+	}
+	const endReason = election.state === 'cancelled' ? 'cancelled' : 'closed';
+	const reason = isRunning ? 'off' : endReason;
+	const enterCode = {
+		label: t('enterCode'),
+		onPress: () => navigation.navigate('CredentialEntry'),
+	};
+	return (
+		<Screen
+			title={t('register.title')}
+			heading={election.title}
+			description={election.organisationName}
+		>
+			<EmptyState
+				icon="lock"
+				title={t(`register.${reason}.title`)}
+				message={t(`register.${reason}.message`)}
+				action={isRunning ? enterCode : undefined}
+			/>
+		</Screen>
+	);
+}
+
+export function VoterRegistrationScreen(props: ScreenProps<'VoterRegistration'>): ReactElement {
+	// A link to another election updates the params of the mounted screen.
+	return <VoterRegistration key={props.route.params.electionId} {...props} />;
+}
