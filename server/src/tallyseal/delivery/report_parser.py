@@ -1,7 +1,7 @@
 """Parser of RFC 3464 delivery status notifications."""
 
 from dataclasses import dataclass
-from email import message_from_bytes
+from email import message_from_bytes, message_from_string
 from email.message import Message
 from email.utils import getaddresses
 from enum import StrEnum
@@ -22,7 +22,7 @@ class ReportAction(StrEnum):
     EXPANDED = "expanded"
 
 
-class MalformedReportError(ValueError):
+class MalformedReportError(Exception):
     """The message is not a delivery status notification. Never quotes the message."""
 
 
@@ -39,9 +39,9 @@ def parse_report(content: bytes) -> DeliveryReport:
         message = message_from_bytes(content)
         headers = [str(v) for name in RETURN_ADDRESS_HEADERS for v in message.get_all(name, [])]
         return_addresses = [address for _, address in getaddresses(headers)]
+        fields = find_recipient_fields(message)
     except (RecursionError, ValueError, TypeError) as error:
         raise MalformedReportError("content is not a MIME message") from error
-    fields = find_recipient_fields(message)
     action = parse_action(str(fields["Action"]))
     failure_reason = (
         classify_failure(str(fields.get("Status", ""))) if action is ReportAction.FAILED else None
@@ -54,11 +54,19 @@ def find_recipient_fields(message: Message) -> Message:
         raise MalformedReportError("Content-Type is not multipart/report")
     # Only direct children count: the quoted original may itself contain a report.
     for part in get_subparts(message):
-        if part.get_content_type() == "message/delivery-status":
-            for fields in get_subparts(part):
-                if "Action" in fields:
-                    return fields
+        for fields in get_field_groups(part):
+            if "Action" in fields:
+                return fields
     raise MalformedReportError("no message/delivery-status part has an Action field")
+
+
+def get_field_groups(part: Message) -> list[Message]:
+    if part.get_content_type() == "message/delivery-status":
+        return get_subparts(part)
+    if part.get_content_type() == "message/global-delivery-status":
+        # RFC 6533. The library reads it as one message, whose body holds the per-recipient fields.
+        return [message_from_string(str(child.get_payload())) for child in get_subparts(part)]
+    return []
 
 
 def get_subparts(message: Message) -> list[Message]:

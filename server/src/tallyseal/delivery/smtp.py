@@ -93,6 +93,18 @@ async def send_envelope(client: SMTP, envelope: Envelope) -> Outcome:
     return Outcome(NoticeStatus.SENT)
 
 
+@dataclass
+class Pacer:
+    rate_per_second: float
+    next_slot_time: float = 0
+
+    def reserve_slot(self, now: float) -> float:
+        """Return the seconds from `now` until the caller may send."""
+        slot_time = max(now, self.next_slot_time)
+        self.next_slot_time = slot_time + 1 / self.rate_per_second
+        return slot_time - now
+
+
 class SmtpPool:
     """Synchronous facade over `SMTP_CONNECTION_COUNT` connections, opened on first use."""
 
@@ -100,8 +112,7 @@ class SmtpPool:
         settings = get_settings()
         self._runner = asyncio.Runner()
         self._clients = [create_client() for _ in range(settings.smtp_connection_count)]
-        self._interval_seconds = 1 / settings.mail_rate_per_second
-        self._next_send_time = 0.0
+        self._pacer = Pacer(settings.mail_rate_per_second)
 
     def send_envelopes(self, envelopes: Sequence[Envelope], on_outcome: OutcomeHandler) -> None:
         """Call `on_outcome` once per envelope, as soon as its outcome is known."""
@@ -126,14 +137,8 @@ class SmtpPool:
         self, client: SMTP, pending: Iterator[Envelope], on_outcome: OutcomeHandler
     ) -> None:
         for envelope in pending:
-            await self._wait_for_rate_limit()
+            await asyncio.sleep(self._pacer.reserve_slot(time.monotonic()))
             outcome = await send_envelope(client, envelope)
             on_outcome(envelope.notice_id, outcome)
             if outcome is UNREACHABLE:
                 return
-
-    async def _wait_for_rate_limit(self) -> None:
-        now = time.monotonic()
-        send_time = max(now, self._next_send_time)
-        self._next_send_time = send_time + self._interval_seconds
-        await asyncio.sleep(send_time - now)

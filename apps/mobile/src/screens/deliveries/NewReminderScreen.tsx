@@ -1,7 +1,4 @@
-import { TZDate } from '@date-fns/tz';
 import { useCreateReminderMutation, useGetRemindersQuery } from '@tallyseal/api';
-import { addDays } from 'date-fns/addDays';
-import { format } from 'date-fns/format';
 import type { ReactElement } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -16,10 +13,12 @@ import {
 	SwitchRow,
 	useConfirm,
 	useLeaveConfirmation,
+	useNow,
 	useServerErrors,
 	useToast,
 } from '../../components';
 import type { ScreenProps } from '../../navigation/types';
+import { DAY_MS, toLocalTime } from '../editor/local-time';
 import { LocalTimeField } from '../editor/LocalTimeField';
 import { MessageField } from './MessageField';
 
@@ -29,15 +28,12 @@ interface ReminderValues {
 	localSendAt: string | null;
 }
 
-function getTomorrowMorning(timeZone: string): string {
-	return format(addDays(TZDate.tz(timeZone), 1), "yyyy-MM-dd'T09:00:00'");
-}
-
 export function NewReminderScreen({ navigation, route }: ScreenProps<'NewReminder'>): ReactElement {
 	const { electionId } = route.params;
 	const { t } = useTranslation('deliveries');
 	const confirm = useConfirm();
 	const showToast = useToast();
+	const now = useNow(DAY_MS);
 	const query = useGetRemindersQuery({ electionId });
 	const overview = query.currentData;
 	const [createReminder, { isLoading }] = useCreateReminderMutation();
@@ -114,7 +110,7 @@ export function NewReminderScreen({ navigation, route }: ScreenProps<'NewReminde
 											label={t('newReminder.time')}
 											hint={t('newReminder.timeHint')}
 											value={field.value}
-											suggestedValue={getTomorrowMorning(timeZone)}
+											suggestedValue={toLocalTime(now + DAY_MS, timeZone)}
 											timeZone={timeZone}
 											error={fieldState.error?.message}
 											onChange={field.onChange}

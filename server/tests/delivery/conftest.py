@@ -1,0 +1,3 @@
+from tests.registration.conftest import api
+
+__all__ = ["api"]

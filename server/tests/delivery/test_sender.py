@@ -1,0 +1,145 @@
+from concurrent.futures import ThreadPoolExecutor
+from unittest.mock import patch
+
+import pytest
+
+from tallyseal.delivery import composition, smtp
+from tallyseal.delivery.outcomes import MAX_ATTEMPT_COUNT
+from tallyseal.delivery.sender import send_due_notices
+from tallyseal.notices.models import FailureReason, Notice, NoticeKind, NoticeStatus
+from tests.delivery.factories import create_credential_notice, make_retries_due
+from tests.delivery.outbox import Outbox, find_free_port, run_smtp_server, send_queued_mail
+from tests.registration.factories import create_pending_registrants, extract_code, is_code_valid
+
+DEFERRAL = "451 4.3.0 Try again later"
+
+
+def queue_credentials(session, api, count):
+    create_pending_registrants(session, api.election, count)
+    api.post("registrants/approve", registrantCount=count)
+
+
+def test_accepted_notice_is_sent_once(session, api):
+    notice = create_credential_notice(session, api.election)
+
+    assert len(send_queued_mail(session)) == 1
+    assert notice.status is NoticeStatus.SENT
+    assert send_queued_mail(session) == []
+
+
+@pytest.mark.parametrize(
+    ("reply", "expected_reason"),
+    [
+        ("550 5.1.1 No such user", FailureReason.ADDRESS_NOT_FOUND),
+        ("552 5.2.2 Over quota", FailureReason.MAILBOX_FULL),
+        ("554 Go away", FailureReason.REFUSED),
+    ],
+)
+def test_permanent_refusal_bounces_with_its_reason(session, api, reply, expected_reason):
+    notice = create_credential_notice(session, api.election)
+
+    send_queued_mail(session, {notice.recipient: reply})
+
+    assert (notice.status, notice.failure_reason) == (NoticeStatus.BOUNCED, expected_reason)
+
+
+def test_refusal_does_not_affect_the_other_recipients(session, api):
+    queue_credentials(session, api, 20)
+
+    assert len(send_queued_mail(session, {"voter-3@example.org": "550 No"})) == 19
+
+
+def test_deferred_notice_waits_and_is_then_sent_with_a_working_code(session, api):
+    notice = create_credential_notice(session, api.election)
+    send_queued_mail(session, {notice.recipient: DEFERRAL})
+    assert send_queued_mail(session) == []
+
+    make_retries_due(session)
+
+    [mail] = send_queued_mail(session)
+    assert is_code_valid(session, extract_code(mail))
+
+
+def test_notice_that_stays_deferred_is_retried_with_backoff_and_then_fails(session, api):
+    notice = create_credential_notice(session, api.election)
+    statuses, delays = [], []
+
+    for _ in range(MAX_ATTEMPT_COUNT):
+        make_retries_due(session)
+        send_queued_mail(session, {notice.recipient: DEFERRAL})
+        statuses.append(notice.status)
+        delays.append(round((notice.next_attempt_at - notice.updated_at).total_seconds()))
+
+    assert statuses == [NoticeStatus.QUEUED] * (MAX_ATTEMPT_COUNT - 1) + [NoticeStatus.FAILED]
+    assert delays[:3] == [30, 90, 270]
+
+
+def test_no_notice_is_lost_while_the_mail_server_is_down(session, api, settings):
+    queue_credentials(session, api, 10)
+    with patch.object(settings, "smtp_port", find_free_port()):
+        send_due_notices(timeout_seconds=600)
+
+    make_retries_due(session)
+
+    assert len(send_queued_mail(session)) == 10
+
+
+def test_server_without_starttls_gets_no_mail_by_default(session, api, settings, monkeypatch):
+    notice = create_credential_notice(session, api.election)
+    monkeypatch.setattr(settings, "smtp_security", "starttls")
+
+    assert send_queued_mail(session) == []
+    assert notice.failure_reason is FailureReason.SERVER_UNREACHABLE
+
+
+def test_connections_are_reused(session, api, settings):
+    queue_credentials(session, api, 30)
+
+    with run_smtp_server(Outbox()) as outbox:
+        send_due_notices(timeout_seconds=600)
+
+    assert len(outbox.mails) == 30
+    assert len(outbox.client_addresses) <= settings.smtp_connection_count
+
+
+def test_sends_are_spaced_by_the_configured_rate():
+    pacer = smtp.Pacer(rate_per_second=4)
+
+    delays = [pacer.reserve_slot(now) for now in (100, 100, 100, 200)]
+
+    assert delays == [0, 0.25, 0.5, 0]
+
+
+def test_concurrent_workers_send_each_notice_once(session, api):
+    queue_credentials(session, api, 40)
+
+    with run_smtp_server(Outbox()) as outbox, ThreadPoolExecutor(3) as executor:
+        list(executor.map(send_due_notices, [600] * 3))
+
+    assert len(outbox.mails) == len({mail.to for mail in outbox.mails}) == 40
+
+
+def test_single_notice_overtakes_a_large_mailing(session, api, settings, monkeypatch):
+    monkeypatch.setattr(settings, "smtp_connection_count", 1)
+    queue_credentials(session, api, 10)
+    notice = create_credential_notice(session, api.election)
+
+    assert send_queued_mail(session)[1].to == notice.recipient
+
+
+def test_timeout_reports_that_notices_remain(session, api):
+    create_credential_notice(session, api.election)
+
+    assert send_due_notices(timeout_seconds=0) is True
+
+
+def test_failing_composer_defers_only_its_own_notices(session, api):
+    api.post("test-notices", kind="reminder", message="")
+    credential = create_credential_notice(session, api.election)
+
+    with patch.dict(composition.load_composers(), {NoticeKind.TEST: lambda *_: 1 / 0}):
+        mails = send_queued_mail(session)
+
+    deferred = session.query(Notice).filter_by(status=NoticeStatus.QUEUED).one()
+    assert [mail.to for mail in mails] == [credential.recipient]
+    assert deferred.failure_reason is FailureReason.INTERNAL_ERROR
