@@ -10,7 +10,6 @@ from functools import partial
 
 import uvicorn
 from aiosmtpd.smtp import SMTP
-
 from inbox import Inbox
 from reports import post_report
 from smtp_handler import InboxHandler

@@ -5,7 +5,6 @@ from pathlib import Path
 from fastapi import FastAPI, HTTPException, Request
 from fastapi.responses import HTMLResponse
 from fastapi.templating import Jinja2Templates
-
 from inbox import Inbox
 
 PAGE_SIZE = 50

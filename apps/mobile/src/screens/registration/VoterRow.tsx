@@ -95,7 +95,7 @@ function VoterSheet({ electionId, voter, canRemove, onClose }: VoterSheetProps):
 						key={value}
 						title={t(`removal.reasons.${value}`)}
 						checked={value === reason}
-						onPress={() => setReason(value)}
+						onSelect={() => setReason(value)}
 					/>
 				))}
 			</RowGroup>
