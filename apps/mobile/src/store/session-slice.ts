@@ -9,7 +9,7 @@ export interface PendingSignUp {
 /** The part of the state that is kept in the keychain. */
 export interface StoredSession {
 	token: string | null;
-	/** Outlives an expired `token`, to tell whose drafts are on the phone. */
+	/** Outlives an expired `token`, to tell whose data is on the phone. */
 	account: AccountDetails | null;
 	pendingSignUp: PendingSignUp | null;
 }
@@ -40,7 +40,7 @@ export const sessionSlice = createSlice({
 			state.hasExpired = false;
 			state.stored = { ...payload, pendingSignUp: null };
 		},
-		/** Every slice that holds an organisation's data clears it on this action. */
+		/** Also dispatched before another account signs in. */
 		signedOut(state) {
 			state.hasExpired = false;
 			state.stored = EMPTY_SESSION;

@@ -7,6 +7,7 @@ from sqlalchemy.orm import Session
 from tallyseal.access.dependencies import Actor, build_actor, get_scoped
 from tallyseal.access.models import Account, Organisation, Role
 from tallyseal.audit.chain import append_audit_entry, append_system_audit_entry
+from tallyseal.board.departure import list_elections_needing_share, vacate_memberships
 from tallyseal.core.errors import ApiError
 from tallyseal.deletion import organisations
 from tallyseal.deletion.audit_actions import DeletionAction
@@ -42,6 +43,8 @@ def plan_deletion(session: Session, account: Account) -> DeletionPlan:
         session, account.organisation_id
     ):
         obstacle = DeletionError.ELECTIONS_UNFINISHED
+    elif list_elections_needing_share(session, account):
+        obstacle = DeletionError.HOLDS_KEY_SHARE
     return DeletionPlan(deletes_organisation=is_last_organiser, obstacle=obstacle)
 
 
@@ -79,6 +82,8 @@ def remove_team_member(session: Session, actor: Actor, account_id: UUID) -> None
     member = get_scoped(session, actor, Account, account_id, for_update=True)
     if member.id == actor.account_id:
         raise _build_error(DeletionError.CANNOT_REMOVE_SELF)
+    if list_elections_needing_share(session, member):
+        raise _build_error(DeletionError.HOLDS_KEY_SHARE)
     details = {"accountId": member.id, "role": member.role}
     _release_member(session, actor.organisation_id, member)
     member.organisation = None
@@ -106,4 +111,5 @@ def _release_member(session: Session, organisation_id: UUID, member: Account) ->
             organisation_id=organisation_id, recipient=member.email, registrant_id=None
         )
     )
+    vacate_memberships(session, member)
     publish_event(session, organisation_id, EventKind.TEAM_CHANGED)

@@ -19,9 +19,11 @@ import {
 import { useLanguage } from '../../hooks';
 import type { ScreenProps } from '../../navigation/types';
 import { useAppDispatch, useAppSelector } from '../../store';
+import { selectUnsyncedDraftCount } from '../../store/drafts-slice';
 import { selectAccount } from '../../store/session-slice';
 import { LanguageSheet } from './LanguageSheet';
 import { signOut } from './session-thunks';
+import { VoterActions } from './VoterActions';
 
 export function AccountScreen({ navigation }: ScreenProps<'Account'>): ReactElement | null {
 	const { t } = useTranslation('account');
@@ -29,6 +31,7 @@ export function AccountScreen({ navigation }: ScreenProps<'Account'>): ReactElem
 	const confirm = useConfirm();
 	const language = useLanguage();
 	const account = useAppSelector(selectAccount);
+	const unsyncedDraftCount = useAppSelector(selectUnsyncedDraftCount);
 	const [updateAccount, languageUpdate] = useUpdateAccountMutation();
 	const [isLanguageSheetOpen, setIsLanguageSheetOpen] = useState(false);
 	if (account === null) {
@@ -38,7 +41,8 @@ export function AccountScreen({ navigation }: ScreenProps<'Account'>): ReactElem
 	const confirmSignOut = async (): Promise<void> => {
 		const isConfirmed = await confirm({
 			title: t('account.signOutTitle'),
-			message: t('account.signOutMessage'),
+			message: unsyncedDraftCount > 0 ? t('account.signOutLosesDrafts', { count: unsyncedDraftCount }) : t('account.signOutMessage'),
+ destructive: unsyncedDraftCount > 0,
 			confirmLabel: t('account.signOut'),
 		});
 		if (isConfirmed) {
@@ -98,6 +102,7 @@ export function AccountScreen({ navigation }: ScreenProps<'Account'>): ReactElem
 					</RowGroup>
 				</Section>
 			)}
+			<Section title={t('account.voting')}><VoterActions /></Section>
 			<RowGroup>
 				<ListRow
 					icon="arrow-right-from-bracket"

@@ -16,6 +16,7 @@ import { useLanguage } from '../../hooks';
 import { useRootNavigation } from '../../navigation/use-root-navigation';
 import { SPACING } from '../../theme';
 import { LanguageSheet } from './LanguageSheet';
+import { VoterActions } from './VoterActions';
 
 export function WelcomeScreen(): ReactElement {
 	const { t } = useTranslation('account');
@@ -49,6 +50,7 @@ export function WelcomeScreen(): ReactElement {
 				</Stack>
 			}
 		>
+			<Stack style={styles.voterActions}><VoterActions isPrimary /></Stack>
 			<Section title={t('welcome.teamHeading')}>
 				<RowGroup>
 					<ListRow
@@ -73,5 +75,6 @@ export function WelcomeScreen(): ReactElement {
 const styles = StyleSheet.create({
 	languageButton: { marginRight: SPACING.sm },
 	hero: { paddingBottom: SPACING.xl },
+	voterActions: { paddingTop: SPACING.sm },
 	tagline: { fontSize: 20, lineHeight: 28 },
 });

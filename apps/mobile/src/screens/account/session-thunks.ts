@@ -1,43 +1,45 @@
 import { type AccountDetails, type AccountSession, invalidateServerData } from '@tallyseal/api';
 import type { AppThunk } from '../../store';
-import {
-	selectSessionToken,
-	selectStoredSession,
-	sessionStarted,
-	signedOut,
-} from '../../store/session-slice';
+import { selectStoredSession, sessionStarted, signedOut } from '../../store/session-slice';
+import { discardAccountDrafts } from '../editor/draft-sync';
 
 /** Clears the session and the organisation's data. Key shares and receipts stay. */
 export function signOut(): AppThunk {
 	return async (dispatch, _getState, { services, flushStorage }) => {
+		const draftRemoval = dispatch(discardAccountDrafts());
 		dispatch(signedOut());
-		await Promise.all([flushStorage(), services.files.clearCache()]);
+		await Promise.all([draftRemoval, flushStorage(), services.files.clearCache()]);
 	};
 }
 
-/** Starts `session`, first clearing what another account or organisation left on the phone. */
+/** Starts `session`. Another account's drafts stay on the phone, hidden until it signs in again. */
 export function startSession(session: AccountSession): AppThunk {
-	return async (dispatch, getState) => {
-		const { token: previousToken, account: previous } = selectStoredSession(getState());
-		const hasForeignData =
-			previous?.organisation &&
-			(previous.id !== session.account.id ||
-				previous.organisation.id !== session.account.organisation?.id);
-		const cleanup = hasForeignData ? dispatch(signOut()) : undefined;
+	return async (dispatch, getState, { services }) => {
+		const previous = selectStoredSession(getState());
+		const isAnotherAccount = previous.account !== null && previous.account.id !== session.account.id;
+		if (isAnotherAccount) {
+			dispatch(signedOut());
+		}
 		dispatch(sessionStarted(session));
-		if (session.token !== previousToken) {
+		if (session.token !== previous.token) {
 			dispatch(invalidateServerData());
 		}
-		await cleanup;
+		if (isAnotherAccount) {
+			await services.files.clearCache();
+		}
 	};
 }
 
-/** Applies the server's current view of the signed-in account. */
+/** Applies the server's view of the signed-in account, which may have left its organisation. */
 export function refreshAccount(account: AccountDetails): AppThunk {
 	return async (dispatch, getState) => {
-		const token = selectSessionToken(getState());
-		if (token !== null && account.id === selectStoredSession(getState()).account?.id) {
-			await dispatch(startSession({ token, account }));
+		const { token, account: previous } = selectStoredSession(getState());
+		if (token === null || previous?.id !== account.id) {
+			return;
 		}
+		const hasLeft = previous.organisation !== null && previous.organisation.id !== account.organisation?.id;
+		const cleanup = hasLeft ? dispatch(signOut()) : undefined;
+		dispatch(sessionStarted({ token, account }));
+		await cleanup;
 	};
 }
