@@ -14,6 +14,7 @@ from tallyseal.elections.dependencies import LockedElection, ReadableElection
 from tallyseal.protocol.record import RecordTieSettlement
 
 router = APIRouter(tags=["certificates"])
+election_router = APIRouter(prefix="/elections/{election_id}")
 
 VerifyCode = Annotated[str, Path(max_length=64, pattern=r"^[^\x00]*$")]
 
@@ -24,16 +25,14 @@ def get_certificate(session: DatabaseSession, verify_code: VerifyCode) -> Certif
     return service.find_certificate(session, verify_code)
 
 
-@router.get("/elections/{election_id}/certificates")
+@election_router.get("/certificates")
 def list_certificates(
     session: DatabaseSession, election: ReadableElection, paging: Paging
 ) -> Page[CertificateItem]:
     return service.list_certificates(session, election.id, paging)
 
 
-@router.get(
-    "/elections/{election_id}/certificates/{certificate_id}/pdf", response_class=PdfResponse
-)
+@election_router.get("/certificates/{certificate_id}/pdf", response_class=PdfResponse)
 def download_certificate(
     session: DatabaseSession,
     actor: OrganiserOrObserver,
@@ -45,7 +44,7 @@ def download_certificate(
     return PdfResponse("certificate.pdf", content)
 
 
-@router.post("/elections/{election_id}/tie-settlements", status_code=HTTPStatus.CREATED)
+@election_router.post("/tie-settlements", status_code=HTTPStatus.CREATED)
 def settle_tie(
     session: DatabaseSession,
     actor: Organiser,
@@ -53,3 +52,6 @@ def settle_tie(
     settlement: TieSettlementRequest,
 ) -> RecordTieSettlement:
     return service.settle_tie(session, actor, election, settlement)
+
+
+router.include_router(election_router)
