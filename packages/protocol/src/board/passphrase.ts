@@ -83,13 +83,18 @@ export function sealSecrets(
  * `Secrets` is the type that was passed to `sealSecrets`; the cipher authenticates it.
  * @throws BoardError `wrong_passphrase`.
  */
+export function unsealSecretsWithKey<Secrets>(sealed: SealedSecrets, key: PassphraseKey): Secrets {
+	const secrets = decryptJson(key.bytes, hexToBytes(sealed.ciphertext));
+	if (secrets === undefined) throw new BoardError('wrong_passphrase', 'decryption failed');
+	return secrets as Secrets;
+}
+
+/** Derives the key from `passphrase`, then acts as `unsealSecretsWithKey`. */
 export async function unsealSecrets<Secrets>(
 	sealed: SealedSecrets,
 	passphrase: string,
 	deriveKey: DeriveKey,
 ): Promise<{ key: PassphraseKey; secrets: Secrets }> {
 	const key = await derivePassphraseKey(passphrase, sealed, deriveKey);
-	const secrets = decryptJson(key.bytes, hexToBytes(sealed.ciphertext));
-	if (secrets === undefined) throw new BoardError('wrong_passphrase', 'decryption failed');
-	return { key, secrets: secrets as Secrets };
+	return { key, secrets: unsealSecretsWithKey<Secrets>(sealed, key) };
 }
