@@ -3,15 +3,16 @@ import { generateEndpoints } from '@rtk-query/codegen-openapi';
 import { writeFile } from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
 
-const resolvePath = (relativePath) => fileURLToPath(new URL(relativePath, import.meta.url));
+// The generator writes a relative import only if it gets relative paths.
+process.chdir(fileURLToPath(new URL('.', import.meta.url)));
 
 const anonymousEndpointNames = new Set();
 
 await generateEndpoints({
-	schemaFile: resolvePath('../../server/openapi.json'),
-	apiFile: resolvePath('src/base-api.ts'),
+	schemaFile: '../../server/openapi.json',
+	apiFile: './src/base-api.ts',
 	apiImport: 'baseApi',
-	outputFile: resolvePath('src/generated.ts'),
+	outputFile: 'src/generated.ts',
 	exportName: 'api',
 	hooks: { queries: true, lazyQueries: true, mutations: true },
 	encodePathParams: true,
@@ -29,6 +30,6 @@ await generateEndpoints({
 });
 
 await writeFile(
-	resolvePath('src/generated-anonymous-endpoints.ts'),
+	'src/generated-anonymous-endpoints.ts',
 	`export const ANONYMOUS_ENDPOINT_NAMES = ${JSON.stringify([...anonymousEndpointNames].sort(), null, '\t')};\n`,
 );
