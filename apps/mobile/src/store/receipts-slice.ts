@@ -10,6 +10,7 @@ export interface Receipt {
 	organisationName: string;
 	closesAt: string;
 	timeZone: string;
+	allowWriteIns: boolean;
 	/** True while this phone's latest check found the ballot in a tallied record. */
 	isCounted: boolean;
 }

@@ -6,6 +6,7 @@ import { navigateTo, renderApp } from '../../../testing';
 import {
 	castReviewedBallot,
 	countVotes,
+	openBallot,
 	pressButton,
 	reviewVoteFor,
 	setUpVoter,
@@ -71,12 +72,20 @@ test('offline, Cast is unavailable and reconnecting sends nothing by itself', as
 	const { credential, services, standIn } = await setUpVoter();
 	const sentBallots = recordSentBallots(standIn);
 	await reviewVoteFor(credential, 'Ann Lee');
+	await screen.findByRole('button', { name: 'Cast ballot', disabled: false });
 	act(() => services.connectivity.setOnline(false));
 	expect(await screen.findByText('Reconnect to cast')).toBeOnTheScreen();
 	fireEvent.press(screen.getByRole('button', { name: 'Cast ballot', disabled: true }));
 	act(() => services.connectivity.setOnline(true));
 	await castReviewedBallot();
 	expect(sentBallots).toHaveLength(1);
+});
+
+test('a double tap on Review does not cast', async () => {
+	const { credential } = await setUpVoter();
+	await openBallot(credential);
+	fireEvent.press(screen.getByRole('button', { name: 'Review ballot' }));
+	expect(screen.getByRole('button', { name: 'Cast ballot' })).toBeDisabled();
 });
 
 test('a lost reply still leads to the receipt', async () => {

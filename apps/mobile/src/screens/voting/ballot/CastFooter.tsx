@@ -1,10 +1,13 @@
+import { useFocusEffect } from '@react-navigation/native';
 import { hasErrorCode, isRequestError } from '@tallyseal/api';
-import type { ReactElement } from 'react';
+import { type ReactElement, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner, Button, ErrorBanner, Strong, Text, useAnnouncement } from '../../../components';
 import { useIsOnline } from '../../../hooks';
 import type { CastState } from './use-cast-ballot';
+
+const CAST_ENABLE_DELAY_MS = 500;
 
 const FINAL_REFUSAL_CODES = [
 	'already_voted',
@@ -30,6 +33,21 @@ export function isUnconfirmed(castState: CastState): boolean {
 	);
 }
 
+/** Cast appears where the previous page's button was, so a double tap there must not reach it. */
+function useIsCastEnabled(): boolean {
+	const [isEnabled, setIsEnabled] = useState(false);
+	useFocusEffect(
+		useCallback(() => {
+			const timer = setTimeout(() => setIsEnabled(true), CAST_ENABLE_DELAY_MS);
+			return () => {
+				clearTimeout(timer);
+				setIsEnabled(false);
+			};
+		}, []),
+	);
+	return isEnabled;
+}
+
 interface CastFooterProps {
 	castState: CastState;
 	isValid: boolean;
@@ -40,6 +58,7 @@ interface CastFooterProps {
 export function CastFooter({ castState, isValid, onCast, onClose }: CastFooterProps): ReactElement {
 	const { t } = useTranslation(['voting', 'common']);
 	const isOnline = useIsOnline();
+	const isCastEnabled = useIsCastEnabled();
 	const { status } = castState;
 	const progressLabel =
 		status === 'encrypting' || status === 'sending' ? t(`cast.${status}`) : undefined;
@@ -76,7 +95,7 @@ export function CastFooter({ castState, isValid, onCast, onClose }: CastFooterPr
 					icon="lock"
 					label={progressLabel ?? t('cast.action')}
 					busy={progressLabel !== undefined || status === 'cast'}
-					disabled={!isValid || (!isOnline && progressLabel === undefined)}
+					disabled={!isValid || !isCastEnabled || (!isOnline && progressLabel === undefined)}
 					onPress={onCast}
 				/>
 			)}

@@ -12,7 +12,7 @@ export type CastOutcome =
 	| { status: 'failed'; error: unknown };
 
 function createReceipt({ sealed, closesAt }: VoterSession, receiptHash: string): Receipt {
-	const { electionId, title, organisationName, timeZone } = sealed.configuration;
+	const { electionId, title, organisationName, timeZone, allowWriteIns } = sealed.configuration;
 	return {
 		receiptHash,
 		electionId,
@@ -21,6 +21,7 @@ function createReceipt({ sealed, closesAt }: VoterSession, receiptHash: string):
 		organisationName,
 		closesAt,
 		timeZone,
+		allowWriteIns,
 		isCounted: false,
 	};
 }

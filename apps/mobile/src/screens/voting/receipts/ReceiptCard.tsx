@@ -1,7 +1,16 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, ButtonRow, Card, HashBlock, Stack, Text, useToast } from '../../../components';
+import {
+	Button,
+	ButtonRow,
+	Card,
+	HashBlock,
+	Note,
+	Stack,
+	Text,
+	useToast,
+} from '../../../components';
 import { useServices } from '../../../services';
 import type { Receipt } from '../../../store/receipts-slice';
 
@@ -43,6 +52,7 @@ export function ReceiptCard({ receipt }: { receipt: Receipt }): ReactElement {
 					}
 				/>
 			</ButtonRow>
+			{receipt.allowWriteIns && <Note icon="eye">{t('receipt.writeInWarning')}</Note>}
 		</Card>
 	);
 }
