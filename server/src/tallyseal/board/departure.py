@@ -1,4 +1,4 @@
-"""What happens to an account's boards when it is deleted, leaves the team or becomes an observer."""
+"""Handles an account that is deleted, leaves the team or becomes an observer."""
 
 from sqlalchemy import select
 from sqlalchemy.orm import Session

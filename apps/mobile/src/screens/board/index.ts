@@ -1,0 +1,3 @@
+export { BoardTaskBanner } from './BoardTaskBanner';
+export { BoardRow } from './organiser/BoardRow';
+export { BoardSection } from './organiser/BoardSection';
