@@ -21,6 +21,7 @@ export type BoardAccount = Pick<TestAccount, 'accountId' | 'email' | 'client'>;
 
 /** A member whose share the scenario holds in place of a phone. */
 export type ShareHolder<Account extends BoardAccount = BoardAccount> = Account & {
+	attempt: number;
 	keyShare: KeyShare;
 };
 
@@ -106,6 +107,7 @@ export async function setUpBoard<Account extends BoardAccount>(
 	return Promise.all(
 		afterStepTwo.map(async ({ member, secrets }) => ({
 			...member,
+			attempt: secrets.seat.attempt,
 			keyShare: await confirmKey(member, secrets),
 		})),
 	);

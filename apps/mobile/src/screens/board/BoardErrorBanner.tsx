@@ -11,7 +11,11 @@ interface BoardErrorBannerProps {
 }
 
 /** Like `ErrorBanner`, and also explains what this device refuses. */
-export function BoardErrorBanner({ board, error, onRetry }: BoardErrorBannerProps): ReactElement | null {
+export function BoardErrorBanner({
+	board,
+	error,
+	onRetry,
+}: BoardErrorBannerProps): ReactElement | null {
 	const { t } = useTranslation();
 	const { describeError } = useBoardText(board);
 	if (!error) {

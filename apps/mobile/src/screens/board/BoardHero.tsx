@@ -35,7 +35,9 @@ export function BoardHero({ board }: { board: BoardProgress }): ReactElement {
 			</>
 		);
 	}
-	const symbol = ({ ready: 'lock', closing: 'lock', opened: 'check', cancelled: 'cross' } as const)[stage];
+	const symbol = ({ ready: 'lock', closing: 'lock', opened: 'check', cancelled: 'cross' } as const)[
+		stage
+	];
 	return (
 		<Hero
 			mark={<SealMark symbol={symbol} size={72} />}

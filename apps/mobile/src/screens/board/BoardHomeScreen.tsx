@@ -1,7 +1,18 @@
 import { api, type BoardProgress } from '@tallyseal/api';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Badge, Card, Divider, EmptyState, type IconName, ListRow, PagedList, Row, Stack, Text } from '../../components';
+import {
+	Badge,
+	Card,
+	Divider,
+	EmptyState,
+	type IconName,
+	ListRow,
+	PagedList,
+	Row,
+	Stack,
+	Text,
+} from '../../components';
 import { usePagedQuery } from '../../hooks';
 import type { ScreenProps } from '../../navigation/types';
 import { useAppSelector } from '../../store';
@@ -82,7 +93,9 @@ export function BoardHomeScreen({ navigation }: ScreenProps<'BoardHome'>): React
 						onPress={() => navigation.navigate('BoardElection', { electionId: board.electionId })}
 					/>
 				)}
-				empty={<EmptyState icon="key" title={t('home.emptyTitle')} message={t('home.emptyMessage')} />}
+				empty={
+					<EmptyState icon="key" title={t('home.emptyTitle')} message={t('home.emptyMessage')} />
+				}
 			/>
 		</ConsoleScreen>
 	);

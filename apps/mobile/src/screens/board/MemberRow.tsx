@@ -41,7 +41,9 @@ export function MemberRow({ board, member }: MemberRowProps): ReactElement {
 		format.formatDate(member.keyCheckedAt, 'shortDateTime');
 	return (
 		<ListRow
-			leading={<Avatar name={name} size={AVATAR_SIZE} tone={isShareUnused ? 'neutral' : badge.tone} />}
+			leading={
+				<Avatar name={name} size={AVATAR_SIZE} tone={isShareUnused ? 'neutral' : badge.tone} />
+			}
 			title={isSelf ? t('members.self', { name }) : name}
 			subtitle={checkTime && t('members.checkedAt', { time: checkTime })}
 			trailing={

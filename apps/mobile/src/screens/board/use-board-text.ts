@@ -2,7 +2,13 @@ import type { BoardMemberProgress, BoardProgress } from '@tallyseal/api';
 import { BoardError, MismatchError, UnreadableError } from '@tallyseal/protocol';
 import { useTranslation } from 'react-i18next';
 import { useErrorMessage, useFormat } from '../../hooks';
-import { countAwaitedMembers, countSubmittedShares, findMember, isSetupStage, SETUP_STAGES } from './board-progress';
+import {
+	countAwaitedMembers,
+	countSubmittedShares,
+	findMember,
+	isSetupStage,
+	SETUP_STAGES,
+} from './board-progress';
 import { LockoutError } from './key/lockout';
 
 interface BoardText {

@@ -20,7 +20,11 @@ export function BallotProgressCard({ check }: { check: BallotCheck }): ReactElem
 					})
 				}
 			/>
-			<ProgressBar label={title} value={progress?.checkedBallotCount ?? 0} total={progress?.ballotCount ?? 1} />
+			<ProgressBar
+				label={title}
+				value={progress?.checkedBallotCount ?? 0}
+				total={progress?.ballotCount ?? 1}
+			/>
 			<Text variant="supporting" color="textSecondary">
 				{t('ceremony.explanation')}
 			</Text>

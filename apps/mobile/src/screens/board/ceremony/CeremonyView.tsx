@@ -17,7 +17,10 @@ import { BallotProgressCard } from './BallotProgressCard';
 import { TotalsScanCard } from './TotalsScanCard';
 import { useBallotCheck } from './use-ballot-check';
 
-export function CeremonyView({ context, shareState }: MemberProps & { shareState: ShareState }): ReactElement {
+export function CeremonyView({
+	context,
+	shareState,
+}: MemberProps & { shareState: ShareState }): ReactElement {
 	const { t } = useTranslation('board');
 	const navigation = useRootNavigation();
 	const dispatch = useAppDispatch();
@@ -43,7 +46,9 @@ export function CeremonyView({ context, shareState }: MemberProps & { shareState
 			context={context}
 			title={t('ceremony.title')}
 			hero={<BoardHero board={board} />}
-			footer={<UnlockButton form={form} icon="key" label={t('ceremony.submit')} disabled={!totals} />}
+			footer={
+				<UnlockButton form={form} icon="key" label={t('ceremony.submit')} disabled={!totals} />
+			}
 		>
 			<MemberList board={board} />
 			{totals ? (

@@ -3,7 +3,16 @@ import { parseHash, parseQrText } from '@tallyseal/protocol';
 import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, FormTextField, Inset, LinkButton, ListRow, Note, Text } from '../../../components';
+import {
+	Button,
+	Card,
+	FormTextField,
+	Inset,
+	LinkButton,
+	ListRow,
+	Note,
+	Text,
+} from '../../../components';
 import { useServices } from '../../../services';
 import { QrScanner } from '../../verification/QrScanner';
 
@@ -30,7 +39,9 @@ export function TotalsScanCard({ electionId, onScan }: TotalsScanCardProps): Rea
 	}
 	const acceptTypedHash = form.handleSubmit(({ hash }) => {
 		const totalsHash = parseHash(hash);
-		return totalsHash === null ? form.setError('hash', { message: t('totals.invalid') }) : onScan(totalsHash);
+		return totalsHash === null
+			? form.setError('hash', { message: t('totals.invalid') })
+			: onScan(totalsHash);
 	});
 
 	return (
@@ -41,12 +52,28 @@ export function TotalsScanCard({ electionId, onScan }: TotalsScanCardProps): Rea
 					{pageUrl}
 				</Text>
 			</Inset>
-			<LinkButton icon="arrow-up-from-bracket" label={t('totals.shareLink')} onPress={() => sharing.shareText(pageUrl)} />
+			<LinkButton
+				icon="arrow-up-from-bracket"
+				label={t('totals.shareLink')}
+				onPress={() => sharing.shareText(pageUrl)}
+			/>
 			<QrScanner onScan={acceptScannedText} error={isForeign ? t('totals.foreign') : undefined} />
 			{isTyping ? (
 				<>
-					<FormTextField control={form.control} name="hash" label={t('totals.hashLabel')} autoCapitalize="none" autoComplete="off" autoCorrect={false} />
-					<Button compact variant="tonal" label={t('totals.useHash')} onPress={() => acceptTypedHash()} />
+					<FormTextField
+						control={form.control}
+						name="hash"
+						label={t('totals.hashLabel')}
+						autoCapitalize="none"
+						autoComplete="off"
+						autoCorrect={false}
+					/>
+					<Button
+						compact
+						variant="tonal"
+						label={t('totals.useHash')}
+						onPress={() => acceptTypedHash()}
+					/>
 				</>
 			) : (
 				<LinkButton icon="keyboard" label={t('totals.type')} onPress={() => setIsTyping(true)} />

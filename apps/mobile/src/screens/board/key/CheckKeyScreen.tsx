@@ -32,7 +32,12 @@ function CheckKeyView({ context, onDone }: MemberProps & { onDone: () => void })
 			}
 		>
 			{isChecked ? (
-				<VerdictCard tone="success" symbol="check" title={t('check.passedTitle')} message={t('check.passedMessage')} />
+				<VerdictCard
+					tone="success"
+					symbol="check"
+					title={t('check.passedTitle')}
+					message={t('check.passedMessage')}
+				/>
 			) : (
 				<>
 					<Card>

@@ -7,7 +7,11 @@ export function FingerprintCode({ fingerprint }: { fingerprint: string }): React
 	const { t } = useTranslation('board');
 	return (
 		<>
-			<QrCode size={168} value={buildQrText('fingerprint', fingerprint)} label={t('fingerprint.qrLabel')} />
+			<QrCode
+				size={168}
+				value={buildQrText('fingerprint', fingerprint)}
+				label={t('fingerprint.qrLabel')}
+			/>
 			<HashBlock value={fingerprint} testID="board-fingerprint" />
 		</>
 	);

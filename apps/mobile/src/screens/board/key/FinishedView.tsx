@@ -17,7 +17,9 @@ export function FinishedView({ context }: MemberProps): ReactElement {
 	const showToast = useToast();
 	const { board, membership, storedKey, keyStore } = context;
 	const { electionId, stage } = board;
-	const cancellation = membership.publication?.amendments.find(({ kind }) => kind === 'cancellation');
+	const cancellation = membership.publication?.amendments.find(
+		({ kind }) => kind === 'cancellation',
+	);
 
 	const deletion = useAction(async () => {
 		const isConfirmed = await confirm({
@@ -48,9 +50,15 @@ export function FinishedView({ context }: MemberProps): ReactElement {
 			}
 		>
 			{stage === 'decryption' && (
-				<Banner tone="success" title={t('tasks.submitted.title')} message={t('finished.submitted')} />
+				<Banner
+					tone="success"
+					title={t('tasks.submitted.title')}
+					message={t('finished.submitted')}
+				/>
 			)}
-			{cancellation && <Banner tone="neutral" message={t('key.reason', { reason: cancellation.reason })} />}
+			{cancellation && (
+				<Banner tone="neutral" message={t('key.reason', { reason: cancellation.reason })} />
+			)}
 			<MemberList board={board} />
 			{stage !== 'decryption' && storedKey && (
 				<RowGroup>

@@ -10,7 +10,10 @@ import { useBoardText } from '../use-board-text';
 import { FingerprintCode } from './FingerprintCode';
 
 /** The member holds a confirmed share, and voting has not closed. */
-export function KeyView({ context, fingerprint }: MemberProps & { fingerprint: string }): ReactElement {
+export function KeyView({
+	context,
+	fingerprint,
+}: MemberProps & { fingerprint: string }): ReactElement {
 	const { t } = useTranslation('board');
 	const navigation = useRootNavigation();
 	const { board, membership } = context;
@@ -34,7 +37,9 @@ export function KeyView({ context, fingerprint }: MemberProps & { fingerprint: s
 				/>
 			}
 		>
-			{board.stage === 'confirmations' && <Banner tone="primary" message={t('key.othersComparing')} />}
+			{board.stage === 'confirmations' && (
+				<Banner tone="primary" message={t('key.othersComparing')} />
+			)}
 			{board.stage === 'ready' && (
 				<Banner
 					tone="primary"
@@ -44,9 +49,7 @@ export function KeyView({ context, fingerprint }: MemberProps & { fingerprint: s
 							? t('key.awaitingPublish')
 							: t(extension ? 'key.extendedTo' : 'key.closesAt', { time: closeTime })
 					}
-					message={
-						extension ? t('key.reason', { reason: extension.reason }) : t('key.mailAtClose')
-					}
+					message={extension ? t('key.reason', { reason: extension.reason }) : t('key.mailAtClose')}
 				/>
 			)}
 			<MemberList board={board} />

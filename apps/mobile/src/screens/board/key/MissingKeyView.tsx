@@ -8,7 +8,10 @@ import { MemberList } from '../MemberRow';
 import { MemberScreen } from '../MemberScreen';
 
 /** The member began on another device. A share can be moved here only after step 3. */
-export function MissingKeyView({ context, canReceive }: MemberProps & { canReceive: boolean }): ReactElement {
+export function MissingKeyView({
+	context,
+	canReceive,
+}: MemberProps & { canReceive: boolean }): ReactElement {
 	const { t } = useTranslation('board');
 	const navigation = useRootNavigation();
 	const { board } = context;

@@ -1,11 +1,23 @@
 import type { BoardProgress } from '@tallyseal/api';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, type ButtonProps, FormTextField, Note, useAnnouncement } from '../../../components';
+import {
+	Button,
+	type ButtonProps,
+	FormTextField,
+	Note,
+	useAnnouncement,
+} from '../../../components';
 import { BoardErrorBanner } from '../BoardErrorBanner';
 import type { UnlockForm } from './use-unlock-form';
 
-export function UnlockField({ board, form }: { board: BoardProgress; form: UnlockForm }): ReactElement {
+export function UnlockField({
+	board,
+	form,
+}: {
+	board: BoardProgress;
+	form: UnlockForm;
+}): ReactElement {
 	const { t } = useTranslation('board');
 	const isLockedOut = form.lockoutSeconds > 0;
 	useAnnouncement(isLockedOut ? t('passphrase.lockoutStarted') : undefined);

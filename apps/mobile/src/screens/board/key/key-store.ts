@@ -64,7 +64,10 @@ export class KeyStore {
 	private readonly entryName: string;
 
 	constructor(
-		private readonly services: { keychain: Keychain; keyDerivation: KeyDerivation },
+		private readonly services: {
+			keychain: Omit<Keychain, 'deleteSecret'>;
+			keyDerivation: KeyDerivation;
+		},
 		{ accountId, electionId }: KeyOwner,
 	) {
 		this.entryName = `board-keys:${accountId}:${electionId}`;

@@ -1,5 +1,10 @@
 import type { BoardPublication } from '@tallyseal/api';
-import { BoardError, observeElection, openConfiguration, type ShareState } from '@tallyseal/protocol';
+import {
+	BoardError,
+	observeElection,
+	openConfiguration,
+	type ShareState,
+} from '@tallyseal/protocol';
 import type { StoredKeys } from './key-store';
 
 /** Returns `state` with the seal, extensions and cancellation of `publication`. */

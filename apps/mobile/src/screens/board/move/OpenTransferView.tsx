@@ -1,5 +1,12 @@
 import { api } from '@tallyseal/api';
-import { BoardError, type KeyShare, openShareTransfer, parseQrText, TRANSFER_CODE_LENGTH, verifyKeyShare } from '@tallyseal/protocol';
+import {
+	BoardError,
+	type KeyShare,
+	openShareTransfer,
+	parseQrText,
+	TRANSFER_CODE_LENGTH,
+	verifyKeyShare,
+} from '@tallyseal/protocol';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, Button, CodeField, Text } from '../../../components';
@@ -39,7 +46,10 @@ export function OpenTransferView({
 	const opening = useAction(async (receivedBlob: string) => {
 		const keyShare = openShareTransfer({ blob: receivedBlob, transferCode });
 		if (keyShare.state.accountId !== accountId || keyShare.state.electionId !== electionId) {
-			throw new BoardError('invalid_transfer_blob', 'the share has another accountId or electionId');
+			throw new BoardError(
+				'invalid_transfer_blob',
+				'the share has another accountId or electionId',
+			);
 		}
 		await verifyKeyShare(keyShare, transcript);
 		onOpen(keyShare);
@@ -63,12 +73,25 @@ export function OpenTransferView({
 				{blob === null ? (
 					<>
 						<Text color="textSecondary">{t('receive.scanHint')}</Text>
-						<QrScanner onScan={acceptScannedText} error={isForeign ? t('receive.foreign') : undefined} />
-						<Button compact variant="text" label={t('receive.download')} busy={download.isRunning} onPress={download.run} />
+						<QrScanner
+							onScan={acceptScannedText}
+							error={isForeign ? t('receive.foreign') : undefined}
+						/>
+						<Button
+							compact
+							variant="text"
+							label={t('receive.download')}
+							busy={download.isRunning}
+							onPress={download.run}
+						/>
 						<BoardErrorBanner board={board} error={download.error} />
 					</>
 				) : (
-					<Banner tone="success" message={t('receive.arrived')} action={{ label: t('receive.again'), onPress: () => setBlob(null) }} />
+					<Banner
+						tone="success"
+						message={t('receive.arrived')}
+						action={{ label: t('receive.again'), onPress: () => setBlob(null) }}
+					/>
 				)}
 			</StepCard>
 			<StepCard number={2} title={t('receive.typeCode')}>

@@ -44,13 +44,23 @@ function StoreShareView({ context, keyShare, onDone }: StoreShareViewProps): Rea
 				storedUnder ? (
 					<Button label={t('common:actions.done')} onPress={onDone} />
 				) : (
-					<Button icon="key" label={t('receive.store')} busy={storage.isRunning} onPress={() => submit()} />
+					<Button
+						icon="key"
+						label={t('receive.store')}
+						busy={storage.isRunning}
+						onPress={() => submit()}
+					/>
 				)
 			}
 		>
 			{storedUnder ? (
 				<>
-					<VerdictCard tone="success" symbol="check" title={t('receive.verifiedTitle')} message={t('receive.verifiedMessage')} />
+					<VerdictCard
+						tone="success"
+						symbol="check"
+						title={t('receive.verifiedTitle')}
+						message={t('receive.verifiedMessage')}
+					/>
 					{Boolean(report.error) && (
 						<Banner
 							tone="warning"

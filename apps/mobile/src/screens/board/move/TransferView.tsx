@@ -2,7 +2,21 @@ import { api, useRelayShareMutation } from '@tallyseal/api';
 import { buildQrText, type ShareTransfer } from '@tallyseal/protocol';
 import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner, Button, CodeTiles, LinkButton, Note, QrCode, Row, Spinner, Stack, Text, useAnnouncement, useConfirm, useToast } from '../../../components';
+import {
+	Banner,
+	Button,
+	CodeTiles,
+	LinkButton,
+	Note,
+	QrCode,
+	Row,
+	Spinner,
+	Stack,
+	Text,
+	useAnnouncement,
+	useConfirm,
+	useToast,
+} from '../../../components';
 import { useAppDispatch } from '../../../store';
 import { BoardErrorBanner } from '../BoardErrorBanner';
 import type { MemberProps } from '../member-context';
@@ -81,7 +95,12 @@ export function TransferView({ context, transfer, onClose }: TransferViewProps):
 	return (
 		<MemberScreen context={context} title={t('move.title')} leading="close" footer={footer}>
 			<StepCard number={1} title={t('move.scan')}>
-				<QrCode size={260} errorCorrection="L" value={buildQrText('share', transfer.blob)} label={t('move.qrLabel')} />
+				<QrCode
+					size={260}
+					errorCorrection="L"
+					value={buildQrText('share', transfer.blob)}
+					label={t('move.qrLabel')}
+				/>
 				{isRelayed ? (
 					<Banner tone="success" message={t('move.relayed')} />
 				) : (
@@ -100,7 +119,9 @@ export function TransferView({ context, transfer, onClose }: TransferViewProps):
 				</Text>
 			</StepCard>
 			<Note icon="shield-halved">{t('move.keepsCopy')}</Note>
-			{!isReceived && <Button compact variant="text" label={t('move.alreadyVerified')} onPress={deletion.run} />}
+			{!isReceived && (
+				<Button compact variant="text" label={t('move.alreadyVerified')} onPress={deletion.run} />
+			)}
 			<BoardErrorBanner board={board} error={deletion.error} />
 		</MemberScreen>
 	);

@@ -1,7 +1,21 @@
 import { type BoardProgress, useGetBoardQuery, useRestartBoardMutation } from '@tallyseal/api';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner, Button, EmptyState, ErrorBanner, ListRow, Note, QueryState, RowGroup, Screen, Section, Stack, useConfirm, useToast } from '../../../components';
+import {
+	Banner,
+	Button,
+	EmptyState,
+	ErrorBanner,
+	ListRow,
+	Note,
+	QueryState,
+	RowGroup,
+	Screen,
+	Section,
+	Stack,
+	useConfirm,
+	useToast,
+} from '../../../components';
 import type { ScreenProps } from '../../../navigation/types';
 import { useRootNavigation } from '../../../navigation/use-root-navigation';
 import { useAppSelector } from '../../../store';
@@ -34,15 +48,33 @@ function DraftActions({ electionId }: { electionId: string }): ReactElement {
 	return (
 		<Section title={t('progress.untilPublish')}>
 			<RowGroup>
-				<ListRow icon="users" title={t('progress.change')} subtitle={t('progress.changeHint')} onPress={() => navigation.navigate('BoardSettings', { electionId })} />
-				<ListRow icon="rotate-right" iconTone="error" title={t('progress.restart')} subtitle={t('progress.restartHint')} disabled={isLoading} onPress={confirmRestart} />
+				<ListRow
+					icon="users"
+					title={t('progress.change')}
+					subtitle={t('progress.changeHint')}
+					onPress={() => navigation.navigate('BoardSettings', { electionId })}
+				/>
+				<ListRow
+					icon="rotate-right"
+					iconTone="error"
+					title={t('progress.restart')}
+					subtitle={t('progress.restartHint')}
+					disabled={isLoading}
+					onPress={confirmRestart}
+				/>
 			</RowGroup>
 			<ErrorBanner error={error} />
 		</Section>
 	);
 }
 
-function ProgressView({ board, onRefresh }: { board: BoardProgress; onRefresh: () => unknown }): ReactElement {
+function ProgressView({
+	board,
+	onRefresh,
+}: {
+	board: BoardProgress;
+	onRefresh: () => unknown;
+}): ReactElement {
 	const { t } = useTranslation('board');
 	const navigation = useRootNavigation();
 	const accountId = useAppSelector(selectAccount)?.id;
@@ -59,9 +91,15 @@ function ProgressView({ board, onRefresh }: { board: BoardProgress; onRefresh: (
 			onRefresh={onRefresh}
 			footer={
 				stage === 'opened' ? (
-					<Button icon="chart-simple" label={t('finished.seeResults')} onPress={() => navigation.navigate('Results', { electionId })} />
+					<Button
+						icon="chart-simple"
+						label={t('finished.seeResults')}
+						onPress={() => navigation.navigate('Results', { electionId })}
+					/>
 				) : (
-					isTaskDue(board, accountId) && <Button icon="key" label={t(`tasks.${stage}.title`)} onPress={openOwnKey} />
+					isTaskDue(board, accountId) && (
+						<Button icon="key" label={t(`tasks.${stage}.title`)} onPress={openOwnKey} />
+					)
 				)
 			}
 		>
@@ -80,7 +118,12 @@ function ProgressView({ board, onRefresh }: { board: BoardProgress; onRefresh: (
 			{isSetupStage(stage) && <Note icon="circle-info">{t('progress.publishWaits')}</Note>}
 			{findMember(board, accountId) && !isTaskDue(board, accountId) && (
 				<RowGroup>
-					<ListRow icon="key" title={t('key.title')} subtitle={t('progress.ownKeyHint')} onPress={openOwnKey} />
+					<ListRow
+						icon="key"
+						title={t('key.title')}
+						subtitle={t('progress.ownKeyHint')}
+						onPress={openOwnKey}
+					/>
 				</RowGroup>
 			)}
 			{isDraft && <DraftActions electionId={electionId} />}
@@ -98,9 +141,14 @@ export function BoardProgressScreen({ route }: ScreenProps<'BoardProgress'>): Re
 	return (
 		<Screen title={t('progress.title')}>
 			<QueryState query={query}>
-				{() => <EmptyState icon="key" title={t('progress.noBoard')} message={t('section.serverHoldsKey')} />}
+				{() => (
+					<EmptyState
+						icon="key"
+						title={t('progress.noBoard')}
+						message={t('section.serverHoldsKey')}
+					/>
+				)}
 			</QueryState>
 		</Screen>
 	);
 }
-

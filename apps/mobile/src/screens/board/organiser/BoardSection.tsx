@@ -1,7 +1,16 @@
 import { useGetBoardQuery, useRemoveBoardMutation } from '@tallyseal/api';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner, ErrorBanner, ListRow, Note, RowGroup, Section, SwitchRow, useConfirm } from '../../../components';
+import {
+	Banner,
+	ErrorBanner,
+	ListRow,
+	Note,
+	RowGroup,
+	Section,
+	SwitchRow,
+	useConfirm,
+} from '../../../components';
 import { useIsOnline } from '../../../hooks';
 import { useRootNavigation } from '../../../navigation/use-root-navigation';
 import { BoardRow } from './BoardRow';
@@ -50,7 +59,10 @@ export function BoardSection({ electionId, disabled = false }: BoardSectionProps
 					<ListRow
 						icon="users"
 						title={t('section.members')}
-						value={t('section.thresholdOfSize', { threshold: board.threshold, size: board.members.length })}
+						value={t('section.thresholdOfSize', {
+							threshold: board.threshold,
+							size: board.members.length,
+						})}
 						onPress={openSettings}
 					/>
 				)}

@@ -1,7 +1,24 @@
-import { type BoardProgress, hasErrorCode, useConfigureBoardMutation, useGetBoardQuery } from '@tallyseal/api';
+import {
+	type BoardProgress,
+	hasErrorCode,
+	useConfigureBoardMutation,
+	useGetBoardQuery,
+} from '@tallyseal/api';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner, Button, ErrorBanner, QueryState, RowGroup, Screen, Section, Stepper, useConfirm, useLeaveConfirmation } from '../../../components';
+import {
+	Banner,
+	Button,
+	ErrorBanner,
+	Note,
+	QueryState,
+	RowGroup,
+	Screen,
+	Section,
+	Stepper,
+	useConfirm,
+	useLeaveConfirmation,
+} from '../../../components';
 import { useErrorMessage } from '../../../hooks';
 import type { ScreenProps } from '../../../navigation/types';
 import { useRootNavigation } from '../../../navigation/use-root-navigation';
@@ -9,7 +26,13 @@ import { useAction } from '../use-action';
 import { MIN_THRESHOLD, proposeThreshold } from './board-settings';
 import { MemberPicker } from './MemberPicker';
 
-function SettingsForm({ electionId, board }: { electionId: string; board: BoardProgress | null }): ReactElement {
+function SettingsForm({
+	electionId,
+	board,
+}: {
+	electionId: string;
+	board: BoardProgress | null;
+}): ReactElement {
 	const { t } = useTranslation('board');
 	const navigation = useRootNavigation();
 	const confirm = useConfirm();
@@ -76,7 +99,12 @@ function SettingsForm({ electionId, board }: { electionId: string; board: BoardP
 			footer={
 				<>
 					<ErrorBanner error={saving.error} />
-					<Button label={t(board ? 'settings.save' : 'settings.create')} disabled={size < MIN_THRESHOLD} busy={saving.isRunning} onPress={saving.run} />
+					<Button
+						label={t(board ? 'settings.save' : 'settings.create')}
+						disabled={size < MIN_THRESHOLD}
+						busy={saving.isRunning}
+						onPress={saving.run}
+					/>
 				</>
 			}
 		>
@@ -96,7 +124,12 @@ function SettingsForm({ electionId, board }: { electionId: string; board: BoardP
 								onChange={setChosenThreshold}
 							/>
 						</RowGroup>
-						<Banner tone={threshold === size ? 'warning' : 'primary'} icon="triangle-exclamation" message={lostShareWarning} />
+						<Banner
+							tone={threshold === size ? 'warning' : 'primary'}
+							icon="triangle-exclamation"
+							message={lostShareWarning}
+						/>
+						{threshold * 2 <= size && <Note icon="circle-info">{t('settings.minority')}</Note>}
 					</>
 				)}
 			</Section>

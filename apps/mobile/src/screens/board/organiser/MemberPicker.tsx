@@ -2,7 +2,18 @@ import { api } from '@tallyseal/api';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Avatar, Button, Card, CheckboxRow, ErrorBanner, FormTextField, Note, RowGroup, Section, Skeleton } from '../../../components';
+import {
+	Avatar,
+	Button,
+	Card,
+	CheckboxRow,
+	ErrorBanner,
+	FormTextField,
+	Note,
+	RowGroup,
+	Section,
+	Skeleton,
+} from '../../../components';
 import { usePagedQuery } from '../../../hooks';
 import { AVATAR_SIZE } from '../MemberRow';
 import { MAX_BOARD_SIZE } from './board-settings';
@@ -53,14 +64,26 @@ export function MemberPicker({ emails, getError, onChange }: MemberPickerProps):
 								error={getError(email)}
 								checked={isChosen}
 								disabled={isFull && !isChosen}
-								onChange={() => onChange(isChosen ? emails.filter((other) => other !== email) : [...emails, email])}
+								onChange={() =>
+									onChange(
+										isChosen ? emails.filter((other) => other !== email) : [...emails, email],
+									)
+								}
 							/>
 						);
 					})}
 				</RowGroup>
 			)}
 			<ErrorBanner error={team.error} onRetry={team.refetch} />
-			{team.hasNextPage && <Button compact variant="text" label={t('settings.showMore')} busy={team.isFetchingNextPage} onPress={team.fetchNextPage} />}
+			{team.hasNextPage && (
+				<Button
+					compact
+					variant="text"
+					label={t('settings.showMore')}
+					busy={team.isFetchingNextPage}
+					onPress={team.fetchNextPage}
+				/>
+			)}
 			{isFull ? (
 				<Note icon="circle-info">{t('settings.full', { limit: MAX_BOARD_SIZE })}</Note>
 			) : (
@@ -68,14 +91,23 @@ export function MemberPicker({ emails, getError, onChange }: MemberPickerProps):
 					<FormTextField
 						control={form.control}
 						name="email"
-						rules={{ required: true, pattern: { value: /^\s*[^\s@]+@[^\s@]+\s*$/, message: t('errors:invalid_email') } }}
+						rules={{
+							required: true,
+							pattern: { value: /^\s*[^\s@]+@[^\s@]+\s*$/, message: t('errors:invalid_email') },
+						}}
 						kind="email"
 						autoComplete="off"
 						label={t('settings.addressLabel')}
 						hint={t('settings.addressHint')}
 						onSubmitEditing={() => addAddress()}
 					/>
-					<Button compact variant="tonal" icon="user-plus" label={t('settings.addAddress')} onPress={() => addAddress()} />
+					<Button
+						compact
+						variant="tonal"
+						icon="user-plus"
+						label={t('settings.addAddress')}
+						onPress={() => addAddress()}
+					/>
 				</Card>
 			)}
 		</Section>

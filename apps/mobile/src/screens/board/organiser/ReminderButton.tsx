@@ -1,4 +1,8 @@
-import { type BoardMemberProgress, type BoardProgress, useRemindBoardMemberMutation } from '@tallyseal/api';
+import {
+	type BoardMemberProgress,
+	type BoardProgress,
+	useRemindBoardMemberMutation,
+} from '@tallyseal/api';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -21,7 +25,13 @@ function getReminderKind(
 	return status === 'holds_share' && stage === 'ready' ? 'keyCheck' : null;
 }
 
-export function ReminderButton({ board, member }: { board: BoardProgress; member: BoardMemberProgress }): ReactElement | null {
+export function ReminderButton({
+	board,
+	member,
+}: {
+	board: BoardProgress;
+	member: BoardMemberProgress;
+}): ReactElement | null {
 	const { t } = useTranslation('board');
 	const showToast = useToast();
 	const getErrorMessage = useErrorMessage();
@@ -30,8 +40,13 @@ export function ReminderButton({ board, member }: { board: BoardProgress; member
 	const kind = getReminderKind(board, member);
 
 	async function sendReminder(): Promise<void> {
-		const { error } = await remindBoardMember({ electionId: board.electionId, memberId: member.id });
-		return error ? showToast(getErrorMessage(error), 'error') : showToast(t('progress.reminded', { name }));
+		const { error } = await remindBoardMember({
+			electionId: board.electionId,
+			memberId: member.id,
+		});
+		return error
+			? showToast(getErrorMessage(error), 'error')
+			: showToast(t('progress.reminded', { name }));
 	}
 
 	return (

@@ -16,7 +16,11 @@ interface FingerprintViewProps extends MemberProps {
 	fingerprint: string;
 }
 
-export function FingerprintView({ context, passphraseKey, fingerprint }: FingerprintViewProps): ReactElement {
+export function FingerprintView({
+	context,
+	passphraseKey,
+	fingerprint,
+}: FingerprintViewProps): ReactElement {
 	const { t } = useTranslation('board');
 	const dispatch = useAppDispatch();
 	const confirm = useConfirm();
@@ -46,9 +50,19 @@ export function FingerprintView({ context, passphraseKey, fingerprint }: Fingerp
 		return (
 			<SetupScreen
 				context={context}
-				footer={<Button variant="outline" label={t('fingerprint.compareAgain')} onPress={() => setComparison(undefined)} />}
+				footer={
+					<Button
+						variant="outline"
+						label={t('fingerprint.compareAgain')}
+						onPress={() => setComparison(undefined)}
+					/>
+				}
 			>
-				<Banner tone="error" title={t('fingerprint.differentTitle')} message={t('fingerprint.differentMessage')} />
+				<Banner
+					tone="error"
+					title={t('fingerprint.differentTitle')}
+					message={t('fingerprint.differentMessage')}
+				/>
 			</SetupScreen>
 		);
 	}
@@ -58,7 +72,12 @@ export function FingerprintView({ context, passphraseKey, fingerprint }: Fingerp
 			footer={
 				<>
 					<BoardErrorBanner board={context.board} error={confirmation.error} />
-					<Button icon="check" label={t('fingerprint.confirm')} busy={confirmation.isRunning} onPress={confirmation.run} />
+					<Button
+						icon="check"
+						label={t('fingerprint.confirm')}
+						busy={confirmation.isRunning}
+						onPress={confirmation.run}
+					/>
 				</>
 			}
 		>
@@ -74,7 +93,12 @@ export function FingerprintView({ context, passphraseKey, fingerprint }: Fingerp
 				) : (
 					<QrScanner onScan={compareScannedText} error={comparison && t('fingerprint.foreign')} />
 				)}
-				<Button compact variant="dangerText" label={t('fingerprint.differ')} onPress={() => setComparison('different')} />
+				<Button
+					compact
+					variant="dangerText"
+					label={t('fingerprint.differ')}
+					onPress={() => setComparison('different')}
+				/>
 			</Card>
 		</SetupScreen>
 	);

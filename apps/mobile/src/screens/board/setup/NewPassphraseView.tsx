@@ -27,11 +27,22 @@ export function NewPassphraseView({
 	return (
 		<SetupScreen
 			context={context}
-			footer={<Button icon="key" label={t('setup.create')} busy={creation.isRunning} onPress={() => submit()} />}
+			footer={
+				<Button
+					icon="key"
+					label={t('setup.create')}
+					busy={creation.isRunning}
+					onPress={() => submit()}
+				/>
+			}
 		>
-			{board.attempt > 1 && <Banner tone="primary" icon="rotate-right" message={t('setup.restarted')} />}
+			{board.attempt > 1 && (
+				<Banner tone="primary" icon="rotate-right" message={t('setup.restarted')} />
+			)}
 			<Card>
-				<Text>{t('setup.introduction', { threshold: board.threshold, size: board.members.length })}</Text>
+				<Text>
+					{t('setup.introduction', { threshold: board.threshold, size: board.members.length })}
+				</Text>
 				<NewPassphraseFields control={form.control} onSubmit={submit} />
 				<BoardErrorBanner board={board} error={creation.error} />
 			</Card>

@@ -13,7 +13,12 @@ export function SetupScreen({
 }: MemberProps & { footer?: ReactNode; children: ReactNode }): ReactElement {
 	const { t } = useTranslation('board');
 	return (
-		<MemberScreen context={context} title={t('setup.title')} hero={<BoardHero board={context.board} />} footer={footer}>
+		<MemberScreen
+			context={context}
+			title={t('setup.title')}
+			hero={<BoardHero board={context.board} />}
+			footer={footer}
+		>
 			{children}
 			<MemberList board={context.board} />
 		</MemberScreen>

@@ -28,11 +28,19 @@ export function SetupView({ context }: MemberProps): ReactElement {
 	const unlockView = <UnlockView context={context} onUnlock={setPassphraseKey} />;
 	if (storedKey.kind === 'share') {
 		const { fingerprint } = storedKey.state;
-		return passphraseKey ? <FingerprintView context={context} passphraseKey={passphraseKey} fingerprint={fingerprint} /> : unlockView;
+		return passphraseKey ? (
+			<FingerprintView context={context} passphraseKey={passphraseKey} fingerprint={fingerprint} />
+		) : (
+			unlockView
+		);
 	}
 	const step = getAutomaticStep(context);
 	if (step === null) {
 		return <WaitingView context={context} isUnlocked={passphraseKey !== null} />;
 	}
-	return passphraseKey ? <StepView key={step} context={context} step={step} passphraseKey={passphraseKey} /> : unlockView;
+	return passphraseKey ? (
+		<StepView key={step} context={context} step={step} passphraseKey={passphraseKey} />
+	) : (
+		unlockView
+	);
 }

@@ -37,7 +37,11 @@ export function StepView({ context, step, passphraseKey }: StepViewProps): React
 				<BoardErrorBanner board={context.board} error={error} onRetry={run} />
 			) : (
 				<RowGroup>
-					<ListRow leading={<Spinner />} title={t(`setup.working.${step}`)} subtitle={t('setup.workingHint')} />
+					<ListRow
+						leading={<Spinner />}
+						title={t(`setup.working.${step}`)}
+						subtitle={t('setup.workingHint')}
+					/>
 				</RowGroup>
 			)}
 		</SetupScreen>

@@ -14,7 +14,10 @@ export function UnlockView({
 	const { t } = useTranslation(['board', 'common']);
 	const form = useUnlockForm(context, onUnlock);
 	return (
-		<SetupScreen context={context} footer={<UnlockButton form={form} label={t('common:actions.continue')} />}>
+		<SetupScreen
+			context={context}
+			footer={<UnlockButton form={form} label={t('common:actions.continue')} />}
+		>
 			<Card>
 				<Text>{t('setup.unlock')}</Text>
 				<UnlockField board={context.board} form={form} />

@@ -4,7 +4,10 @@ import { Banner } from '../../../components';
 import type { MemberProps } from '../member-context';
 import { SetupScreen } from './SetupScreen';
 
-export function WaitingView({ context, isUnlocked }: MemberProps & { isUnlocked: boolean }): ReactElement {
+export function WaitingView({
+	context,
+	isUnlocked,
+}: MemberProps & { isUnlocked: boolean }): ReactElement {
 	const { t } = useTranslation('board');
 	return (
 		<SetupScreen context={context}>
