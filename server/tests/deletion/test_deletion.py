@@ -5,12 +5,14 @@ from sqlalchemy import Text, cast, func, select
 from typer.testing import CliRunner
 
 from tallyseal.access.models import Account, Organisation, Role
+from tallyseal.accounts.passwords import hash_password
 from tallyseal.cli import cli
 from tallyseal.core.models import Base
 from tallyseal.elections.models import Election
 from tallyseal.photos.models import Photo
 from tests.access.factories import build_auth_headers, create_account
 from tests.accounts.factories import EMAIL, PASSWORD, create_account_with_password
+from tests.board.factories import BoardDriver
 from tests.elections.factories import build_office, create_draft
 from tests.polls.factories import create_poll
 from tests.registration.factories import create_member
@@ -160,3 +162,32 @@ def test_operator_deletes_only_after_confirming(session, organiser, answer, expe
 
     assert "and the organisation 'Riverside Co-op'" in result.output
     assert count_rows(session, Account) == count_rows(session, Organisation) == expected_count
+
+
+@pytest.fixture
+def board(session, client):
+    """A published election whose first board member has the password PASSWORD."""
+    board = BoardDriver(session, client)
+    board.complete_steps()
+    board.publish().raise_for_status()
+    board.members[0].password_hash = hash_password(PASSWORD)
+    session.commit()
+    session.expire_all()
+    return board
+
+
+def test_holder_of_an_unopened_share_cannot_delete_their_account(client, board):
+    assert delete_account(client, board.members[0], False).json()["code"] == "holds_key_share"
+
+
+def test_holder_of_an_unopened_share_cannot_be_removed(client, board):
+    response = remove_member(client, board.organiser, board.members[0])
+
+    assert response.json()["code"] == "holds_key_share"
+
+
+def test_holder_leaves_no_address_behind_once_the_election_is_cancelled(client, session, board):
+    cancel_election(session, board.election)
+
+    assert delete_account(client, board.members[0], False).is_success
+    assert board.emails[0] not in dump_database(session)
