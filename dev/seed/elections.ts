@@ -7,7 +7,15 @@ import type { ApiClient } from '../scenarios/api-client';
 import type { Backend } from '../scenarios/backend';
 import { setUpBoard } from '../scenarios/board';
 import { closeVotingNow, waitForResults } from '../scenarios/closing';
-import { buildField, buildMotion, createDraft, createElection, editDraft, publishDraft, toLocalTime } from '../scenarios/elections';
+import {
+	buildField,
+	buildMotion,
+	createDraft,
+	createElection,
+	editDraft,
+	publishDraft,
+	toLocalTime,
+} from '../scenarios/elections';
 import { createVoters, registerVoter } from '../scenarios/registration';
 import { castVotes, type Votes } from '../scenarios/voting';
 import { saveSeededShares } from './board-shares';
@@ -32,7 +40,11 @@ function getTimeInDays(dayCount: number, hour: number): Date {
 function buildAnnualOffices(organiser: ApiClient): Promise<DraftOffice[]> {
 	return Promise.all([
 		buildIllustratedOffice(organiser, 'Chair', 1, ['Miriam Adeyemi', 'Tom Halloran']),
-		buildIllustratedOffice(organiser, 'Repairs Committee', 2, ['Noor Haddad', 'Callum Reid', 'Ewa Sobczak']),
+		buildIllustratedOffice(organiser, 'Repairs Committee', 2, [
+			'Noor Haddad',
+			'Callum Reid',
+			'Ewa Sobczak',
+		]),
 		buildIllustratedOffice(organiser, 'Treasurer', 1, ['Denise Kwan', 'Owen Pritchard']),
 	]);
 }
@@ -46,13 +58,20 @@ function buildAnnualVotes(voterIndex: number): Votes {
 }
 
 /** Approves the first `voterCount` members, and returns their codes. */
-async function approveMembers({ backend, organiser }: SeedContext, electionId: string, voterCount: number, fieldId?: string): Promise<string[]> {
+async function approveMembers(
+	{ backend, organiser }: SeedContext,
+	electionId: string,
+	voterCount: number,
+	fieldId?: string,
+): Promise<string[]> {
 	const registrations = MEMBERS.slice(0, voterCount).map(({ name, email, membershipNumber }) => ({
 		name,
 		email,
 		answers: fieldId ? { [fieldId]: membershipNumber } : {},
 	}));
-	return (await createVoters(backend, organiser, electionId, registrations)).map(({ code }) => code);
+	return (await createVoters(backend, organiser, electionId, registrations)).map(
+		({ code }) => code,
+	);
 }
 
 export async function seedDraft({ organiser }: SeedContext): Promise<void> {
@@ -74,7 +93,12 @@ export async function seedPublishedElection(context: SeedContext): Promise<void>
 		timeZone: TIME_ZONE,
 		opensAt: getTimeInDays(30, 9),
 		closesAt: getTimeInDays(37, 20),
-		offices: [await buildIllustratedOffice(context.organiser, 'Representative', 1, ['Denise Kwan', 'Tom Halloran'])],
+		offices: [
+			await buildIllustratedOffice(context.organiser, 'Representative', 1, [
+				'Denise Kwan',
+				'Tom Halloran',
+			]),
+		],
 	});
 	await approveMembers(context, id, 5);
 }
@@ -93,7 +117,10 @@ export async function seedOpenElection(context: SeedContext): Promise<string[]> 
 	});
 	const codes = await approveMembers(context, id, 12, field.id);
 	for (const [index, code] of codes.splice(0, 8).entries()) {
-		await castVotes(backend, code, { ...buildAnnualVotes(index), ...(index === 0 && { Treasurer: ['Priya Raman'] }) });
+		await castVotes(backend, code, {
+			...buildAnnualVotes(index),
+			...(index === 0 && { Treasurer: ['Priya Raman'] }),
+		});
 	}
 	for (const { name, email, membershipNumber } of MEMBERS.slice(12, 15)) {
 		await registerVoter(backend, id, { name, email, answers: { [field.id]: membershipNumber } });
@@ -107,26 +134,39 @@ export async function seedTalliedMeeting(context: SeedContext): Promise<void> {
 		title: 'General Meeting',
 		timeZone: TIME_ZONE,
 		quorum: { kind: 'percentage', value: 50 },
-		offices: [...(await buildAnnualOffices(organiser)), buildMotion(MOTION_TITLE, 'Members may keep one cat or one dog in their flat.')],
+		offices: [
+			...(await buildAnnualOffices(organiser)),
+			buildMotion(MOTION_TITLE, 'Members may keep one cat or one dog in their flat.'),
+		],
 	});
 	const codes = await approveMembers(context, id, 14);
 	for (const [index, code] of codes.slice(0, 11).entries()) {
-		await castVotes(backend, code, { ...buildAnnualVotes(index), [MOTION_TITLE]: [index < 8 ? 'yes' : index < 10 ? 'no' : 'abstain'] });
+		await castVotes(backend, code, {
+			...buildAnnualVotes(index),
+			[MOTION_TITLE]: [index < 8 ? 'yes' : index < 10 ? 'no' : 'abstain'],
+		});
 	}
 	await closeVotingNow(databaseUrl, id);
 	await waitForResults(backend, id);
 }
 
 /** Leaves a closed election that waits for two of the three board members. */
-export async function seedBoardElection(context: SeedContext, members: TestTeamMember[]): Promise<void> {
+export async function seedBoardElection(
+	context: SeedContext,
+	members: TestTeamMember[],
+): Promise<void> {
 	const { backend, organiser } = context;
 	const { id } = await createDraft(organiser, {
 		title: 'Special Election',
 		timeZone: TIME_ZONE,
-		offices: [await buildIllustratedOffice(organiser, 'Secretary', 1, ['Noor Haddad', 'Owen Pritchard'])],
+		offices: [
+			await buildIllustratedOffice(organiser, 'Secretary', 1, ['Noor Haddad', 'Owen Pritchard']),
+		],
 	});
 	await saveSeededShares(await setUpBoard(organiser, id, members, 2));
-	await editDraft(organiser, id, { localClosesAt: toLocalTime(Date.now() + BOARD_ELECTION_DURATION_MS, TIME_ZONE) });
+	await editDraft(organiser, id, {
+		localClosesAt: toLocalTime(Date.now() + BOARD_ELECTION_DURATION_MS, TIME_ZONE),
+	});
 	await publishDraft(organiser, id);
 	for (const [index, code] of (await approveMembers(context, id, 5)).entries()) {
 		await castVotes(backend, code, { Secretary: [index < 3 ? 'Noor Haddad' : 'Owen Pritchard'] });

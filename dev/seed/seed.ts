@@ -6,13 +6,24 @@ import { prepareOffer } from '../scenarios/billing';
 import { answerPoll, createPoll } from '../scenarios/polls';
 import { queryDatabase } from '../stack/database';
 import { createEnvironment, type StackConfig } from '../stack/settings';
-import { seedBoardElection, seedDraft, seedOpenElection, seedPublishedElection, seedTalliedMeeting } from './elections';
+import {
+	seedBoardElection,
+	seedDraft,
+	seedOpenElection,
+	seedPublishedElection,
+	seedTalliedMeeting,
+} from './elections';
 import { BOARD_MEMBERS, OBSERVER, ORGANISER } from './logins';
 
 async function seedOrganisation(backend: Backend, config: StackConfig): Promise<string[]> {
-	const organiser = await createOrganiser(backend, { ...ORGANISER, organisationName: 'Alder Wharf Co-op' });
+	const organiser = await createOrganiser(backend, {
+		...ORGANISER,
+		organisationName: 'Alder Wharf Co-op',
+	});
 	await createTeamMember(backend, organiser, 'observer', OBSERVER);
-	const boardMembers = await Promise.all(BOARD_MEMBERS.map((member) => createTeamMember(backend, organiser, 'board', member)));
+	const boardMembers = await Promise.all(
+		BOARD_MEMBERS.map((member) => createTeamMember(backend, organiser, 'board', member)),
+	);
 
 	const context = { backend, databaseUrl: config.databaseUrl, organiser: organiser.client };
 	await seedBoardElection(context, boardMembers);

@@ -1,0 +1,27 @@
+import { createFormatter, createI18n, selectLanguage } from '..';
+
+const formatter = createFormatter(createI18n('en'), 'en');
+
+test("a zoned time is shown in the election's time zone", () => {
+	expect(formatter.formatZonedTime('2027-03-28T16:00:00Z', 'America/New_York')).toBe(
+		'Sun 28 March, 12:00 New York time',
+	);
+});
+
+test('a duration is spelled out to the minute', () => {
+	expect(formatter.formatDuration(((4 * 24 + 11) * 60 + 5) * 60_000)).toBe(
+		'4 days 11 hours 5 minutes',
+	);
+});
+
+test('a percentage of an empty total is zero', () => {
+	expect(formatter.formatPercent(0, 0)).toBe('0%');
+});
+
+test.each([
+	{ languageTags: ['sv-SE', 'de-AT', 'en'], expected: 'de' },
+	{ languageTags: ['PT-br'], expected: 'pt' },
+	{ languageTags: ['ja'], expected: 'en' },
+])('$languageTags selects $expected', ({ languageTags, expected }) => {
+	expect(selectLanguage(languageTags)).toBe(expected);
+});
