@@ -1,37 +1,12 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { hasErrorCode, isRequestError } from '@tallyseal/api';
 import { type ReactElement, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner, Button, ErrorBanner, Strong, Text, useAnnouncement } from '../../../components';
 import { useIsOnline } from '../../../hooks';
-import type { CastState } from './use-cast-ballot';
+import { type CastState, isFinallyRefused, isUnconfirmed } from './cast-state';
 
 const CAST_ENABLE_DELAY_MS = 500;
-
-const FINAL_REFUSAL_CODES = [
-	'already_voted',
-	'election_closed',
-	'election_cancelled',
-	'unknown_credential',
-] as const;
-
-/** True if no retry with this credential can succeed. */
-export function isFinallyRefused(castState: CastState): boolean {
-	return (
-		castState.status === 'failed' &&
-		FINAL_REFUSAL_CODES.some((code) => hasErrorCode(castState.error, code))
-	);
-}
-
-/** True if the ballot was sent and no answer says whether it is stored. */
-export function isUnconfirmed(castState: CastState): boolean {
-	return (
-		castState.status === 'failed' &&
-		isRequestError(castState.error) &&
-		(castState.error.code === 'network_error' || castState.error.code === 'unexpected_error')
-	);
-}
 
 /** Cast appears where the previous page's button was, so a double tap there must not reach it. */
 function useIsCastEnabled(): boolean {

@@ -4,9 +4,8 @@ import { useEffect, useRef, useState } from 'react';
 import { useAppDispatch } from '../../../store';
 import type { VoterSession } from '../voter-session';
 import { type BallotBuilder, createBallotBuilder } from './ballot-builder';
-import { type CastOutcome, sendBallot } from './send-ballot';
-
-export type CastState = { status: 'idle' | 'encrypting' | 'sending' } | CastOutcome;
+import type { CastState } from './cast-state';
+import { sendBallot } from './send-ballot';
 
 /** Encrypts and sends a ballot when the voter asks. It never retries or queues by itself. */
 export function useCastBallot(session: VoterSession): {
