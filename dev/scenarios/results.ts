@@ -2,7 +2,7 @@ import type { Certificate, RecordHeader } from '@tallyseal/protocol';
 import { createOrganiser, type TestTeamMember } from './accounts';
 import type { Backend } from './backend';
 import { closeVotingNow, waitForResults } from './closing';
-import { createElection, type DraftOptions, type PublishedDraft } from './elections';
+import { createElection, type DraftOptions } from './elections';
 import { createVoters } from './registration';
 import { castVotes, type Votes } from './voting';
 
@@ -11,8 +11,8 @@ export interface ElectionScenario extends DraftOptions {
 	votes: Votes[];
 	/** The voters' names; those beyond `votes` abstain. By default one voter abstains. */
 	voterNames?: string[];
-	/** Runs after the last ballot, while voting is still open. */
-	beforeClose?: (organiser: TestTeamMember, election: PublishedDraft) => Promise<unknown>;
+	/** By default the first organiser of a new organisation. */
+	organiser?: TestTeamMember;
 }
 
 export interface FinishedElection {
@@ -25,14 +25,13 @@ export interface FinishedElection {
 	receiptHashes: string[];
 }
 
-/** Runs an election without a board, in a new organisation, until it is certified. */
+/** Runs an election without a board until it is certified. */
 export async function runElection(
 	backend: Backend & { databaseUrl: string },
-	{ votes, voterNames, beforeClose, ...draftOptions }: ElectionScenario,
+	{ votes, voterNames, organiser: givenOrganiser, ...draftOptions }: ElectionScenario,
 ): Promise<FinishedElection> {
-	const organiser = await createOrganiser(backend);
-	const election = await createElection(organiser.client, draftOptions);
-	const electionId = election.id;
+	const organiser = givenOrganiser ?? await createOrganiser(backend);
+	const { id: electionId } = await createElection(organiser.client, draftOptions);
 	const voterDetails = voterNames?.map((name) => ({ name })) ?? votes.length + 1;
 	const voters = await createVoters(backend, organiser.client, electionId, voterDetails);
 	const receiptHashes = [];
@@ -42,7 +41,6 @@ export async function runElection(
 			receiptHashes.push(await castVotes(backend, code, ballotVotes));
 		}
 	}
-	await beforeClose?.(organiser, election);
 	await closeVotingNow(backend.databaseUrl, electionId);
 	const header = (await waitForResults(backend, electionId));
 	const { resultsHash, certificates } = header.result!;

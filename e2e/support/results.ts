@@ -5,7 +5,6 @@ import { queryDatabase } from '@tallyseal/dev/stack/database';
 import type { StackAddresses } from '@tallyseal/dev/stack/test-stack';
 import type { RecordPageType } from '@tallyseal/protocol';
 import type { TestRecord } from '@tallyseal/protocol/testing';
-import { SEAL_NAMES } from '@tallyseal/verification';
 import jsQR from 'jsqr';
 import { execFileSync } from 'node:child_process';
 import { PNG } from 'pngjs';
@@ -21,7 +20,7 @@ export function getHeading(page: Page, name: string): Locator {
 /** Holds for the app and for the web page. */
 export async function expectFullyVerified(page: Page): Promise<void> {
 	await expect(getHeading(page, 'Fully verified')).toBeVisible();
-	for (const sealName of SEAL_NAMES) {
+	for (const sealName of ['configSeal', 'rollSeal', 'resultsHash']) {
 		await expect(page.getByTestId(sealName).getByText('Match', { exact: true })).toBeVisible();
 	}
 }

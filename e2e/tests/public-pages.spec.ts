@@ -142,7 +142,7 @@ test('a password is reset on the web page', async ({ page, stack }) => {
 test('a new voting code is confirmed on the web page', async ({ page, stack }) => {
 	const { client } = await createOrganiser(stack);
 	const { email, code } = await createVoter(stack, client, (await createElection(client)).id);
-	await createApiClient(stack).requestNewCode({ newCodeRequest: { email } });
+	await createApiClient(stack).requestLostCode({ lostCodeRequest: { email } });
 	await page.goto((await waitForLink(stack, email, '/l/new-code')).href);
 
 	await getButton(page, 'Send me a new code').click();
