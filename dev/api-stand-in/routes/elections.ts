@@ -33,7 +33,7 @@ function resolveTime(localTime: string | null, timeZone: string): string | null 
 	).toISOString();
 }
 
-function buildOverview({ draft, ...election }: StoredElection): ElectionOverview {
+export function buildOverview({ draft, ...election }: StoredElection): ElectionOverview {
 	const now = new Date().toISOString();
 	const opensAt = resolveTime(draft.localOpensAt, draft.timeZone);
 	const closesAt = resolveTime(draft.localClosesAt, draft.timeZone);

@@ -33,7 +33,7 @@ export function RegistrantCard({
 		const isConfirmed = await confirm({
 			title: t(`review.${decision}.title`, { name }),
 			message: t(`review.${decision}.message`),
-			confirmLabel: t(`review.${decision}.button`),
+			confirmLabel: t(`review.${decision}.confirm`),
 			destructive: decision === 'reject',
 		});
 		if (isConfirmed) {
