@@ -10,9 +10,15 @@ import {
 	type SetupSecrets,
 	startKeyGeneration,
 } from '@tallyseal/protocol';
-import { createTeamMember, type TestAccount, type TestTeamMember } from './accounts';
+import {
+	createOrganiser,
+	createTeamMember,
+	type TestAccount,
+	type TestTeamMember,
+} from './accounts';
 import type { ApiClient } from './api-client';
 import type { Backend } from './backend';
+import { createDraft, type DraftOptions } from './elections';
 
 /** The last time that a Date holds, so that a scenario can decrypt after `closeVotingNow`. */
 const MAX_DATE = new Date(8.64e15);
@@ -25,12 +31,29 @@ export type ShareHolder<Account extends BoardAccount = BoardAccount> = Account &
 	keyShare: KeyShare;
 };
 
+export type Trio<Member> = [Member, Member, Member];
+
 export function createBoardAccounts(
 	backend: Backend,
 	organiser: TestTeamMember,
-	names = ['Helen Marsh', 'Idris Bello', 'Sanne Visser'],
-): Promise<TestTeamMember[]> {
-	return Promise.all(names.map((name) => createTeamMember(backend, organiser, 'board', { name })));
+): Promise<Trio<TestTeamMember>> {
+	const createMember = (name: string): Promise<TestTeamMember> =>
+		createTeamMember(backend, organiser, 'board', { name });
+	return Promise.all([
+		createMember('Helen Marsh'),
+		createMember('Idris Bello'),
+		createMember('Sanne Visser'),
+	]);
+}
+
+/** A new organisation with three board accounts, and a draft that has no board yet. */
+export async function createBoardDraft(
+	backend: Backend,
+	options?: DraftOptions,
+): Promise<{ organiser: TestTeamMember; members: Trio<TestTeamMember>; electionId: string }> {
+	const organiser = await createOrganiser(backend);
+	const members = await createBoardAccounts(backend, organiser);
+	return { organiser, members, electionId: (await createDraft(organiser.client, options)).id };
 }
 
 export async function configureBoard(
@@ -43,7 +66,7 @@ export async function configureBoard(
 	await organiser.configureBoard({ electionId, boardSettings: { threshold, emails } });
 }
 
-function getTranscript({ board, packages }: BoardMembership): BoardTranscript {
+export function getTranscript({ board, packages }: BoardMembership): BoardTranscript {
 	const { electionId, attempt, threshold } = board;
 	return { electionId, attempt, threshold, members: packages };
 }
