@@ -74,6 +74,7 @@ export function OpenTransferView({
 					<>
 						<Text color="textSecondary">{t('receive.scanHint')}</Text>
 						<QrScanner
+							noCameraMessage={t('receive.noCamera')}
 							onScan={acceptScannedText}
 							error={isForeign ? t('receive.foreign') : undefined}
 						/>

@@ -91,7 +91,11 @@ export function FingerprintView({
 						action={{ label: t('fingerprint.scanNext'), onPress: () => setComparison(undefined) }}
 					/>
 				) : (
-					<QrScanner onScan={compareScannedText} error={comparison && t('fingerprint.foreign')} />
+					<QrScanner
+						noCameraMessage={t('fingerprint.noCamera')}
+						onScan={compareScannedText}
+						error={comparison && t('fingerprint.foreign')}
+					/>
 				)}
 				<Button
 					compact

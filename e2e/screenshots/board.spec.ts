@@ -1,0 +1,169 @@
+import {
+	createBoardDraft,
+	confirmKey,
+	submitPackage,
+	submitShare,
+	submitSubShares,
+	configureBoard,
+} from '@tallyseal/dev/scenarios/board';
+import { publishDraft } from '@tallyseal/dev/scenarios/elections';
+import { TOTALS_SCAN_THRESHOLD } from '@tallyseal/protocol';
+import { getButton, getField, signIn } from '../support/accounts';
+import {
+	castChairVotes,
+	choosePassphrase,
+	closeVoting,
+	confirmFingerprint,
+	createBoardElection,
+	enterPassphrase,
+	getText,
+	insertBallots,
+	openBoardElection,
+	scanQrCode,
+	signInWithShare,
+} from '../support/board';
+import { test } from '../support/fixtures';
+import { captureScreen } from '../support/screenshot';
+
+const TITLE = 'Annual Election 2027';
+
+test('choosing a board', async ({ page, stack }) => {
+	const { organiser, members, electionId } = await createBoardDraft(stack, { title: TITLE });
+	await signIn(page, stack, organiser);
+	await getButton(page, new RegExp(TITLE)).click();
+	await getText(page, /Without a board/).scrollIntoViewIfNeeded();
+	await captureScreen(page, 'board-editor-off');
+	await page.getByRole('switch', { name: /Protect with a board/ }).click();
+	await page.getByRole('checkbox', { name: 'Helen Marsh' }).click();
+	await page.getByRole('checkbox', { name: 'Idris Bello' }).click();
+	await captureScreen(page, 'board-settings-members');
+	await getText(page, /Every member is needed/).scrollIntoViewIfNeeded();
+	await captureScreen(page, 'board-settings-everyone-needed');
+	await getField(page, 'Someone else’s email address').fill('r.ferreira@example.org');
+	await getButton(page, 'Add to the board').click();
+	await getButton(page, 'Start the key setup').click();
+	await getButton(page, 'I understand').waitFor();
+	await captureScreen(page, 'board-settings-warning');
+	await getButton(page, 'I understand').click();
+	await getText(page, '2 of 3 needed').waitFor();
+	await submitPackage(members[0], electionId);
+	await getButton(page, /waiting for 2 members/).scrollIntoViewIfNeeded();
+	await captureScreen(page, 'board-editor-on');
+	await getButton(page, /waiting for 2 members/).click();
+	await getText(page, 'Until you publish').waitFor();
+	await captureScreen(page, 'board-progress-setup');
+});
+
+test('key setup', async ({ page, stack }) => {
+	const { organiser, members, electionId } = await createBoardDraft(stack, { title: TITLE });
+	const [helen, ...peers] = members;
+	await signIn(page, stack, helen);
+	await getText(page, 'You are not on a board yet').waitFor();
+	await captureScreen(page, 'board-home-empty');
+	await configureBoard(organiser.client, electionId, members);
+	await getText(page, 'Set up your key').waitFor();
+	await captureScreen(page, 'board-home');
+	await getButton(page, new RegExp(TITLE)).click();
+	await getField(page, 'Choose a passphrase').waitFor();
+	await captureScreen(page, 'board-setup-passphrase');
+	await choosePassphrase(page, 'Create my share');
+	await getText(page, /Stay here/).waitFor();
+	await captureScreen(page, 'board-setup-waiting');
+
+	await openBoardElection(page, electionId);
+	const afterStepOne = await Promise.all(peers.map((peer) => submitPackage(peer, electionId)));
+	const afterStepTwo = await Promise.all(
+		peers.map((peer, index) => submitSubShares(peer, afterStepOne[index]!)),
+	);
+	await getField(page, 'Your passphrase').waitFor();
+	await captureScreen(page, 'board-setup-unlock');
+	await enterPassphrase(page, 'Continue');
+	await page.getByTestId('board-fingerprint').waitFor();
+	await captureScreen(page, 'board-setup-fingerprint');
+	await getButton(page, 'They are different').click();
+	await captureScreen(page, 'board-setup-fingerprint-differs');
+	await getButton(page, 'Compare again').click();
+	await confirmFingerprint(page);
+	await Promise.all(peers.map((peer, index) => confirmKey(peer, afterStepTwo[index]!)));
+	await publishDraft(organiser.client, electionId);
+	await getText(page, /Voting closes/).waitFor();
+	await captureScreen(page, 'board-key');
+
+	await getButton(page, 'Check my key').click();
+	await enterPassphrase(page, 'Check now');
+	await getText(page, 'Your key works').waitFor();
+	await captureScreen(page, 'board-key-checked');
+	await getButton(page, 'Done').click();
+	await getButton(page, 'Check my key').click();
+	for (let failureCount = 0; failureCount < 5; failureCount += 1) {
+		await enterPassphrase(page, 'Check now', `wrong passphrase ${failureCount}`);
+		await getText(page, 'That passphrase is wrong.').waitFor();
+	}
+	await getText(page, /Try again in/).waitFor();
+	await captureScreen(page, 'board-key-lockout');
+});
+
+test('moving a key', async ({ page, stack, openDevice }) => {
+	const { electionId, holders } = await createBoardElection(stack, { title: TITLE });
+	await signInWithShare(page, stack, holders[1]);
+	await getButton(page, /^Move key/).click();
+	await enterPassphrase(page, 'Show the codes');
+	const transferCode = await page.getByTestId('transfer-code').innerText();
+	await captureScreen(page, 'board-move');
+
+	const newPhone = await openDevice({ viewport: { width: 320, height: 640 } });
+	await signIn(newPhone, stack, holders[1]);
+	await openBoardElection(newPhone, electionId);
+	await getText(newPhone, 'Your key is not on this phone').waitFor();
+	await captureScreen(newPhone, 'board-key-missing-320');
+	await getButton(newPhone, 'Move my key to this phone').click();
+	await captureScreen(newPhone, 'board-receive-320');
+	await scanQrCode(newPhone, page.getByLabel('QR code of your encrypted share'));
+	await getField(newPhone, 'Transfer code').fill(transferCode.replace(/\s/g, ''));
+	await captureScreen(newPhone, 'board-receive-code-320');
+	await getButton(newPhone, 'Continue').click();
+	await choosePassphrase(newPhone, 'Save my share');
+	await getText(newPhone, 'Share verified').waitFor();
+	await captureScreen(newPhone, 'board-receive-verified-320');
+	await getButton(page, 'Finish the move').waitFor();
+	await captureScreen(page, 'board-move-received');
+});
+
+test('the ceremony', async ({ page, stack, openDevice }) => {
+	const election = await createBoardElection(stack, { title: TITLE });
+	const { organiser, electionId, holders } = election;
+	await castChairVotes(stack, election);
+	const organiserPhone = await openDevice();
+	await signIn(organiserPhone, stack, organiser);
+	await getButton(organiserPhone, new RegExp(TITLE)).click();
+	await getButton(organiserPhone, /The key is ready/).click();
+	await getButton(organiserPhone, /key check from Helen/).waitFor();
+	await captureScreen(organiserPhone, 'board-progress-ready');
+
+	await closeVoting(stack, electionId, []);
+	await submitShare(holders[0]);
+	await signInWithShare(page, stack, holders[1]);
+	await getText(page, /voting has not closed yet/).waitFor();
+	await captureScreen(page, 'board-ceremony-refused');
+	await captureScreen(organiserPhone, 'board-progress-ceremony');
+	await closeVoting(stack, electionId, [page]);
+	await getButton(page, 'Retry').click();
+	await getField(page, 'Your passphrase').fill('sixteen letters.');
+	await captureScreen(page, 'board-ceremony');
+	await enterPassphrase(page, 'Submit my share');
+	await getButton(page, 'See the results').waitFor();
+	await captureScreen(page, 'board-ceremony-opened');
+});
+
+test('the ceremony of a large election', async ({ page, stack }) => {
+	test.slow();
+	const election = await createBoardElection(stack, { title: TITLE });
+	await insertBallots(stack, election, TOTALS_SCAN_THRESHOLD + 1);
+	await closeVoting(stack, election.electionId, [page]);
+	await signInWithShare(page, stack, election.holders[1]);
+	await getText(page, 'Checking every ballot').waitFor({ timeout: 120_000 });
+	await getButton(page, 'Pause').click();
+	await captureScreen(page, 'board-ceremony-paused');
+	await getText(page, /Only scan a code/).scrollIntoViewIfNeeded();
+	await captureScreen(page, 'board-ceremony-scan');
+});
