@@ -10,7 +10,7 @@ import {
 	type TestRecordOptions,
 } from '@tallyseal/protocol/testing';
 import { invalidateServerData } from '@tallyseal/api';
-import { act, cleanup, fireEvent, screen } from '@testing-library/react-native';
+import { act, cleanupAsync, fireEvent, screen } from '@testing-library/react-native';
 import type { Services } from '../../../services';
 import type { AppStore } from '../../../store';
 import { createTestDevice, navigateTo, renderApp } from '../../../testing';
@@ -52,7 +52,7 @@ export function refetchServerData(store: AppStore) {
 
 /** Closes the app if it is open, and starts it on the member's screen of the election. */
 export async function openElection(services: Services, electionId: string) {
-	cleanup();
+	await cleanupAsync();
 	const app = await renderApp(services);
 	await screen.findByText('Your elections');
 	navigateTo('BoardElection', { electionId });
