@@ -1,5 +1,5 @@
 import type { StandIn } from '@tallyseal/dev/api-stand-in/server';
-import { act, cleanup, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { selectReceipts } from '../../../store/receipts-slice';
 import { navigateTo, renderApp } from '../../../testing';
@@ -149,7 +149,7 @@ test('the receipt of an unconfirmed ballot is recovered after a restart', async 
 	const endOutage = simulateOutage(standIn, { storesBallot: true });
 	await reviewVoteFor(credential, 'Ann Lee');
 	await failCast();
-	cleanup();
+	screen.unmount();
 	endOutage();
 	await renderApp(services);
 	navigateTo('Receipts');
