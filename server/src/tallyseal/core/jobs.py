@@ -12,11 +12,13 @@ from tallyseal.core.settings import get_settings
 
 FunctionT = TypeVar("FunctionT", bound=Callable[..., object])
 
+_PERIODIC_GRACE_SECONDS = 60
+
 # Task name -> interval in seconds, or None for SCHEDULER_INTERVAL_SECONDS.
 _periodic_intervals: dict[str, float | None] = {}
 
 
-def _build_configuration() -> dict[str, Any]:
+def build_celery_configuration() -> dict[str, Any]:
     settings = get_settings()
     return {
         "broker_url": settings.redis_url,
@@ -38,7 +40,7 @@ def _build_configuration() -> dict[str, Any]:
 
 celery_app = Celery("tallyseal")
 # A callable, so that importing a task needs no settings.
-celery_app.add_defaults(_build_configuration)
+celery_app.add_defaults(build_celery_configuration)
 
 
 def _get_task_name(function: Callable[..., object]) -> str:
@@ -66,7 +68,12 @@ def register_periodic_task(
 def build_beat_schedule() -> dict[str, dict[str, Any]]:
     default_interval = get_settings().scheduler_interval_seconds
     return {
-        name: {"task": name, "schedule": interval or default_interval}
+        name: {
+            "task": name,
+            "schedule": interval or default_interval,
+            # Without an expiry, a worker that returns from an outage would run every missed start.
+            "options": {"expires": (interval or default_interval) + _PERIODIC_GRACE_SECONDS},
+        }
         for name, interval in _periodic_intervals.items()
     }
 

@@ -75,6 +75,6 @@ export function WelcomeScreen(): ReactElement {
 const styles = StyleSheet.create({
 	languageButton: { marginRight: SPACING.sm },
 	hero: { paddingBottom: SPACING.xl },
-	voterActions: { paddingTop: SPACING.sm },
+	voterActions: { paddingTop: SPACING.sm, paddingBottom: SPACING.lg },
 	tagline: { fontSize: 20, lineHeight: 28 },
 });

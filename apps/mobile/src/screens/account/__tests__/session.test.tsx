@@ -1,0 +1,132 @@
+import { getAccountsState } from '@tallyseal/dev/api-stand-in/routes/accounts';
+import { createOrganiser, TEST_PASSWORD } from '@tallyseal/dev/scenarios/accounts';
+import { act, cleanup, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { auditHeadVerified, selectAuditHead } from '../../../store/audit-head-slice';
+import { createTestDevice, navigateTo, renderApp } from '../../../testing';
+import { readStoredSession } from '../session-keychain';
+import { getLastSocket } from './fake-web-socket';
+import { signInTestDevice } from './sign-in-test-device';
+
+const HEAD = { seq: 3, hash: 'a'.repeat(64) };
+
+async function renderSignedIn() {
+	const device = await createTestDevice();
+	const account = await signInTestDevice(device);
+	const app = await renderApp(device.services);
+	await screen.findByRole('button', { name: 'Account' });
+	return { ...device, ...app, account };
+}
+
+async function submitSignIn(email: string, password = TEST_PASSWORD) {
+	fireEvent.changeText(await screen.findByLabelText('Email address'), email);
+	fireEvent.changeText(screen.getByLabelText('Password'), password);
+	fireEvent.press(screen.getByRole('button', { name: 'Sign in' }));
+}
+
+async function expireSession(standIn: Parameters<typeof getAccountsState>[0]) {
+	getAccountsState(standIn).sessions.clear();
+	act(() => getLastSocket().onclose?.({ code: 1008 }));
+	await screen.findByText('Your session has ended');
+}
+
+test('the session token is in the keychain and not in plain storage', async () => {
+	const { standIn, services } = await createTestDevice();
+	const { email } = await createOrganiser(standIn);
+	const { persistor } = await renderApp(services);
+	navigateTo('SignIn');
+
+	await submitSignIn(email);
+
+	await screen.findByRole('button', { name: 'Account' });
+	await persistor.flush();
+	const session = await readStoredSession(services.keychain);
+	expect(session?.token).toEqual(expect.any(String));
+	expect(await services.storage.getItem('persist:tallyseal')).not.toContain(session?.token);
+});
+
+test('a wrong password is shown, and the address is kept', async () => {
+	const { services } = await createTestDevice();
+	await renderApp(services);
+	navigateTo('SignIn');
+
+	await submitSignIn('ann@example.org', 'wrong');
+
+	await screen.findByText('The email address or the password is wrong.');
+	expect(screen.getByLabelText('Email address')).toHaveDisplayValue('ann@example.org');
+});
+
+test('an unverified address leads to Verify email, not to the Console', async () => {
+	const { standIn, services } = await createTestDevice();
+	const signUpRequest = { name: 'Ann', email: 'ann@example.org', password: TEST_PASSWORD };
+	await standIn.routes.signUp?.({ signUpRequest }, standIn, null);
+	await renderApp(services);
+	navigateTo('SignIn');
+
+	await submitSignIn(signUpRequest.email);
+
+	expect(await screen.findByText('Check your email')).toBeOnTheScreen();
+});
+
+test('the app starts signed in while the server is unreachable', async () => {
+	const { services } = await renderSignedIn();
+	cleanup();
+	services.connectivity.setOnline(false);
+	const { standIn: stoppedServer } = await createTestDevice();
+	stoppedServer.routes = {};
+
+	await renderApp({ ...services, serverUrl: stoppedServer.serverUrl });
+
+	expect(await screen.findByText('Riverside Housing Co-operative')).toBeOnTheScreen();
+});
+
+test('an expired session returns to Sign in, and signing in again finds the data kept', async () => {
+	const { standIn, store, account } = await renderSignedIn();
+	act(() => void store.dispatch(auditHeadVerified(HEAD)));
+
+	await expireSession(standIn);
+	await submitSignIn(account.email);
+
+	await screen.findByRole('button', { name: 'Account' });
+	expect(selectAuditHead(store.getState())).toEqual(HEAD);
+});
+
+test('another account does not inherit the data of an expired session', async () => {
+	const { standIn, store } = await renderSignedIn();
+	const { email } = await createOrganiser(standIn, { organisationName: 'Harbour Guild' });
+	act(() => void store.dispatch(auditHeadVerified(HEAD)));
+
+	await expireSession(standIn);
+	await submitSignIn(email);
+
+	await screen.findByText('Harbour Guild');
+	expect(selectAuditHead(store.getState())).toBeNull();
+});
+
+test("signing out clears the organisation's data but no other secret", async () => {
+	const { services, store, account } = await renderSignedIn();
+	await services.keychain.setSecret('key-share', 'encrypted');
+	navigateTo('Account');
+
+	fireEvent.press(await screen.findByRole('button', { name: 'Sign out' }));
+	await screen.findByText('Sign out?');
+	fireEvent.press(screen.getAllByRole('button', { name: 'Sign out' }).at(-1)!);
+
+	await screen.findByText('I have voting credentials');
+	await waitFor(() => expect(JSON.stringify(store.getState())).not.toContain(account.organisationId));
+	expect(await readStoredSession(services.keychain)).toMatchObject({ token: null, account: null });
+	expect(await services.keychain.getSecret('key-share')).toBe('encrypted');
+	expect(services.files.clearCache).toHaveBeenCalled();
+});
+
+test('a burst of bounces shows one notification', async () => {
+	const { services } = await renderSignedIn();
+
+	for (const kind of ['notice_bounced', 'notices_changed', 'notice_bounced']) {
+		act(() => getLastSocket().receive({ kind, electionId: 'one' }));
+	}
+
+	await waitFor(() => expect(services.notifications.showNotification).toHaveBeenCalled());
+	expect(services.notifications.showNotification.mock.calls).toEqual([
+		[expect.objectContaining({ title: 'An email bounced' }), 'Elections'],
+	]);
+});
