@@ -5,6 +5,7 @@ import {
 } from '@tallyseal/dev/scenarios/accounts';
 import { createApiClient } from '@tallyseal/dev/scenarios/api-client';
 import { createUniqueAddress, waitForLink } from '@tallyseal/dev/scenarios/inbox';
+import { expectAccessible } from '../support/accessibility';
 import { getButton, getField, signIn, signUpInApp, submitSignInForm } from '../support/accounts';
 import { expect, openInApp, test } from '../support/fixtures';
 
@@ -140,4 +141,19 @@ test('a removed member leaves the Console at once', async ({ page, stack }) => {
 	await organiser.client.removeTeamMember({ accountId: observer.accountId });
 
 	await expect(page.getByText('You are not in an organisation')).toBeVisible();
+});
+
+test('the account screens have no accessibility violation', async ({ page, stack }) => {
+	await page.goto('/');
+	await getButton(page, /^Sign up/).waitFor();
+	await expectAccessible(page);
+	await getButton(page, /^Sign up/).click();
+	await getButton(page, 'Create account').click();
+	await expectAccessible(page);
+
+	await signIn(page, stack, await createOrganiser(stack));
+	for (const name of ['Account', /^Team/, 'Invite someone']) {
+		await getButton(page, name).click();
+		await expectAccessible(page);
+	}
 });

@@ -1,9 +1,9 @@
 """Recomputes an audit chain in constant memory."""
 
-import json
 from typing import Any
 from uuid import UUID
 
+from pydantic_core import from_json
 from sqlalchemy import Row, Select, select
 from sqlalchemy.orm import Session
 
@@ -35,7 +35,7 @@ def select_chain(organisation_id: UUID) -> Select[*tuple[Any, ...]]:
 def parse_payload(payload: str) -> dict[str, Any]:
     """Return an empty object for text that is not a JSON object, which only tampering stores."""
     try:
-        value = json.loads(payload)
+        value = from_json(payload)
     except ValueError:
         return {}
     return value if isinstance(value, dict) else {}
@@ -50,7 +50,7 @@ def verify_chain(
     `known_head`, which the caller remembers from an earlier verification, exposes it.
     """
     seq, entry_hash, fault_kind = 0, GENESIS_HASH, None
-    with session.execute(select_chain(organisation_id)) as entries:
+    with session.connection().execute(select_chain(organisation_id)) as entries:
         for entry in entries:
             fault_kind = _find_fault(entry, seq + 1, entry_hash, known_head)
             if fault_kind is not None:

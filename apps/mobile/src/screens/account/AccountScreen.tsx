@@ -41,8 +41,11 @@ export function AccountScreen({ navigation }: ScreenProps<'Account'>): ReactElem
 	const confirmSignOut = async (): Promise<void> => {
 		const isConfirmed = await confirm({
 			title: t('account.signOutTitle'),
-			message: unsyncedDraftCount > 0 ? t('account.signOutLosesDrafts', { count: unsyncedDraftCount }) : t('account.signOutMessage'),
- destructive: unsyncedDraftCount > 0,
+			message:
+				unsyncedDraftCount > 0
+					? t('account.signOutLosesDrafts', { count: unsyncedDraftCount })
+					: t('account.signOutMessage'),
+			destructive: unsyncedDraftCount > 0,
 			confirmLabel: t('account.signOut'),
 		});
 		if (isConfirmed) {
@@ -102,7 +105,9 @@ export function AccountScreen({ navigation }: ScreenProps<'Account'>): ReactElem
 					</RowGroup>
 				</Section>
 			)}
-			<Section title={t('account.voting')}><VoterActions /></Section>
+			<Section title={t('account.voting')}>
+				<VoterActions />
+			</Section>
 			<RowGroup>
 				<ListRow
 					icon="arrow-right-from-bracket"

@@ -18,8 +18,20 @@ export function VoterActions({ isPrimary = false }: { isPrimary?: boolean }): Re
 				label={t('welcome.credentials')}
 				onPress={() => navigation.navigate('CredentialEntry')}
 			/>
-			<Button variant="outline" icon="qrcode" label={t('welcome.scanCertificate')} onPress={() => navigation.navigate('ScanCertificate')} />
-			{hasReceipts && <Button variant="text" icon="receipt" label={t('welcome.receipts')} onPress={() => navigation.navigate('Receipts')} />}
+			<Button
+				variant="outline"
+				icon="qrcode"
+				label={t('welcome.scanCertificate')}
+				onPress={() => navigation.navigate('ScanCertificate')}
+			/>
+			{hasReceipts && (
+				<Button
+					variant="text"
+					icon="receipt"
+					label={t('welcome.receipts')}
+					onPress={() => navigation.navigate('Receipts')}
+				/>
+			)}
 		</>
 	);
 }

@@ -50,7 +50,9 @@ export function WelcomeScreen(): ReactElement {
 				</Stack>
 			}
 		>
-			<Stack style={styles.voterActions}><VoterActions isPrimary /></Stack>
+			<Stack style={styles.voterActions}>
+				<VoterActions isPrimary />
+			</Stack>
 			<Section title={t('welcome.teamHeading')}>
 				<RowGroup>
 					<ListRow

@@ -16,7 +16,8 @@ export function signOut(): AppThunk {
 export function startSession(session: AccountSession): AppThunk {
 	return async (dispatch, getState, { services }) => {
 		const previous = selectStoredSession(getState());
-		const isAnotherAccount = previous.account !== null && previous.account.id !== session.account.id;
+		const isAnotherAccount =
+			previous.account !== null && previous.account.id !== session.account.id;
 		if (isAnotherAccount) {
 			dispatch(signedOut());
 		}
@@ -37,7 +38,8 @@ export function refreshAccount(account: AccountDetails): AppThunk {
 		if (token === null || previous?.id !== account.id) {
 			return;
 		}
-		const hasLeft = previous.organisation !== null && previous.organisation.id !== account.organisation?.id;
+		const hasLeft =
+			previous.organisation !== null && previous.organisation.id !== account.organisation?.id;
 		const cleanup = hasLeft ? dispatch(signOut()) : undefined;
 		dispatch(sessionStarted({ token, account }));
 		await cleanup;

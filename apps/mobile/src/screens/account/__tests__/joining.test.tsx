@@ -1,4 +1,9 @@
-import { createAccount, createOrganiser, TEST_PASSWORD, waitForMailedToken } from '@tallyseal/dev/scenarios/accounts';
+import {
+	createAccount,
+	createOrganiser,
+	TEST_PASSWORD,
+	waitForMailedToken,
+} from '@tallyseal/dev/scenarios/accounts';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createTestDevice, navigateTo, renderApp } from '../../../testing';
 import { signInTestDevice, storeTestSession } from './sign-in-test-device';

@@ -3,7 +3,11 @@ import { FakeWebSocket, getLastSocket } from './fake-web-socket';
 
 function openConnection() {
 	const handlers = { onEvent: jest.fn(), onGap: jest.fn() };
-	const close = openLiveConnection({ serverUrl: 'https://vote.example.org', token: 'secret', ...handlers });
+	const close = openLiveConnection({
+		serverUrl: 'https://vote.example.org',
+		token: 'secret',
+		...handlers,
+	});
 	return { ...handlers, close };
 }
 

@@ -112,7 +112,9 @@ test("signing out clears the organisation's data but no other secret", async () 
 	fireEvent.press(screen.getAllByRole('button', { name: 'Sign out' }).at(-1)!);
 
 	await screen.findByText('I have voting credentials');
-	await waitFor(() => expect(JSON.stringify(store.getState())).not.toContain(account.organisationId));
+	await waitFor(() =>
+		expect(JSON.stringify(store.getState())).not.toContain(account.organisationId),
+	);
 	expect(await readStoredSession(services.keychain)).toMatchObject({ token: null, account: null });
 	expect(await services.keychain.getSecret('key-share')).toBe('encrypted');
 	expect(services.files.clearCache).toHaveBeenCalled();

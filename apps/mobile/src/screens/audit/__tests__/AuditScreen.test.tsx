@@ -55,7 +55,11 @@ test('an action that this version does not know is still listed', async () => {
 });
 
 test('the list moves to a broken entry far from the newest', async () => {
-	await renderChain([{}, { recomputedHash: 'b'.repeat(64) }, ...Array.from({ length: 40 }, () => ({}))]);
+	await renderChain([
+		{},
+		{ recomputedHash: 'b'.repeat(64) },
+		...Array.from({ length: 40 }, () => ({})),
+	]);
 
 	await verifyChain();
 
