@@ -1,5 +1,11 @@
 import { createOrganiser, createTeamMember } from '../scenarios/accounts';
-import { buildOffice, createDraft, createElection, editDraft, publishDraft } from '../scenarios/elections';
+import {
+	buildOffice,
+	createDraft,
+	createElection,
+	editDraft,
+	publishDraft,
+} from '../scenarios/elections';
 import { expect, test } from './fixtures';
 
 test('a saved draft reads back with the next revision', async ({ backend }) => {
@@ -8,7 +14,11 @@ test('a saved draft reads back with the next revision', async ({ backend }) => {
 
 	await editDraft(client, id, { title: 'Renamed' });
 
-	expect(await client.getDraft({ electionId: id })).toMatchObject({ state: 'draft', revision: 2, draft: { ...draft, title: 'Renamed' } });
+	expect(await client.getDraft({ electionId: id })).toMatchObject({
+		state: 'draft',
+		revision: 2,
+		draft: { ...draft, title: 'Renamed' },
+	});
 });
 
 test('a save from a stale revision is a conflict', async ({ backend }) => {
@@ -19,6 +29,15 @@ test('a save from a stale revision is a conflict', async ({ backend }) => {
 	const save = client.saveDraft({ electionId: id, draftUpdate: { baseRevision: 1, draft } });
 
 	await expect(save).rejects.toMatchObject({ code: 'draft_conflict' });
+});
+
+test('a repeated save succeeds without a new revision', async ({ backend }) => {
+	const { client } = await createOrganiser(backend);
+	const { id, draft } = await createDraft(client);
+
+	const saved = await client.saveDraft({ electionId: id, draftUpdate: { baseRevision: 0, draft } });
+
+	expect(saved.revision).toBe(1);
 });
 
 test('a save to a deleted draft is not found', async ({ backend }) => {
@@ -35,14 +54,19 @@ test('a published election is frozen', async ({ backend }) => {
 	const { client } = await createOrganiser(backend);
 	const { id } = await createElection(client);
 
-	await expect(editDraft(client, id, { title: 'Renamed' })).rejects.toMatchObject({ code: 'election_frozen' });
+	await expect(editDraft(client, id, { title: 'Renamed' })).rejects.toMatchObject({
+		code: 'election_frozen',
+	});
 });
 
 test('Publish refuses an office with fewer candidates than seats', async ({ backend }) => {
 	const { client } = await createOrganiser(backend);
 	const { id } = await createDraft(client, { offices: [buildOffice('Chair', 2, ['Ann Lee'])] });
 
-	await expect(publishDraft(client, id)).rejects.toMatchObject({ code: 'office_needs_candidates', params: { count: 2 } });
+	await expect(publishDraft(client, id)).rejects.toMatchObject({
+		code: 'office_needs_candidates',
+		params: { count: 2 },
+	});
 });
 
 test('an observer lists published elections and no drafts', async ({ backend }) => {

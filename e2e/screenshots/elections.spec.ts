@@ -1,6 +1,13 @@
 import { createOrganiser, createTeamMember } from '@tallyseal/dev/scenarios/accounts';
 import { closeVotingNow, waitForResults } from '@tallyseal/dev/scenarios/closing';
-import { buildField, buildMotion, buildOffice, createDraft, createElection, editDraft } from '@tallyseal/dev/scenarios/elections';
+import {
+	buildField,
+	buildMotion,
+	buildOffice,
+	createDraft,
+	createElection,
+	editDraft,
+} from '@tallyseal/dev/scenarios/elections';
 import { createVoters, registerVoter } from '@tallyseal/dev/scenarios/registration';
 import { castVotes } from '@tallyseal/dev/scenarios/voting';
 import type { Page } from '@playwright/test';
@@ -20,11 +27,18 @@ function buildGardenDraft() {
 		closesAt: Date.now() + 24.5 * DAY_MS,
 		allowWriteIns: true,
 		offices: [
-			buildOffice('Convenor', 1, [{ name: 'Noor Haddad', statement: 'I have kept plot 12 for nine years.' }, 'Callum Reid', 'Ewa Sobczak']),
+			buildOffice('Convenor', 1, [
+				{ name: 'Noor Haddad', statement: 'I have kept plot 12 for nine years.' },
+				'Callum Reid',
+				'Ewa Sobczak',
+			]),
 			buildOffice('Plot stewards', 2, ['Margaret Oyelaran-Whitcombe']),
 			buildMotion('Plot fee', 'That the yearly plot fee rises to £40 from 1 April.'),
 		],
-		registrationFields: [buildField('Plot number', { pattern: 'P[0-9]+' }), buildField('Block', { type: 'choice', choices: ['A', 'B'] })],
+		registrationFields: [
+			buildField('Plot number', { pattern: 'P[0-9]+' }),
+			buildField('Block', { type: 'choice', choices: ['A', 'B'] }),
+		],
 	};
 }
 
@@ -52,17 +66,27 @@ test('Console, overview and amendments', async ({ page, stack }) => {
 		opensAt: Date.now() - DAY_MS,
 		closesAt: Date.now() + 2.43 * DAY_MS,
 		quorum: { kind: 'percentage', value: 75 },
-		offices: [buildOffice('Chair', 1, ['Ann Lee', 'Bob Ray']), buildMotion('Rule 7', 'That rule 7 is removed.')],
+		offices: [
+			buildOffice('Chair', 1, ['Ann Lee', 'Bob Ray']),
+			buildMotion('Rule 7', 'That rule 7 is removed.'),
+		],
 		registrationFields: [],
 	});
 	const certified = await createElection(client, { title: 'Annual Election 2026', timeZone });
 	for (const { id } of [open, certified]) {
 		const voters = await createVoters(stack, client, id, 5);
-		await Promise.all(voters.slice(2).map(({ code }) => castVotes(stack, code, { Chair: ['Ann Lee'] })));
+		await Promise.all(
+			voters.slice(2).map(({ code }) => castVotes(stack, code, { Chair: ['Ann Lee'] })),
+		);
 	}
 	await registerVoter(stack, open.id);
 	await closeVotingNow(stack.databaseUrl, certified.id);
-	await createElection(client, { title: 'Block C Representative', timeZone, opensAt: Date.now() + 9 * DAY_MS, closesAt: Date.now() + 12 * DAY_MS });
+	await createElection(client, {
+		title: 'Block C Representative',
+		timeZone,
+		opensAt: Date.now() + 9 * DAY_MS,
+		closesAt: Date.now() + 12 * DAY_MS,
+	});
 	await createDraft(client, buildGardenDraft());
 	await waitForResults(stack, certified.id);
 	await page.reload();
@@ -82,7 +106,11 @@ test('Console, overview and amendments', async ({ page, stack }) => {
 	await getRow(page, 'Extend voting').click();
 	await getButton(page, 'Extend voting').click();
 	await captureScreen(page, 'amendment-extension-errors');
-	await pickTime(page, 'New closing time', new Date(Date.now() + 4 * DAY_MS).toISOString().slice(0, 16));
+	await pickTime(
+		page,
+		'New closing time',
+		new Date(Date.now() + 4 * DAY_MS).toISOString().slice(0, 16),
+	);
 	await getField(page, 'Reason').fill('A power cut kept Block B from voting on Friday.');
 	await getButton(page, 'Extend voting').click();
 	await captureScreen(page, 'amendment-extension-confirmation');
@@ -94,7 +122,10 @@ test('Console, overview and amendments', async ({ page, stack }) => {
 	await signIn(page, stack, await createTeamMember(stack, organiser, 'observer'));
 	await captureRow(page, 'Annual Election 2027', 'overview-observer');
 
-	await client.cancelElection({ electionId: open.id, cancellationRequest: { reason: 'Wrong roll' } });
+	await client.cancelElection({
+		electionId: open.id,
+		cancellationRequest: { reason: 'Wrong roll' },
+	});
 	await getText(page, 'This election was cancelled').waitFor();
 	await captureScreen(page, 'overview-cancelled');
 });
@@ -151,7 +182,10 @@ test('editor', async ({ page, context, stack }) => {
 	await context.setOffline(true);
 	await getField(page, 'Title').fill('Garden Committee, spring 2027');
 	await captureScreen(page, 'editor-offline');
-	await editDraft(organiser.client, id, { allowWriteIns: false, offices: draft.offices.slice(0, 2) });
+	await editDraft(organiser.client, id, {
+		allowWriteIns: false,
+		offices: draft.offices.slice(0, 2),
+	});
 	await context.setOffline(false);
 	await getButton(page, 'Review').scrollIntoViewIfNeeded();
 	await captureScreen(page, 'editor-conflict');

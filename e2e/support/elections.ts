@@ -31,12 +31,18 @@ export async function pickPhoto(page: Page): Promise<void> {
 	image.data.fill(Buffer.from([40, 120, 90, 255]));
 	const fileChooser = page.waitForEvent('filechooser');
 	await getButton(page, 'Choose photo').click();
-	await (await fileChooser).setFiles({ name: 'photo.png', mimeType: 'image/png', buffer: PNG.sync.write(image) });
+	await (
+		await fileChooser
+	).setFiles({ name: 'photo.png', mimeType: 'image/png', buffer: PNG.sync.write(image) });
 	await getButton(page, 'Remove photo').waitFor();
 }
 
 /** Adds a candidate to the office on screen. */
-export async function addCandidate(page: Page, name: string, { withPhoto = false } = {}): Promise<void> {
+export async function addCandidate(
+	page: Page,
+	name: string,
+	{ withPhoto = false } = {},
+): Promise<void> {
 	await getButton(page, 'Add candidate').click();
 	await getField(page, 'Full name').fill(name);
 	if (withPhoto) {
@@ -46,7 +52,12 @@ export async function addCandidate(page: Page, name: string, { withPhoto = false
 }
 
 /** Adds an office to the draft on screen. */
-export async function addOffice(page: Page, title: string, seats: number, names: string[]): Promise<void> {
+export async function addOffice(
+	page: Page,
+	title: string,
+	seats: number,
+	names: string[],
+): Promise<void> {
 	await getButton(page, 'Add office').click();
 	await getField(page, 'Name of the office').fill(title);
 	for (let seatCount = 1; seatCount < seats; seatCount += 1) {

@@ -1,12 +1,28 @@
 import { createOrganiser, createTeamMember } from '@tallyseal/dev/scenarios/accounts';
-import { buildOffice, createDraft, createElection, editDraft } from '@tallyseal/dev/scenarios/elections';
+import {
+	buildOffice,
+	createDraft,
+	createElection,
+	editDraft,
+} from '@tallyseal/dev/scenarios/elections';
 import { createVoter, createVoters, registerVoter } from '@tallyseal/dev/scenarios/registration';
 import { castVotes } from '@tallyseal/dev/scenarios/voting';
 import { getButton, getField, signIn } from '../support/accounts';
-import { addCandidate, addOffice, getRow, getText, pickTime, pickTimeZone, publishInApp } from '../support/elections';
+import {
+	addCandidate,
+	addOffice,
+	getRow,
+	getText,
+	pickTime,
+	pickTimeZone,
+	publishInApp,
+} from '../support/elections';
 import { expect, test } from '../support/fixtures';
 
-test('acceptance check 3: an office with 2 seats and 1 candidate blocks Publish', async ({ page, stack }) => {
+test('acceptance check 3: an office with 2 seats and 1 candidate blocks Publish', async ({
+	page,
+	stack,
+}) => {
 	const organiser = await createOrganiser(stack);
 	const offices = [buildOffice('Plot stewards', 2, ['Ann Lee'])];
 	const { id: electionId } = await createDraft(organiser.client, { offices });
@@ -51,7 +67,10 @@ test('an organiser builds an election in the editor and publishes it', async ({ 
 		title: 'Garden Committee',
 		registrationFields: [{ label: 'Plot', pattern: 'P[0-9]+' }],
 		offices: [
-			{ seats: 2, candidates: [{ name: 'Ann Lee' }, { name: 'Łukasz Żółć', photoHash: expect.any(String) }] },
+			{
+				seats: 2,
+				candidates: [{ name: 'Ann Lee' }, { name: 'Łukasz Żółć', photoHash: expect.any(String) }],
+			},
 			{ title: 'Plot fee', motion: { numerator: 2, denominator: 3, comparison: 'at_least' } },
 		],
 	});
@@ -62,7 +81,9 @@ test.describe('on a phone in Los Angeles', () => {
 
 	test('an opening time is read in the time zone of the election', async ({ page, stack }) => {
 		const organiser = await createOrganiser(stack);
-		const { id: electionId } = await createDraft(organiser.client, { localClosesAt: '2090-01-01T12:00:00' });
+		const { id: electionId } = await createDraft(organiser.client, {
+			localClosesAt: '2090-01-01T12:00:00',
+		});
 		await signIn(page, stack, organiser);
 		await getRow(page, 'Annual Election').click();
 
@@ -74,7 +95,10 @@ test.describe('on a phone in Los Angeles', () => {
 		expect(opensAt).toBe('2027-03-28T16:00:00Z');
 	});
 
-	test('a time that the clocks skip in the election’s time zone is refused', async ({ page, stack }) => {
+	test('a time that the clocks skip in the election’s time zone is refused', async ({
+		page,
+		stack,
+	}) => {
 		const organiser = await createOrganiser(stack);
 		await createDraft(organiser.client, { timeZone: 'Europe/Paris' });
 		await signIn(page, stack, organiser);
@@ -107,7 +131,10 @@ test('the Publish summary spells out both times and the duration', async ({ page
 	await expect(getText(page, 'Open for 2 days 12 hours')).toBeVisible();
 });
 
-test('the Publish summary is withdrawn when another organiser edits the draft', async ({ page, stack }) => {
+test('the Publish summary is withdrawn when another organiser edits the draft', async ({
+	page,
+	stack,
+}) => {
 	const organiser = await createOrganiser(stack);
 	const { id } = await createDraft(organiser.client);
 	await signIn(page, stack, organiser);
@@ -123,7 +150,9 @@ test('the Publish summary is withdrawn when another organiser edits the draft', 
 
 test('the overview shows turnout and the progress towards the quorum', async ({ page, stack }) => {
 	const organiser = await createOrganiser(stack);
-	const { id } = await createElection(organiser.client, { quorum: { kind: 'percentage', value: 75 } });
+	const { id } = await createElection(organiser.client, {
+		quorum: { kind: 'percentage', value: 75 },
+	});
 	const [voter] = await createVoters(stack, organiser.client, id, 4);
 	await castVotes(stack, voter!.code, { Chair: ['Ann Lee'] });
 	await signIn(page, stack, organiser);
@@ -134,7 +163,10 @@ test('the overview shows turnout and the progress towards the quorum', async ({ 
 	await expect(getText(page, '2 more ballots needed for the quorum of 3')).toBeVisible();
 });
 
-test('an extension made in the app moves the close and is listed with its reason', async ({ page, stack }) => {
+test('an extension made in the app moves the close and is listed with its reason', async ({
+	page,
+	stack,
+}) => {
 	const organiser = await createOrganiser(stack);
 	const { id: electionId } = await createElection(organiser.client);
 	await signIn(page, stack, organiser);
@@ -149,7 +181,9 @@ test('an extension made in the app moves the close and is listed with its reason
 
 	await expect(getText(page, 'Voting extended to Wed 1 March, 20:00')).toBeVisible();
 	await expect(getText(page, 'The post was late')).toBeVisible();
-	expect((await organiser.client.getElectionOverview({ electionId })).closesAt).toBe('2090-03-01T20:00:00Z');
+	expect((await organiser.client.getElectionOverview({ electionId })).closesAt).toBe(
+		'2090-03-01T20:00:00Z',
+	);
 });
 
 test('a candidate withdrawn in the app is listed as an amendment', async ({ page, stack }) => {
@@ -203,7 +237,10 @@ test('a duplicate of a published election can be published in turn', async ({ pa
 	]);
 });
 
-test('an observer sees counts, and neither drafts nor the organiser’s actions', async ({ page, stack }) => {
+test('an observer sees counts, and neither drafts nor the organiser’s actions', async ({
+	page,
+	stack,
+}) => {
 	const organiser = await createOrganiser(stack);
 	await createDraft(organiser.client, { title: 'Secret draft' });
 	const { id } = await createElection(organiser.client);

@@ -1,5 +1,9 @@
 import type { Page } from '@playwright/test';
-import { createOrganiser, createTeamMember, type TestAccount } from '@tallyseal/dev/scenarios/accounts';
+import {
+	createOrganiser,
+	createTeamMember,
+	type TestAccount,
+} from '@tallyseal/dev/scenarios/accounts';
 import { createDraft, editDraft, publishDraft } from '@tallyseal/dev/scenarios/elections';
 import { waitUntil } from '@tallyseal/dev/scenarios/wait-until';
 import type { StackAddresses } from '@tallyseal/dev/stack/test-stack';
@@ -24,7 +28,11 @@ async function editOffline(page: Page, stack: StackAddresses) {
 	return { colleague, id };
 }
 
-test('a draft made offline, with its photo, survives a restart and syncs on return', async ({ page, context, stack }) => {
+test('a draft made offline, with its photo, survives a restart and syncs on return', async ({
+	page,
+	context,
+	stack,
+}) => {
 	const organiser = await createOrganiser(stack);
 	await signIn(page, stack, organiser);
 	await getText(page, 'Create your first election').waitFor();
@@ -46,14 +54,21 @@ test('a draft made offline, with its photo, survives a restart and syncs on retu
 	expect(await listTitles(organiser)).toEqual([]);
 	await context.unrouteAll();
 
-	const { id } = await waitUntil('the draft', async () => (await organiser.client.listElections({})).items[0]);
+	const { id } = await waitUntil(
+		'the draft',
+		async () => (await organiser.client.listElections({})).items[0],
+	);
 	const { draft } = await organiser.client.getDraft({ electionId: id });
 	const [candidate] = draft.offices[0]!.candidates;
 	expect(candidate!.name).toBe('Ann Lee');
 	expect((await fetch(`${stack.serverUrl}/photos/${candidate!.photoHash}`)).status).toBe(200);
 });
 
-test('an offline edit that conflicts with another organiser’s can be kept beside it', async ({ page, context, stack }) => {
+test('an offline edit that conflicts with another organiser’s can be kept beside it', async ({
+	page,
+	context,
+	stack,
+}) => {
 	const { colleague, id } = await editOffline(page, stack);
 	await editDraft(colleague.client, id, { title: 'Theirs' });
 
@@ -66,7 +81,11 @@ test('an offline edit that conflicts with another organiser’s can be kept besi
 	await expect.poll(() => listTitles(colleague)).toEqual(['Mine (copy)', 'Theirs']);
 });
 
-test('an offline edit replaces another organiser’s only after a confirmation', async ({ page, context, stack }) => {
+test('an offline edit replaces another organiser’s only after a confirmation', async ({
+	page,
+	context,
+	stack,
+}) => {
 	const { colleague, id } = await editOffline(page, stack);
 	await editDraft(colleague.client, id, { title: 'Theirs' });
 
@@ -78,7 +97,11 @@ test('an offline edit replaces another organiser’s only after a confirmation',
 	await expect.poll(() => listTitles(colleague)).toEqual(['Mine']);
 });
 
-test('giving up an offline edit opens the other organiser’s version', async ({ page, context, stack }) => {
+test('giving up an offline edit opens the other organiser’s version', async ({
+	page,
+	context,
+	stack,
+}) => {
 	const { colleague, id } = await editOffline(page, stack);
 	await editDraft(colleague.client, id, { title: 'Theirs' });
 
@@ -90,7 +113,11 @@ test('giving up an offline edit opens the other organiser’s version', async ({
 	await expect(getField(page, 'Title')).toHaveValue('Theirs');
 });
 
-test('an offline edit of an election that was published meanwhile becomes a new draft', async ({ page, context, stack }) => {
+test('an offline edit of an election that was published meanwhile becomes a new draft', async ({
+	page,
+	context,
+	stack,
+}) => {
 	const { colleague, id } = await editOffline(page, stack);
 	await publishDraft(colleague.client, id);
 

@@ -6,6 +6,7 @@ import type {
 } from '@tallyseal/api';
 import { TZDate } from '@date-fns/tz';
 import { randomBytes } from 'node:crypto';
+import { isDeepStrictEqual } from 'node:util';
 import { defineState, type StandInContext, StandInError, type StandInRoutes } from '../route';
 import { requireActor } from './accounts';
 
@@ -134,6 +135,10 @@ export const electionsRoutes: StandInRoutes = {
 		const { organisation } = requireActor(context, token, 'organiser');
 		const { elections } = getElectionsState(context);
 		if (baseRevision > 0 || elections.has(electionId)) {
+			const stored = requireElection(context, token, electionId);
+			if (isDeepStrictEqual(stored.draft, draft)) {
+				return toSavedDraft(stored);
+			}
 			requireDraft(context, token, electionId, baseRevision);
 		}
 		const election: StoredElection = {

@@ -32,6 +32,12 @@ export interface LocalProblem extends Pick<RequestError, 'code' | 'params'> {
 /** What happened on the server while this phone held unsynced edits. */
 export type ConflictKind = 'changed' | 'published' | 'deleted';
 
+/** A save whose reply has not arrived, so the server may or may not have applied it. */
+export interface PendingSave {
+	document: DraftDocument;
+	editCount: number;
+}
+
 export interface LocalDraft {
 	id: string;
 	document: DraftDocument;
@@ -39,6 +45,7 @@ export interface LocalDraft {
 	baseRevision: number;
 	/** Edits that the server has not acknowledged. */
 	unsyncedEditCount: number;
+	pendingSave: PendingSave | null;
 	editedAt: string;
 	problems: LocalProblem[];
 	conflict: ConflictKind | null;
@@ -69,6 +76,7 @@ export function createLocalDraft(
 		document,
 		baseRevision: 0,
 		unsyncedEditCount: 0,
+		pendingSave: null,
 		editedAt,
 		problems: [],
 		conflict: null,
@@ -101,6 +109,7 @@ export const draftsSlice = createSlice({
 			if (local) {
 				local.baseRevision = payload.revision;
 				local.unsyncedEditCount -= payload.sentEditCount;
+				local.pendingSave = null;
 				local.conflict = null;
 				local.syncError = null;
 			}

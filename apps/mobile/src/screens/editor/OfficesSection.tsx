@@ -110,5 +110,5 @@ export function OfficesSection({ editor }: { editor: DraftEditor }): ReactElemen
 
 const styles = StyleSheet.create({
 	avatar: { borderWidth: 2, borderRadius: AVATAR_SIZE },
-	overlapping: { marginStart: -10 },
+	overlapping: { marginStart: -6 },
 });

@@ -48,7 +48,7 @@ export function PublishFooter({ draft }: { draft: LocalDraft }): ReactElement {
 		// The sync may have added a problem for a refused photo.
 		const problems = [...(local?.problems ?? []), ...data.problems];
 		dispatch(updateDraft(electionId, { problems }));
-		if (problems.length === 0) {
+		if (problems.length === 0 && navigation.isFocused()) {
 			navigation.navigate('PublishElection', { electionId, revision: data.revision });
 		}
 	};

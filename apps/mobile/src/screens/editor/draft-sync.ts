@@ -9,15 +9,17 @@ import {
 import type { AppThunk } from '../../store';
 import {
 	type ConflictKind,
+	type DraftDocument,
 	draftReceived,
 	draftSynced,
 	draftUpdated,
 	type LocalCandidate,
 	type LocalProblem,
+	type PendingSave,
 	selectLocalDraft,
 	selectLocalDrafts,
 } from '../../store/drafts-slice';
-import { listCandidates } from './draft-document';
+import { listCandidates, listPhotoNames } from './draft-document';
 import { editDraft, getDraftKey, removeLocalDraft, updateDraft } from './draft-edits';
 
 const CONFLICT_KINDS: Partial<Record<RequestError['code'], ConflictKind>> = {
@@ -30,6 +32,11 @@ const PHOTO_REFUSALS: RequestError['code'][] = [
 	'image_too_large',
 	'body_too_large',
 ];
+const UNKNOWN_OUTCOMES: RequestError['code'][] = [
+	'network_error',
+	'unexpected_error',
+	'service_unavailable',
+];
 
 const lastRequestByDraftId = new Map<string, Promise<unknown>>();
 
@@ -41,10 +48,7 @@ function enqueueRequest(id: string, sendRequest: () => Promise<void>): Promise<v
 }
 
 /** Replaces a local photo by its hash. A refused photo is dropped and reported as a problem. */
-function uploadPhoto(
-	id: string,
-	{ id: subjectId, photoName }: LocalCandidate & { photoName: string },
-): AppThunk {
+function uploadPhoto(id: string, photoName: string): AppThunk {
 	return async (dispatch, getState, { services }) => {
 		const body = new FormData();
 		await services.files.appendToFormData(body, 'file', services.photos.getPhoto(photoName));
@@ -55,25 +59,40 @@ function uploadPhoto(
 		if (!data && !refusal) {
 			throw error as Error;
 		}
-		dispatch(
-			editDraft(id, (document) => {
-				const candidate = listCandidates(document).find((item) => item.photoName === photoName);
-				if (candidate) {
-					candidate.photoHash = data?.photoHash ?? candidate.photoHash;
-					delete candidate.photoName;
-				}
-			}),
-		);
+		const findCandidate = (document: DraftDocument): LocalCandidate | undefined =>
+			listCandidates(document).find((candidate) => candidate.photoName === photoName);
 		const local = selectLocalDraft(getState(), id);
-		if (refusal && local) {
-			const problem: LocalProblem = {
-				subjectId,
-				field: 'photo',
-				code: refusal.code,
-				params: refusal.params,
-			};
+		const candidate = local && findCandidate(local.document);
+		if (!local || !candidate) {
+			return;
+		}
+		const changes = { photoName: undefined, photoHash: data?.photoHash ?? candidate.photoHash };
+		dispatch(editDraft(id, (document) => Object.assign(findCandidate(document) ?? {}, changes)));
+		if (refusal) {
+			const problem: LocalProblem = { ...refusal, subjectId: candidate.id, field: 'photo' };
 			dispatch(updateDraft(id, { problems: [...local.problems, problem] }));
 		}
+	};
+}
+
+function sendSave(id: string, baseRevision: number, pendingSave: PendingSave): AppThunk {
+	return async (dispatch, getState) => {
+		const key = getDraftKey(getState(), id);
+		dispatch(draftUpdated({ ...key, changes: { pendingSave } }));
+		const draftUpdate = { baseRevision, draft: pendingSave.document };
+		const { data, error } = await dispatch(
+			api.endpoints.saveDraft.initiate({ electionId: id, draftUpdate }, { track: false }),
+		);
+		if (data) {
+			dispatch(
+				draftSynced({ ...key, revision: data.revision, sentEditCount: pendingSave.editCount }),
+			);
+			return;
+		}
+		if (!UNKNOWN_OUTCOMES.some((code) => hasErrorCode(error, code))) {
+			dispatch(draftUpdated({ ...key, changes: { pendingSave: null } }));
+		}
+		throw error as Error;
 	};
 }
 
@@ -84,17 +103,17 @@ function sendDraft(id: string): AppThunk {
 		if (!local || (local.unsyncedEditCount === 0 && local.baseRevision > 0)) {
 			return;
 		}
-		const candidate = listCandidates(local.document).find(({ photoName }) => photoName);
-		if (candidate?.photoName) {
-			await dispatch(uploadPhoto(id, { ...candidate, photoName: candidate.photoName }));
-			return dispatch(sendDraft(id));
+		const { baseRevision, document, pendingSave, unsyncedEditCount } = local;
+		const [photoName] = listPhotoNames(document);
+		if (pendingSave) {
+			// The server accepts a repeated save. Sending later edits first would conflict with it.
+			await dispatch(sendSave(id, baseRevision, pendingSave));
+		} else if (photoName) {
+			await dispatch(uploadPhoto(id, photoName));
+		} else {
+			return dispatch(sendSave(id, baseRevision, { document, editCount: unsyncedEditCount }));
 		}
-		const key = getDraftKey(getState(), id);
-		const draftUpdate = { baseRevision: local.baseRevision, draft: local.document };
-		const { revision } = await dispatch(
-			api.endpoints.saveDraft.initiate({ electionId: id, draftUpdate }, { track: false }),
-		).unwrap();
-		dispatch(draftSynced({ ...key, revision, sentEditCount: local.unsyncedEditCount }));
+		return dispatch(sendDraft(id));
 	};
 }
 

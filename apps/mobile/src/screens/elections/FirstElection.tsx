@@ -14,7 +14,7 @@ const STEPS = ['ballot', 'voters', 'result'] as const;
 export function FirstElection({ onCreate }: { onCreate: () => void }): ReactElement {
 	const { t } = useTranslation('console');
 	return (
-		<Stack gap="none">
+		<Stack gap="sm">
 			<EmptyState
 				illustration={<BallotBoxIllustration />}
 				title={t('empty.title')}

@@ -44,13 +44,13 @@ function QuorumProgress({
 	}
 	return (
 		<Stack gap="sm">
-			<Note icon="scale-balanced" tone={isFinal ? 'error' : 'warning'}>
+			<Note icon="scale-balanced" tone={isFinal ? 'error' : 'neutral'}>
 				{t(isFinal ? 'quorum.missed' : 'quorum.remaining', {
 					count: requiredCount - ballotCount,
 					required: requiredCount,
 				})}
 			</Note>
-			<ProgressBar value={ballotCount} total={requiredCount} tone="warning" />
+			<ProgressBar value={ballotCount} total={requiredCount} />
 		</Stack>
 	);
 }

@@ -13,11 +13,12 @@ export function buildTimelineSteps(
 	{ formatDate }: Formatter,
 	election: Published<ElectionOverview>,
 ): TimelineStep[] {
-	const { state, timeZone, cancelledAt, boardThreshold } = election;
+	const { state, timeZone, opensAt, publishedAt, cancelledAt, boardThreshold } = election;
 	const times: Record<Stage, string | null> = {
 		draft: election.createdAt,
-		published: election.publishedAt,
-		open: election.opensAt,
+		published: publishedAt,
+		// An opening time in the past took effect at Publish.
+		open: Date.parse(opensAt) < Date.parse(publishedAt ?? opensAt) ? publishedAt : opensAt,
 		closed: election.closesAt,
 		tallied: election.talliedAt,
 		certified: election.certifiedAt,

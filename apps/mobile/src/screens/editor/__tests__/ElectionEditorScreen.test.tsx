@@ -1,0 +1,102 @@
+import { buildOffice } from '@tallyseal/dev/scenarios/elections';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { openDraft, pressButton } from './open-draft';
+
+const TWO_OFFICES = [
+	buildOffice('Chair', 2, ['Ann Lee']),
+	buildOffice('Treasurer', 1, ['Bob Ray']),
+];
+
+test('a problem that Publish marked goes away when its office is edited', async () => {
+	await openDraft({ offices: TWO_OFFICES });
+	await pressButton('Publish');
+
+	await pressButton(/Office needs at least 2 candidates/);
+	await pressButton('Decrease: Seats');
+
+	expect(screen.queryByText('Office needs at least 2 candidates')).toBeNull();
+});
+
+test('Publish sends the latest edits and ends on the overview', async () => {
+	const { account, id } = await openDraft();
+	fireEvent.changeText(screen.getByLabelText('Title'), 'Renamed');
+
+	await pressButton('Publish');
+	await screen.findByText(/^Open for/);
+	await pressButton('Publish and seal');
+
+	await screen.findByText('Open for voting');
+	expect(await account.client.getDraft({ electionId: id })).toMatchObject({
+		state: 'open',
+		draft: { title: 'Renamed' },
+	});
+});
+
+test('Publish needs a connection', async () => {
+	const { services } = await openDraft();
+
+	act(() => services.connectivity.setOnline(false));
+
+	expect(screen.getByRole('button', { name: 'Reconnect to publish' })).toBeDisabled();
+});
+
+test('offices can be reordered', async () => {
+	const { getLocalDraft } = await openDraft({ offices: TWO_OFFICES });
+
+	await pressButton('Change order');
+	await pressButton('Move up: Treasurer');
+
+	expect(getLocalDraft()?.document.offices.map(({ title }) => title)).toEqual([
+		'Treasurer',
+		'Chair',
+	]);
+});
+
+test('an office that is left blank is dropped', async () => {
+	const { getLocalDraft } = await openDraft();
+
+	await pressButton('Add office');
+	await pressButton('Done');
+
+	expect(getLocalDraft()?.document.offices).toHaveLength(1);
+});
+
+test('removing an office asks first', async () => {
+	const { getLocalDraft } = await openDraft();
+	await pressButton(/^Chair/);
+
+	await pressButton('Remove office');
+	expect(getLocalDraft()?.document.offices).toHaveLength(1);
+	await pressButton('Remove');
+
+	await waitFor(() => expect(getLocalDraft()?.document.offices).toEqual([]));
+});
+
+test('control characters in pasted text are dropped and emoji are kept', async () => {
+	const { getLocalDraft } = await openDraft();
+
+	fireEvent.changeText(screen.getByLabelText('Title'), 'Vote\u000b 🗳\ud83d');
+
+	expect(getLocalDraft()?.document.title).toBe('Vote 🗳');
+});
+
+test('a denied camera points to the photo library', async () => {
+	const { services } = await openDraft();
+	services.photos.pickPhoto.mockResolvedValue({ status: 'denied' });
+	await pressButton(/^Chair/);
+	await pressButton(/Ann Lee/);
+
+	await pressButton('Take photo');
+
+	expect(await screen.findByText(/You can choose a photo instead/)).toBeOnTheScreen();
+});
+
+test('deleting a draft removes it from the server and the Console', async () => {
+	const { account } = await openDraft();
+
+	await pressButton('Delete draft');
+	await pressButton('Delete');
+
+	expect(await screen.findByText('Create your first election')).toBeOnTheScreen();
+	expect((await account.client.listElections({})).items).toEqual([]);
+});

@@ -1,0 +1,61 @@
+import type { ElectionOverview } from '@tallyseal/api';
+import { createElection } from '@tallyseal/dev/scenarios/elections';
+import { screen } from '@testing-library/react-native';
+import { createTestDevice, navigateTo, renderApp } from '../../../testing';
+import { signInTestDevice } from '../../account/__tests__/sign-in-test-device';
+
+/** Opens the overview of an election, with `overrides` in the server's reply. */
+async function openOverview(overrides: Partial<ElectionOverview>) {
+	const device = await createTestDevice();
+	const { client } = await signInTestDevice(device);
+	const { id: electionId } = await createElection(client);
+	const overview = await client.getElectionOverview({ electionId });
+	device.standIn.routes.getElectionOverview = () => ({ ...overview, ...overrides });
+	await renderApp(device.services);
+	navigateTo('ElectionOverview', { electionId });
+	await screen.findByText('Drafted');
+}
+
+test('the countdown follows the server’s clock, not the phone’s', async () => {
+	await openOverview({ serverTime: '2090-01-01T00:00:00Z', closesAt: '2090-01-03T10:19:50Z' });
+
+	for (const figure of ['02', '10', '19']) {
+		expect(screen.getByText(figure)).toBeOnTheScreen();
+	}
+});
+
+test.each([
+	{ state: 'open', ballotCount: 30, expected: 'Quorum of 30 reached' },
+	{ state: 'open', ballotCount: 29, expected: '1 more ballot needed for the quorum of 30' },
+	{ state: 'certified', ballotCount: 28, expected: 'Quorum of 30 missed by 2 ballots' },
+] as const)(
+	'$ballotCount ballots in the state $state show "$expected"',
+	async ({ expected, ...overrides }) => {
+		await openOverview({ ...overrides, voterCount: 100, requiredBallotCount: 30 });
+
+		expect(screen.getByText(expected)).toBeOnTheScreen();
+	},
+);
+
+test('rows show what waits for the organiser', async () => {
+	await openOverview({
+		allowWriteIns: true,
+		pendingRegistrationCount: 3,
+		pendingWriteInCount: 1,
+		undeliveredCount: 2,
+	});
+
+	for (const name of [
+		/Registrations.*3 waiting/,
+		/Write-ins.*1 waiting/,
+		/Deliveries.*2 bounced/,
+	]) {
+		expect(screen.getByRole('button', { name })).toBeOnTheScreen();
+	}
+});
+
+test('the registration link is not offered while registration is off', async () => {
+	await openOverview({ allowSelfRegistration: false });
+
+	expect(screen.queryByText('Share registration link')).toBeNull();
+});
