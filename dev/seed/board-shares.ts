@@ -1,7 +1,8 @@
 import { scryptAsync } from '@noble/hashes/scrypt.js';
+import { createPassphraseKey, sealSecrets } from '@tallyseal/protocol';
 import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { KeyStore } from '../../apps/mobile/src/screens/board/key/key-store';
+import type { StoredKeys } from '../../apps/mobile/src/screens/board/key/key-store';
 import type { ShareHolder } from '../scenarios/board';
 import { ROOT_DIRECTORY } from '../stack/paths';
 
@@ -10,21 +11,17 @@ export const SEEDED_PASSPHRASE = 'riverside board passphrase';
 /** The preview's keychain falls back to these files: see dev/preview/seeded-keys.ts. */
 const KEYCHAIN_DIRECTORY = path.join(ROOT_DIRECTORY, 'dev/.state/keychain');
 
-/** Returns the keychain entries, by name, that a phone holds after its member's setup. */
+/** Returns the keychain entries, by name, that the app's `KeyStore` holds after a member's setup. */
 export async function buildKeychainEntries(
-	{ keyShare, attempt }: ShareHolder,
+	{ keyShare: { share, state }, attempt }: ShareHolder,
 	passphrase: string,
 ): Promise<Record<string, string>> {
-	const entries: Record<string, string> = {};
-	const keychain = {
-		getSecret: (name: string) => Promise.resolve(entries[name] ?? null),
-		setSecret: (name: string, value: string) => Promise.resolve(void (entries[name] = value)),
+	const sealed = sealSecrets(await createPassphraseKey(passphrase, scryptAsync), share);
+	const keys: StoredKeys = {
+		keysByAttempt: { [attempt]: { kind: 'share', sealed, state, isConfirmed: true } },
+		lockout: { failureCount: 0, failedAt: 0 },
 	};
-	const keyDerivation = { deriveKey: scryptAsync };
-	const keyStore = new KeyStore({ keychain, keyDerivation }, keyShare.state);
-	const passphraseKey = await keyStore.deriveNewKey(passphrase);
-	await keyStore.saveShare(attempt, passphraseKey, keyShare, { isConfirmed: true });
-	return entries;
+	return { [`board-keys:${state.accountId}:${state.electionId}`]: JSON.stringify(keys) };
 }
 
 /** Makes the shares of `holders` usable in the preview, under `SEEDED_PASSPHRASE`. */

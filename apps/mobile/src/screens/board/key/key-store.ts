@@ -65,7 +65,7 @@ export class KeyStore {
 
 	constructor(
 		private readonly services: {
-			keychain: Omit<Keychain, 'deleteSecret'>;
+			keychain: Keychain;
 			keyDerivation: KeyDerivation;
 		},
 		{ accountId, electionId }: KeyOwner,
