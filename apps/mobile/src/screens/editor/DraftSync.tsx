@@ -16,12 +16,24 @@ function OrganiserDraftSync(): null {
 	const unsyncedEditCount = useAppSelector((state) =>
 		selectLocalDrafts(state).reduce((count, draft) => count + draft.unsyncedEditCount, 0),
 	);
+	const hasNewDraft = useAppSelector((state) =>
+		selectLocalDrafts(state).some(
+			(draft) => draft.baseRevision === 0 && draft.unsyncedEditCount > 0,
+		),
+	);
 	const { items: summaries, firstPage } = usePagedQuery(api.endpoints.listElections, {});
 	const hasSummaries = firstPage !== undefined;
 
 	useEffect(() => {
 		void dispatch(syncEditedDrafts());
 	}, [dispatch, isOnline, isInForeground]);
+
+	// Without the delay, because the editor's board section needs the draft to exist on the server.
+	useEffect(() => {
+		if (hasNewDraft) {
+			void dispatch(syncEditedDrafts());
+		}
+	}, [dispatch, hasNewDraft]);
 
 	useEffect(() => {
 		if (unsyncedEditCount > 0) {

@@ -3,6 +3,7 @@ import { hasErrorCode, useGetDraftQuery } from '@tallyseal/api';
 import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
+	Banner,
 	Button,
 	EmptyState,
 	ListRow,
@@ -19,6 +20,7 @@ import { useRootNavigation } from '../../navigation/use-root-navigation';
 import { useAppDispatch, useAppSelector } from '../../store';
 import { draftReceived } from '../../store/drafts-slice';
 import { selectAccount } from '../../store/session-slice';
+import { BoardSection } from '../board';
 import { isUntouched, removeLocalDraft } from './draft-edits';
 import { deleteDraft, syncEditedDrafts } from './draft-sync';
 import { DraftScreen, RemovedItemScreen } from './DraftScreen';
@@ -80,6 +82,7 @@ function ElectionForm({ editor }: { editor: DraftEditor }): ReactElement {
 	const getErrorMessage = useErrorMessage();
 	const { previewBallot, duplicateElection } = useDraftActions();
 	const { id, document } = editor;
+	const boardError = editor.getFieldError(id, 'board');
 	useOnLeave(() => void dispatch(isUntouched(editor) ? removeLocalDraft(id) : syncEditedDrafts()));
 
 	const confirmDeletion = async (): Promise<void> => {
@@ -102,6 +105,8 @@ function ElectionForm({ editor }: { editor: DraftEditor }): ReactElement {
 			<ScheduleCard editor={editor} />
 			<OfficesSection editor={editor} />
 			<OptionsSection editor={editor} />
+			<BoardSection electionId={id} disabled={editor.baseRevision === 0} />
+			{boardError && <Banner tone="error" message={boardError} />}
 			<VotersSection editor={editor} />
 			{document.offices.length > 0 && (
 				<RowGroup>

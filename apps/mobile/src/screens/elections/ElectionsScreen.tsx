@@ -9,6 +9,7 @@ import { useAppDispatch, useAppSelector } from '../../store';
 import { selectLocalDrafts } from '../../store/drafts-slice';
 import { ConsoleScreen } from '../account/ConsoleScreen';
 import { OfferBanner } from '../billing/OfferBanner';
+import { BoardTaskBanner } from '../board';
 import { startDraft } from '../editor/draft-edits';
 import { listConsoleItems } from './console-items';
 import { DraftCard, ElectionCard } from './ElectionCard';
@@ -65,7 +66,14 @@ export function ElectionsScreen(): ReactElement {
 			<PagedList
 				query={{ ...query, items, error: isOnline || items.length === 0 ? query.error : undefined }}
 				appearance="cards"
-				header={isOrganiser && <OfferBanner />}
+				header={
+					isOrganiser && (
+						<>
+							<OfferBanner />
+							<BoardTaskBanner />
+						</>
+					)
+				}
 				getKey={({ id, state }) => `${state}:${id}`}
 				getSectionTitle={({ state }) => t(`states.${state}`)}
 				renderItem={(item) =>

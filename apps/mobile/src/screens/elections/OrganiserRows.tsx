@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge, ListRow, RowGroup } from '../../components';
 import { useRootNavigation } from '../../navigation/use-root-navigation';
+import { BoardRow } from '../board';
 
 /** The organiser's day-to-day tasks, each with the count that waits for them. */
 export function OrganiserRows({ election }: { election: ElectionOverview }): ReactElement {
@@ -21,6 +22,7 @@ export function OrganiserRows({ election }: { election: ElectionOverview }): Rea
 					onPress={() => navigation.navigate('Certificates', { electionId })}
 				/>
 			)}
+			{election.boardSize !== null && <BoardRow electionId={electionId} />}
 			<ListRow
 				icon="user-check"
 				title={t('rows.registrations')}
