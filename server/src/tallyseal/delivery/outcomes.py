@@ -2,7 +2,7 @@
 
 from datetime import timedelta
 
-from sqlalchemy import func, text, update
+from sqlalchemy import Interval, bindparam, func, text, update
 from sqlalchemy.orm import Session
 
 from tallyseal.core.settings import get_settings
@@ -13,6 +13,13 @@ from tallyseal.notices.models import Notice, NoticeStatus
 MAX_ATTEMPT_COUNT = 9
 BACKOFF_FACTOR = 3
 
+# Built once, since it runs for every mail. Its other columns come from the parameters.
+RECORD_ATTEMPT = (
+    update(Notice)
+    .where(Notice.id == bindparam("notice_id"), Notice.status == NoticeStatus.QUEUED)
+    .values(next_attempt_at=func.clock_timestamp() + bindparam("retry_delay", type_=Interval))
+)
+
 
 def record_outcome(session: Session, notice: Notice, outcome: Outcome) -> NoticeStatus:
     """Apply `outcome` and return the new status. A report or cancellation that came first wins."""
@@ -20,16 +27,15 @@ def record_outcome(session: Session, notice: Notice, outcome: Outcome) -> Notice
     is_exhausted = outcome.status is NoticeStatus.QUEUED and attempt_count >= MAX_ATTEMPT_COUNT
     status = NoticeStatus.FAILED if is_exhausted else outcome.status
     delay_seconds = get_settings().mail_retry_delay_seconds * BACKOFF_FACTOR**notice.attempt_count
-    session.execute(
-        update(Notice)
-        .filter_by(id=notice.id, status=NoticeStatus.QUEUED)
-        .values(
-            status=status,
-            failure_reason=outcome.failure_reason,
-            attempt_count=attempt_count,
-            next_attempt_at=func.clock_timestamp() + timedelta(seconds=delay_seconds),
-        )
-        .execution_options(synchronize_session=False)
+    session.connection().execute(
+        RECORD_ATTEMPT,
+        {
+            "notice_id": notice.id,
+            "status": status,
+            "failure_reason": outcome.failure_reason,
+            "attempt_count": attempt_count,
+            "retry_delay": timedelta(seconds=delay_seconds),
+        },
     )
     return status
 

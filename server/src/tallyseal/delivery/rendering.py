@@ -1,11 +1,12 @@
 """Renders composed content as a MIME message with a text and an HTML part."""
 
+from collections.abc import Mapping
 from dataclasses import dataclass
 from email import policy
 from email.charset import QP, Charset
 from email.header import Header
 from email.mime.multipart import MIMEMultipart
-from email.mime.text import MIMEText
+from email.mime.nonmultipart import MIMENonMultipart
 from email.utils import formataddr, formatdate, make_msgid, parseaddr
 
 from email_validator import validate_email
@@ -20,8 +21,8 @@ from tallyseal.notices.models import Notice
 
 PRODUCT_NAME = "Tallyseal"
 
-# Unlike the default policy, compat32 never decodes encoded words inside a header value, which
-# would turn an organisation named "=?utf-8?q?=0D=0A...?=" into a line break.
+# Quoted-printable text never contains "=_", so no body can end a part early.
+BOUNDARY = "=_alternative"
 SMTP_POLICY = policy.compat32.clone(linesep="\r\n", mangle_from_=False)
 BODY_CHARSET = Charset("utf-8")
 BODY_CHARSET.body_encoding = QP
@@ -42,34 +43,39 @@ class Sender:
 
 
 def build_envelope(notice: Notice, content: MailContent, sender: Sender) -> Envelope:
-    _, from_address = parseaddr(get_settings().mail_from)
     recipient = encode_address(notice.recipient)
-
-    message = MIMEMultipart("alternative")
-    message["Subject"] = Header(
-        collapse_whitespace(content.subject), "utf-8", header_name="Subject"
-    )  # type: ignore[assignment]
-    message["From"] = formataddr((collapse_whitespace(sender.name), from_address))
-    message["Date"] = formatdate(usegmt=True)
-    message["Message-ID"] = make_msgid(domain=from_address.rpartition("@")[2])
-    message["Auto-Submitted"] = "auto-generated"
-    message["Content-Language"] = notice.locale.value
-    for subtype, body in render_bodies(notice, content, sender).items():
-        part = MIMEText("", subtype, "utf-8")
-        del part["Content-Transfer-Encoding"]
-        part.set_payload(body, BODY_CHARSET)
-        message.attach(part)
-
-    # Written apart from the other headers: an address is UTF-8 (RFC 6532), never an encoded word.
-    address_headers = f"To: {recipient}\r\n"
+    _, from_address = parseaddr(get_settings().mail_from)
+    subject = Header(collapse_whitespace(content.subject), "utf-8", header_name="Subject")
+    # Encoded here, not by `EmailMessage`: that decodes encoded words inside a value, and so would
+    # turn an organisation named "=?utf-8?q?=0D=0A...?=" into a line break.
+    headers = {
+        "From": formataddr((collapse_whitespace(sender.name), from_address)),
+        "To": recipient,
+        "Subject": subject.encode(linesep="\r\n"),
+        "Date": formatdate(usegmt=True),
+        "Message-ID": make_msgid(domain=from_address.rpartition("@")[2]),
+        "Auto-Submitted": "auto-generated",
+        "Content-Language": notice.locale.value,
+    }
     if sender.reply_to and (reply_to := encode_address(sender.reply_to)).isascii():
-        address_headers += f"Reply-To: {reply_to}\r\n"
+        headers["Reply-To"] = reply_to
+    header_lines = "".join(f"{name}: {value}\r\n" for name, value in headers.items())
     return Envelope(
         notice_id=notice.id,
         return_address=build_return_address(notice.id),
         recipient=recipient,
-        content=address_headers.encode() + message.as_bytes(policy=SMTP_POLICY),
+        content=header_lines.encode() + encode_bodies(render_bodies(notice, content, sender)),
     )
+
+
+def encode_bodies(bodies: Mapping[str, str]) -> bytes:
+    """Return the MIME headers and the body of a multipart/alternative message."""
+    message = MIMEMultipart("alternative", BOUNDARY)
+    for subtype, body in bodies.items():
+        part = MIMENonMultipart("text", subtype, charset="utf-8")
+        part.set_payload(body, BODY_CHARSET)
+        message.attach(part)
+    return message.as_bytes(policy=SMTP_POLICY)
 
 
 def render_bodies(notice: Notice, content: MailContent, sender: Sender) -> dict[str, str]:

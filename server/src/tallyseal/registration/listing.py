@@ -1,15 +1,16 @@
 """The organiser's view of a roll. It never shows who has voted."""
 
+from typing import Any
+
 from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
-from tallyseal.access.dependencies import Actor
 from tallyseal.core.links import build_registration_url
 from tallyseal.core.paging import Page, PageRequest, build_search_condition, fetch_page
 from tallyseal.elections.models import Election
 from tallyseal.registration.match_hints import find_match_hints
 from tallyseal.registration.models import Registrant, RegistrantStatus
-from tallyseal.registration.schemas import LabelledAnswer, RegistrantItem, RollSummary
+from tallyseal.registration.schemas import LabelledAnswer, MatchHint, RegistrantItem, RollSummary
 
 
 def build_roll_summary(session: Session, election: Election) -> RollSummary:
@@ -34,7 +35,6 @@ def build_roll_summary(session: Session, election: Election) -> RollSummary:
 
 def fetch_registrant_page(
     session: Session,
-    actor: Actor,
     election: Election,
     status: RegistrantStatus,
     search: str,
@@ -47,21 +47,18 @@ def fetch_registrant_page(
             search, Registrant.name, Registrant.email, Registrant.membership_key
         ),
     )
-    page = fetch_page(
-        session,
-        statement,
-        paging,
-        order_by=[Registrant.position],
-        build_item=lambda row: build_registrant_item(election, row[0]),
+    page: Page[Any] = fetch_page(
+        session, statement, paging, order_by=[Registrant.position], build_item=lambda row: row[0]
     )
-    if status is not RegistrantStatus.APPROVED:
-        hints = find_match_hints(session, actor.organisation_id, [item.id for item in page.items])
-        for item in page.items:
-            item.hints = hints[item.id]
-    return page
+    is_decided = status is RegistrantStatus.APPROVED
+    hints = [[] for _ in page.items] if is_decided else find_match_hints(session, page.items)
+    items = [build_registrant_item(election, *pair) for pair in zip(page.items, hints, strict=True)]
+    return Page(items=items, next_cursor=page.next_cursor)
 
 
-def build_registrant_item(election: Election, registrant: Registrant) -> RegistrantItem:
+def build_registrant_item(
+    election: Election, registrant: Registrant, hints: list[MatchHint]
+) -> RegistrantItem:
     return RegistrantItem(
         id=registrant.id,
         name=registrant.name,
@@ -72,5 +69,5 @@ def build_registrant_item(election: Election, registrant: Registrant) -> Registr
             for field in election.registration_fields
             if (answer := registrant.answers.get(str(field.id)))
         ],
-        hints=[],
+        hints=hints,
     )

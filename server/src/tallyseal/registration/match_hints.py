@@ -1,68 +1,87 @@
 """Compares registrants with the directory and with each other, for the reviewer."""
 
-from collections.abc import Sequence
+from collections.abc import Collection, Sequence
 from typing import Any
 from uuid import UUID
 
 from sqlalchemy import Row, exists, func, select
-from sqlalchemy.orm import Session, aliased
+from sqlalchemy.orm import InstrumentedAttribute, Session
 
 from tallyseal.directory.models import Member
 from tallyseal.registration.models import Registrant, RegistrantStatus
 from tallyseal.registration.schemas import MatchHint, MatchKind
 
+AnyRow = Row[*tuple[Any, ...]]
 
-def find_match_hints(
-    session: Session, organisation_id: UUID, registrant_ids: Sequence[UUID]
-) -> dict[UUID, list[MatchHint]]:
-    by_address, by_number = aliased(Member), aliased(Member)
-    other = aliased(Registrant)
-    others = select(other.name).where(
-        other.election_id == Registrant.election_id,
-        other.id != Registrant.id,
-        other.status.in_([RegistrantStatus.PENDING, RegistrantStatus.APPROVED]),
+
+def find_match_hints(session: Session, registrants: Sequence[Registrant]) -> list[list[MatchHint]]:
+    """Return the hints of each of `registrants`, who share an election, in five queries."""
+    if not registrants:
+        return []
+    organisation_id, election_id = registrants[0].organisation_id, registrants[0].election_id
+    emails = {registrant.email for registrant in registrants}
+    keys = {registrant.membership_key for registrant in registrants} - {None}
+
+    member_key = func.lower(Member.membership_no).label("key")
+    members = select(Member.id, Member.name, Member.email, member_key).where(
+        Member.organisation_id == organisation_id
     )
-    with_same_number = others.where(other.membership_key == Registrant.membership_key)
-    with_same_member = others.where(other.member_id == by_address.id)
-    rows = session.execute(
-        select(
-            Registrant.id,
-            by_address.name.label("address_member_name"),
-            by_number.name.label("number_member_name"),
-            (by_address.id == by_number.id).label("is_same_member"),
-            with_same_number.limit(1).scalar_subquery().label("number_registrant_name"),
-            with_same_member.limit(1).scalar_subquery().label("member_registrant_name"),
-        )
-        .select_from(Registrant)
-        .outerjoin(
-            by_address,
-            (by_address.organisation_id == organisation_id)
-            & (by_address.email == Registrant.email),
-        )
-        .outerjoin(
-            by_number,
-            (by_number.organisation_id == organisation_id)
-            & (func.lower(by_number.membership_no) == Registrant.membership_key),
-        )
-        .where(Registrant.id.in_(registrant_ids))
-    ).all()
-    has_members = session.scalar(select(exists().where(Member.organisation_id == organisation_id)))
-    return {row.id: build_hints(row, has_members=bool(has_members)) for row in rows}
-
-
-def build_hints(row: Row[*tuple[Any, ...]], *, has_members: bool) -> list[MatchHint]:
-    number_kind = (
-        MatchKind.NUMBER_MATCHES_MEMBER
-        if row.is_same_member
-        else MatchKind.NUMBER_MATCHES_OTHER_MEMBER
-    )
-    names = {
-        MatchKind.ADDRESS_MATCHES_MEMBER: row.address_member_name,
-        number_kind: row.number_member_name,
-        MatchKind.NUMBER_MATCHES_REGISTRANT: row.number_registrant_name,
-        MatchKind.MEMBER_ALREADY_ON_ROLL: row.member_registrant_name,
+    has_members = session.scalar(select(exists(members)))
+    by_address = {
+        row.email: row for row in session.execute(members.where(Member.email.in_(emails)))
     }
-    hints = [MatchHint(kind=kind, name=name) for kind, name in names.items() if name is not None]
-    if has_members and row.address_member_name is None and row.number_member_name is None:
-        hints.append(MatchHint(kind=MatchKind.NO_MEMBER_MATCHES))
-    return hints
+    by_number = {row.key: row for row in session.execute(members.where(member_key.in_(keys)))}
+    number_holders = fetch_holders(session, election_id, Registrant.membership_key, keys)
+    member_ids = {member.id for member in by_address.values()}
+    member_holders = fetch_holders(session, election_id, Registrant.member_id, member_ids)
+
+    def build_hints(registrant: Registrant) -> list[MatchHint]:
+        address_member = by_address.get(registrant.email)
+        number_member = by_number.get(registrant.membership_key)
+        number_kind = (
+            MatchKind.NUMBER_MATCHES_MEMBER
+            if number_member == address_member
+            else MatchKind.NUMBER_MATCHES_OTHER_MEMBER
+        )
+        matches = {
+            MatchKind.ADDRESS_MATCHES_MEMBER: address_member,
+            number_kind: number_member,
+            MatchKind.NUMBER_MATCHES_REGISTRANT: find_other_holder(
+                number_holders, registrant, registrant.membership_key
+            ),
+            MatchKind.MEMBER_ALREADY_ON_ROLL: find_other_holder(
+                member_holders, registrant, address_member.id if address_member else None
+            ),
+        }
+        hints = [MatchHint(kind=kind, name=row.name) for kind, row in matches.items() if row]
+        if has_members and address_member is None and number_member is None:
+            hints.append(MatchHint(kind=MatchKind.NO_MEMBER_MATCHES))
+        return hints
+
+    return [build_hints(registrant) for registrant in registrants]
+
+
+def fetch_holders(
+    session: Session,
+    election_id: UUID,
+    column: InstrumentedAttribute[Any],
+    values: Collection[object],
+) -> Sequence[AnyRow]:
+    """Return up to two pending or approved registrants for each of `values` in `column`."""
+    rank = func.row_number().over(partition_by=column, order_by=Registrant.position)
+    holders = (
+        select(Registrant.id, Registrant.name, column.label("value"), rank.label("rank"))
+        .where(
+            Registrant.election_id == election_id,
+            Registrant.status.in_([RegistrantStatus.PENDING, RegistrantStatus.APPROVED]),
+            column.in_(values),
+        )
+        .subquery()
+    )
+    return session.execute(select(holders).where(holders.c.rank <= 2)).all()
+
+
+def find_other_holder(
+    holders: Sequence[AnyRow], registrant: Registrant, value: object
+) -> AnyRow | None:
+    return next((row for row in holders if row.value == value and row.id != registrant.id), None)

@@ -38,14 +38,7 @@ def add_voters(
     election = lock_roll(session, election_id)
     is_selected = (Member.organisation_id == actor.organisation_id) & Member.id.in_(member_ids)
     selected_count = session.execute(select(func.count()).where(is_selected)).scalar_one()
-    is_eligible = (
-        is_selected
-        & ~has_registrant(election.id, Registrant.member_id == Member.id)
-        & ~has_registrant(
-            election.id,
-            IS_ON_ROLL & (Registrant.membership_key == func.lower(Member.membership_no)),
-        )
-    )
+    is_eligible = is_selected & build_eligibility_condition(election.id)
 
     added_count = approve_pending_members(session, election, is_eligible)
 
@@ -57,6 +50,13 @@ def add_voters(
     action = RegistrationAction.VOTERS_ADDED
     record_roll_change(session, actor, election, action, {"count": added_count})
     return AddedVoters(added_count=added_count, skipped_count=selected_count - added_count)
+
+
+def build_eligibility_condition(election_id: UUID) -> ColumnElement[bool]:
+    """Match members who were not added before, and whose membership number is not on the roll."""
+    has_same_number = Registrant.membership_key == func.lower(Member.membership_no)
+    was_added = has_registrant(election_id, Registrant.member_id == Member.id)
+    return ~was_added & ~has_registrant(election_id, IS_ON_ROLL & has_same_number)
 
 
 def has_registrant(election_id: UUID, condition: ColumnElement[bool]) -> ColumnElement[bool]:

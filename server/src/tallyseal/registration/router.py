@@ -77,13 +77,12 @@ def update_self_registration(
 @router.get("/elections/{election_id}/registrants")
 def list_registrants(
     session: DatabaseSession,
-    actor: Organiser,
     election: OrganiserElection,
     paging: Paging,
     status: RegistrantStatus = RegistrantStatus.PENDING,
     search: Search = "",
 ) -> Page[RegistrantItem]:
-    return listing.fetch_registrant_page(session, actor, election, status, search, paging)
+    return listing.fetch_registrant_page(session, election, status, search, paging)
 
 
 @router.post("/elections/{election_id}/registrants/approve")
