@@ -2,6 +2,7 @@ import { scryptAsync } from '@noble/hashes/scrypt.js';
 
 import type { Connectivity, KeyValueStorage, Services } from '../../apps/mobile/src/services';
 import { createScriptedPushGateway, SAMPLE_PUSH_MESSAGES } from '../fakes/push';
+import { getSeededSecret } from './seeded-keys';
 import { getCameraPermission, isPushScripted } from './settings';
 import { DateTimePicker } from './stand-ins/DateTimePicker';
 import { files } from './stand-ins/files';
@@ -36,7 +37,7 @@ export function createPreviewServices(serverUrl: string): Services {
 		serverUrl,
 		storage: createLocalStorage('storage:'),
 		keychain: {
-			getSecret: secrets.getItem,
+			getSecret: async (key) => (await secrets.getItem(key)) ?? getSeededSecret(key),
 			setSecret: secrets.setItem,
 			deleteSecret: secrets.removeItem,
 		},

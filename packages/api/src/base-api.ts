@@ -9,6 +9,19 @@ import { ANONYMOUS_ENDPOINT_NAMES } from './generated-anonymous-endpoints';
 import { type RequestError, toRequestError } from './request-error';
 
 const REQUEST_TIMEOUT_MS = 20_000;
+const BULK_REQUEST_TIMEOUT_MS = 300_000;
+
+/** These upload a large file or process up to 250,000 rows. */
+const BULK_ENDPOINT_NAMES = new Set([
+	'addVoters',
+	'approveAllRegistrants',
+	'confirmMemberImport',
+	'previewMemberImport',
+	'publishElection',
+	'rejectAllRegistrants',
+	'uploadMemberFile',
+	'uploadPhoto',
+]);
 
 /** The store supplies this as the thunk middleware's extra argument. */
 export interface ApiContext {
@@ -25,7 +38,9 @@ const sendRequest: BaseQueryFn<FetchArgs, unknown, RequestError> = async (reques
 	const token = ANONYMOUS_ENDPOINT_NAMES.includes(queryApi.endpoint) ? null : getSessionToken();
 	const result = await fetchBaseQuery({
 		baseUrl: serverUrl,
-		timeout: REQUEST_TIMEOUT_MS,
+		timeout: BULK_ENDPOINT_NAMES.has(queryApi.endpoint)
+			? BULK_REQUEST_TIMEOUT_MS
+			: REQUEST_TIMEOUT_MS,
 		prepareHeaders: (headers) => {
 			if (token !== null && !headers.has('Authorization')) {
 				headers.set('Authorization', `Bearer ${token}`);
