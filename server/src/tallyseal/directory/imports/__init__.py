@@ -1,0 +1,1 @@
+"""CSV import, in the order: decoding, table, columns, rows, matching, storage."""
