@@ -430,6 +430,75 @@ const injectedRtkApi = api.injectEndpoints({
 				method: 'DELETE',
 			}),
 		}),
+		listMembers: build.query<ListMembersApiResponse, ListMembersApiArg>({
+			query: (queryArg) => ({
+				url: `/members`,
+				params: {
+					search: queryArg.search,
+					cursor: queryArg.cursor,
+					limit: queryArg.limit,
+				},
+			}),
+			providesTags: ['ServerData'],
+		}),
+		createMember: build.mutation<CreateMemberApiResponse, CreateMemberApiArg>({
+			query: (queryArg) => ({ url: `/members`, method: 'POST', body: queryArg.memberInput }),
+		}),
+		getMember: build.query<GetMemberApiResponse, GetMemberApiArg>({
+			query: (queryArg) => ({ url: `/members/${encodeURIComponent(String(queryArg.memberId))}` }),
+			providesTags: ['ServerData'],
+		}),
+		updateMember: build.mutation<UpdateMemberApiResponse, UpdateMemberApiArg>({
+			query: (queryArg) => ({
+				url: `/members/${encodeURIComponent(String(queryArg.memberId))}`,
+				method: 'PUT',
+				body: queryArg.memberInput,
+			}),
+		}),
+		deleteMember: build.mutation<DeleteMemberApiResponse, DeleteMemberApiArg>({
+			query: (queryArg) => ({
+				url: `/members/${encodeURIComponent(String(queryArg.memberId))}`,
+				method: 'DELETE',
+			}),
+		}),
+		listCustomColumns: build.query<ListCustomColumnsApiResponse, ListCustomColumnsApiArg>({
+			query: () => ({ url: `/directory/custom-columns` }),
+			providesTags: ['ServerData'],
+		}),
+		listCustomValues: build.query<ListCustomValuesApiResponse, ListCustomValuesApiArg>({
+			query: (queryArg) => ({
+				url: `/directory/custom-values`,
+				params: {
+					label: queryArg.label,
+				},
+			}),
+			providesTags: ['ServerData'],
+		}),
+		exportMembers: build.query<ExportMembersApiResponse, ExportMembersApiArg>({
+			query: () => ({ url: `/directory/export` }),
+			providesTags: ['ServerData'],
+		}),
+		uploadMemberFile: build.mutation<UploadMemberFileApiResponse, UploadMemberFileApiArg>({
+			query: (queryArg) => ({
+				url: `/directory/imports`,
+				method: 'POST',
+				body: queryArg.bodyUploadMemberFile,
+			}),
+		}),
+		previewMemberImport: build.mutation<PreviewMemberImportApiResponse, PreviewMemberImportApiArg>({
+			query: (queryArg) => ({
+				url: `/directory/imports/${encodeURIComponent(String(queryArg.importId))}/preview`,
+				method: 'POST',
+				body: queryArg.importOptions,
+			}),
+		}),
+		confirmMemberImport: build.mutation<ConfirmMemberImportApiResponse, ConfirmMemberImportApiArg>({
+			query: (queryArg) => ({
+				url: `/directory/imports/${encodeURIComponent(String(queryArg.importId))}/confirmation`,
+				method: 'POST',
+				body: queryArg.importOptions,
+			}),
+		}),
 		getDraft: build.query<GetDraftApiResponse, GetDraftApiArg>({
 			query: (queryArg) => ({
 				url: `/elections/${encodeURIComponent(String(queryArg.electionId))}/draft`,
@@ -1053,6 +1122,51 @@ export type CancelReminderApiArg = {
 	reminderId: string;
 	electionId: string;
 };
+export type ListMembersApiResponse = /** status 200 Successful Response */ MemberPage;
+export type ListMembersApiArg = {
+	search?: string;
+	cursor?: string | null;
+	limit?: number;
+};
+export type CreateMemberApiResponse = /** status 201 Successful Response */ MemberDetails;
+export type CreateMemberApiArg = {
+	memberInput: MemberInput;
+};
+export type GetMemberApiResponse = /** status 200 Successful Response */ MemberDetails;
+export type GetMemberApiArg = {
+	memberId: string;
+};
+export type UpdateMemberApiResponse = /** status 200 Successful Response */ MemberDetails;
+export type UpdateMemberApiArg = {
+	memberId: string;
+	memberInput: MemberInput;
+};
+export type DeleteMemberApiResponse = unknown;
+export type DeleteMemberApiArg = {
+	memberId: string;
+};
+export type ListCustomColumnsApiResponse = /** status 200 Successful Response */ CustomColumns;
+export type ListCustomColumnsApiArg = void;
+export type ListCustomValuesApiResponse = /** status 200 Successful Response */ ColumnValue[];
+export type ListCustomValuesApiArg = {
+	label: string;
+};
+export type ExportMembersApiResponse = unknown;
+export type ExportMembersApiArg = void;
+export type UploadMemberFileApiResponse = /** status 201 Successful Response */ ImportPreview;
+export type UploadMemberFileApiArg = {
+	bodyUploadMemberFile: BodyUploadMemberFile;
+};
+export type PreviewMemberImportApiResponse = /** status 200 Successful Response */ ImportPreview;
+export type PreviewMemberImportApiArg = {
+	importId: string;
+	importOptions: ImportOptions;
+};
+export type ConfirmMemberImportApiResponse = /** status 200 Successful Response */ ImportCounts;
+export type ConfirmMemberImportApiArg = {
+	importId: string;
+	importOptions: ImportOptions;
+};
 export type GetDraftApiResponse = /** status 200 Successful Response */ SavedDraft;
 export type GetDraftApiArg = {
 	electionId: string;
@@ -1307,7 +1421,9 @@ export type ErrorCode =
 	| 'close_not_after_open'
 	| 'close_time_missing'
 	| 'close_time_passed'
+	| 'custom_label_repeated'
 	| 'deletion_plan_changed'
+	| 'directory_full'
 	| 'draft_conflict'
 	| 'duplicate_ballot'
 	| 'election_cancelled'
@@ -1322,9 +1438,21 @@ export type ErrorCode =
 	| 'field_choices_invalid'
 	| 'field_label_missing'
 	| 'field_pattern_invalid'
+	| 'file_empty'
+	| 'file_has_no_addresses'
+	| 'file_has_too_many_columns'
+	| 'file_has_too_many_rows'
+	| 'file_has_unclosed_quote'
+	| 'file_is_image'
+	| 'file_is_pdf'
+	| 'file_is_workbook'
+	| 'file_not_csv'
+	| 'file_row_too_long'
 	| 'forbidden'
 	| 'holds_key_share'
 	| 'image_too_large'
+	| 'import_expired'
+	| 'import_needs_email_column'
 	| 'invalid_ballot'
 	| 'invalid_board_package'
 	| 'invalid_characters'
@@ -1337,6 +1465,9 @@ export type ErrorCode =
 	| 'invalid_value'
 	| 'invitation_not_pending'
 	| 'link_invalid'
+	| 'member_email_in_use'
+	| 'member_selection_changed'
+	| 'membership_number_in_use'
 	| 'method_not_allowed'
 	| 'motion_rule_invalid'
 	| 'motion_text_missing'
@@ -1387,6 +1518,7 @@ export type ErrorCode =
 	| 'too_large'
 	| 'too_long'
 	| 'too_many'
+	| 'too_many_custom_columns'
 	| 'too_many_options'
 	| 'too_short'
 	| 'too_small'
@@ -1863,6 +1995,115 @@ export type ReminderRequest = {
 	message: string;
 	/** In the election's time zone; null sends now */
 	localSendAt?: string | null;
+};
+export type MemberSummary = {
+	id: string;
+	name: string;
+	email: string;
+	membershipNo: string | null;
+};
+export type MemberPage = {
+	items: MemberSummary[];
+	nextCursor: string | null;
+	/** All members, whatever the search. */
+	memberCount: number;
+};
+export type MemberDetails = {
+	id: string;
+	name: string;
+	email: string;
+	membershipNo: string | null;
+	locale: Locale | null;
+	customData: {
+		[key: string]: string;
+	};
+};
+export type CustomField = {
+	label: string;
+	value: string;
+};
+export type MemberInput = {
+	name: string;
+	email: string;
+	membershipNo?: string;
+	locale?: Locale | null;
+	customFields?: CustomField[];
+};
+export type CustomColumns = {
+	labels: string[];
+};
+export type ColumnValue = {
+	value: string;
+	memberCount: number;
+};
+export type TextEncoding =
+	| 'utf-8'
+	| 'utf-16le'
+	| 'utf-16be'
+	| 'windows-1252'
+	| 'windows-1250'
+	| 'iso-8859-2'
+	| 'macintosh'
+	| 'ibm850';
+export type ColumnRole =
+	| 'name'
+	| 'first_name'
+	| 'name_prefix'
+	| 'last_name'
+	| 'email'
+	| 'membership_number'
+	| 'locale'
+	| 'custom'
+	| 'ignored';
+export type ImportColumn = {
+	label: string;
+	role: ColumnRole;
+	example: string;
+};
+export type ImportCounts = {
+	addedCount: number;
+	updatedCount: number;
+	skippedCount: number;
+};
+export type SampleMember = {
+	rowNumber: number;
+	name: string;
+	email: string;
+	membershipNo: string | null;
+};
+export type SkipReason =
+	| 'missing_email'
+	| 'invalid_email'
+	| 'invalid_characters'
+	| 'value_too_long'
+	| 'too_many_cells'
+	| 'repeated_email'
+	| 'repeated_number'
+	| 'email_of_other_member';
+export type SkippedRow = {
+	/** As a spreadsheet shows it, from 1. */
+	rowNumber: number;
+	reason: SkipReason;
+	/** The start of the text that caused the skip. */
+	value: string;
+	/** The row that is repeated. */
+	firstRowNumber: number | null;
+};
+export type ImportPreview = {
+	id: string;
+	encoding: TextEncoding;
+	columns: ImportColumn[];
+	counts: ImportCounts;
+	sampleMembers: SampleMember[];
+	/** At most 1,000. */
+	skippedRows: SkippedRow[];
+};
+export type BodyUploadMemberFile = {
+	file: Blob;
+};
+export type ImportOptions = {
+	encoding?: TextEncoding | null;
+	roles?: ColumnRole[] | null;
 };
 export type Quorum = {
 	kind: 'count' | 'percentage';
@@ -2384,6 +2625,22 @@ export const {
 	useLazyGetRemindersQuery,
 	useCreateReminderMutation,
 	useCancelReminderMutation,
+	useListMembersQuery,
+	useLazyListMembersQuery,
+	useCreateMemberMutation,
+	useGetMemberQuery,
+	useLazyGetMemberQuery,
+	useUpdateMemberMutation,
+	useDeleteMemberMutation,
+	useListCustomColumnsQuery,
+	useLazyListCustomColumnsQuery,
+	useListCustomValuesQuery,
+	useLazyListCustomValuesQuery,
+	useExportMembersQuery,
+	useLazyExportMembersQuery,
+	useUploadMemberFileMutation,
+	usePreviewMemberImportMutation,
+	useConfirmMemberImportMutation,
 	useGetDraftQuery,
 	useLazyGetDraftQuery,
 	useSaveDraftMutation,

@@ -66,6 +66,12 @@ def open_table(content: bytes, encoding: TextEncoding) -> Table:
     if not records:
         raise UnreadableFileError(DirectoryError.FILE_EMPTY, "The file has no rows")
     header = _find_header(records) or Record(0, [""] * max(len(cells) for _, cells in records))
+    if len(header.cells) > MAX_COLUMN_COUNT:
+        raise UnreadableFileError(
+            DirectoryError.FILE_HAS_TOO_MANY_COLUMNS,
+            f"The file has more than {MAX_COLUMN_COUNT} columns",
+            limit=MAX_COLUMN_COUNT,
+        )
     samples = [record for record in records if record.row_number > header.row_number]
     if not samples:
         raise UnreadableFileError(DirectoryError.FILE_EMPTY, "The file has only a header")
@@ -112,13 +118,9 @@ def _read_records(content: bytes, encoding: TextEncoding, delimiter: str) -> Ite
         for row_number, raw_cells in enumerate(reader, start=1):
             if row_number > _MAX_GRID_ROW_COUNT:
                 raise _build_row_count_error()
-            if any(raw_cells[MAX_COLUMN_COUNT:]):
-                raise UnreadableFileError(
-                    DirectoryError.FILE_HAS_TOO_MANY_COLUMNS,
-                    f"Row {row_number} has more than {MAX_COLUMN_COUNT} columns",
-                    limit=MAX_COLUMN_COUNT,
-                )
             cells = [unescape_cell(cell.strip()) for cell in raw_cells[:MAX_COLUMN_COUNT]]
+            # One value past the limit is enough to refuse the header or skip the row.
+            cells += islice(filter(None, raw_cells[MAX_COLUMN_COUNT:]), 1)
             if any(cells):
                 yield Record(row_number, cells)
     except csv.Error as error:

@@ -233,6 +233,24 @@ def upgrade() -> None:
             server_default=sa.text("clock_timestamp()"),
             nullable=False,
         ),
+        sa.Column(
+            "sort_name",
+            sa.Text(),
+            sa.Computed(
+                "replace(lower(translate(regexp_replace(normalize(name, NFKD), '[̀-ͯ]', '', 'g'), 'łŁøØ’', 'lLoO''')), 'ß', 'ss')",
+                persisted=True,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "search_text",
+            sa.Text(),
+            sa.Computed(
+                "replace(lower(translate(regexp_replace(normalize(name || ' ' || email || ' ' || coalesce(membership_no, '') || ' ' || CAST(jsonb_path_query_array(custom_data, '$.*') AS text), NFKD), '[̀-ͯ]', '', 'g'), 'łŁøØ’', 'lLoO''')), 'ß', 'ss')",
+                persisted=True,
+            ),
+            nullable=False,
+        ),
         sa.ForeignKeyConstraint(
             ["organisation_id"],
             ["organisation.id"],
@@ -241,8 +259,17 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_member")),
         sa.UniqueConstraint(
-            "organisation_id", "email", name=op.f("uq_member_organisation_id_email")
+            "organisation_id",
+            "email",
+            deferrable=True,
+            name=op.f("uq_member_organisation_id_email"),
         ),
+    )
+    op.create_index(
+        op.f("ix_member_organisation_id_sort_name_id"),
+        "member",
+        ["organisation_id", "sort_name", "id"],
+        unique=False,
     )
     op.create_index(
         "uq_member_organisation_id_membership_no",
@@ -382,6 +409,41 @@ def upgrade() -> None:
         "mail_preferences",
         ["organisation_id"],
         unique=False,
+    )
+    op.create_table(
+        "member_import",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("organisation_id", sa.Uuid(), nullable=False),
+        sa.Column("account_id", sa.Uuid(), nullable=False),
+        sa.Column("content", sa.LargeBinary(), nullable=True),
+        sa.Column("added_count", sa.Integer(), nullable=False),
+        sa.Column("updated_count", sa.Integer(), nullable=False),
+        sa.Column("skipped_count", sa.Integer(), nullable=False),
+        sa.Column(
+            "created_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("clock_timestamp()"),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["account_id"],
+            ["account.id"],
+            name=op.f("fk_member_import_account_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["organisation_id"],
+            ["organisation.id"],
+            name=op.f("fk_member_import_organisation_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_member_import")),
+    )
+    op.create_index(
+        op.f("ix_member_import_account_id"), "member_import", ["account_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_member_import_organisation_id"), "member_import", ["organisation_id"], unique=False
     )
     op.create_table(
         "office",
