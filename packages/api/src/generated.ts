@@ -1451,7 +1451,6 @@ export type ErrorCode =
 	| 'forbidden'
 	| 'holds_key_share'
 	| 'image_too_large'
-	| 'import_expired'
 	| 'import_needs_email_column'
 	| 'invalid_ballot'
 	| 'invalid_board_package'

@@ -167,7 +167,9 @@ cells = st.text("abÉł,;|\"' \t\n", max_size=12).map(lambda text: f"x{text}x")
     st.sampled_from([csv.QUOTE_MINIMAL, csv.QUOTE_ALL]),
 )
 def test_any_written_table_is_read_back(values, delimiter, encoding, quoting):
-    rows = [[name, f"m{index}@x.org", str(index), note] for index, (name, note) in enumerate(values)]
+    rows = [
+        [name, f"m{index}@x.org", str(index), note] for index, (name, note) in enumerate(values)
+    ]
     content = format_csv([HEADER, *rows], delimiter=delimiter, quoting=quoting).encode(encoding)
 
     assert parse_values(content) == [[" ".join(cell.split()) for cell in row] for row in rows]

@@ -12,6 +12,7 @@ from tallyseal.access.models import Role
 from tallyseal.accounts.profiles import update_account
 from tallyseal.certificates.models import Certificate
 from tallyseal.delivery.models import Reminder
+from tallyseal.directory.imports.service import create_import
 from tallyseal.invitations.service import send_invitation
 from tallyseal.notices.models import NoticeStatus
 from tallyseal.protocol.election_key import SUB_SHARE_SIZE
@@ -21,7 +22,7 @@ from tests.delivery.factories import create_credential_notice
 from tests.elections.documents import build_draft_document
 from tests.elections.factories import create_draft, get_time_from_now
 from tests.polls.factories import create_poll
-from tests.registration.factories import create_registrant, create_voter
+from tests.registration.factories import create_member, create_registrant, create_voter
 from tests.results.factories import build_partial_decryption, create_certified_election, end_voting
 from tests.voting.factories import cast_votes, create_open_election
 from tests.write_ins.factories import propose_name
@@ -53,6 +54,15 @@ def arrange_offer(team):
 
 def arrange_poll(team):
     return {"slug": create_poll(team.session, team.organisation).slug}
+
+
+def arrange_directory_member(team):
+    return {"member_id": create_member(team.session, team.organisation).id}
+
+
+def arrange_member_import(team):
+    actor = build_actor(team.accounts[Role.ORGANISER])
+    return {"import_id": create_import(team.session, actor, b"bo@example.org").id}
 
 
 def arrange_photo_upload(team):

@@ -30,6 +30,7 @@ class RouteCase:
 
 
 PROFILE = {"name": "Renamed", "locale": "fr"}
+MEMBER = {"name": "Vera Stone", "email": "vera@example.org"}
 REASON = {"reason": "By resolution"}
 NEXT_WEEK = get_time_from_now(days=7)
 
@@ -52,6 +53,8 @@ JOINING_ROUTES = {"accept_invitation", "create_organisation", "list_received_inv
 
 # Routes that change nothing that the audit trail is about, with the reason.
 UNAUDITED_ROUTES = {
+    "upload_member_file": "Changes no member; confirming the import is audited",
+    "preview_member_import": "Only reads the uploaded file",
     "delete_relayed_share": "Discards an encrypted copy that expires anyway; relaying is audited",
 }
 
@@ -166,6 +169,18 @@ TEAM_ROUTES = {
     "get_reminders": RouteCase(ORGANISER, given.arrange_scheduled_reminder),
     "create_reminder": RouteCase(ORGANISER, given.arrange_open_election, {"message": ""}),
     "cancel_reminder": RouteCase(ORGANISER, given.arrange_scheduled_reminder),
+    # Directory
+    "list_members": RouteCase(ORGANISER, given.arrange_directory_member),
+    "create_member": RouteCase(ORGANISER, body=MEMBER),
+    "get_member": RouteCase(ORGANISER, given.arrange_directory_member),
+    "update_member": RouteCase(ORGANISER, given.arrange_directory_member, MEMBER),
+    "delete_member": RouteCase(ORGANISER, given.arrange_directory_member),
+    "list_custom_columns": RouteCase(ORGANISER),
+    "list_custom_values": RouteCase(ORGANISER, lambda _: {"params": {"label": "Flat"}}),
+    "export_members": RouteCase(ORGANISER),
+    "upload_member_file": RouteCase(ORGANISER, lambda _: {"files": {"file": b"bo@example.org"}}),
+    "preview_member_import": RouteCase(ORGANISER, given.arrange_member_import, {}),
+    "confirm_member_import": RouteCase(ORGANISER, given.arrange_member_import, {}),
     # Write-ins
     "list_write_ins": RouteCase(ORGANISER, given.arrange_write_in),
     "get_write_in_summary": RouteCase(ORGANISER, given.arrange_write_in),

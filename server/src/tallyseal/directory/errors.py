@@ -7,7 +7,6 @@ class DirectoryError(ErrorCode):
     DIRECTORY_FULL = auto()
     TOO_MANY_CUSTOM_COLUMNS = auto()
     MEMBER_SELECTION_CHANGED = auto()
-    IMPORT_EXPIRED = auto()
     IMPORT_NEEDS_EMAIL_COLUMN = auto()
     FILE_EMPTY = auto()
     FILE_IS_WORKBOOK = auto()

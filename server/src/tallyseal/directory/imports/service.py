@@ -2,15 +2,14 @@
 
 from collections.abc import Iterator, Sequence
 from heapq import nsmallest
-from http import HTTPStatus
 from itertools import islice, starmap
 from uuid import UUID, uuid4
 
 from sqlalchemy import delete, select
 from sqlalchemy.orm import Session
 
-from tallyseal.access.dependencies import Actor
-from tallyseal.core.errors import ApiError
+from tallyseal.access.dependencies import Actor, get_scoped
+from tallyseal.core.errors import NotFoundError
 from tallyseal.directory.audit_actions import DirectoryAction
 from tallyseal.directory.changes import (
     lock_directory,
@@ -66,9 +65,9 @@ def create_import(session: Session, actor: Actor, content: bytes) -> ImportPrevi
 def preview_import(
     session: Session, actor: Actor, import_id: UUID, options: ImportOptions
 ) -> ImportPreview:
-    content = _load_import(session, actor, import_id).content
+    content = get_scoped(session, actor, MemberImport, import_id).content
     if content is None:
-        raise _build_expiry_error()
+        raise NotFoundError("Uploaded content")
     return _build_preview(session, actor, import_id, content, options)
 
 
@@ -76,7 +75,7 @@ def confirm_import(
     session: Session, actor: Actor, import_id: UUID, options: ImportOptions
 ) -> ImportCounts:
     lock_directory(session, actor.organisation_id)
-    member_import = _load_import(session, actor, import_id)
+    member_import = get_scoped(session, actor, MemberImport, import_id, for_update=True)
     if member_import.content is None:
         return ImportCounts.model_validate(member_import)
 
@@ -100,20 +99,6 @@ def confirm_import(
     member_import.skipped_count = counts.skipped_count
     record_change(session, actor, DirectoryAction.IMPORTED, counts.model_dump())
     return counts
-
-
-def _load_import(session: Session, actor: Actor, import_id: UUID) -> MemberImport:
-    statement = select(MemberImport).filter_by(id=import_id, organisation_id=actor.organisation_id)
-    member_import = session.scalar(statement.with_for_update())
-    if member_import is None:
-        raise _build_expiry_error()
-    return member_import
-
-
-def _build_expiry_error() -> ApiError:
-    return ApiError(
-        HTTPStatus.NOT_FOUND, DirectoryError.IMPORT_EXPIRED, "The upload is no longer stored"
-    )
 
 
 def _open_file(content: bytes, options: ImportOptions) -> tuple[Table, list[ImportColumn]]:
