@@ -123,6 +123,24 @@ test('changing a one-seat choice replaces it and keeps the other offices', async
 	expect(votedNames).toEqual(['Bob Ray', 'Cy Dunn', 'Ed Gill']);
 });
 
+test('the last of 100 candidates can be reached and voted for', async ({ page, stack }) => {
+	const names = Array.from({ length: 100 }, (_, index) => `Candidate ${index + 1}`);
+	const { voter } = await createElectionWithVoters(stack, {
+		offices: [buildOffice('Council', 3, names)],
+	});
+	await openBallot(page, voter.code);
+	await getBallotOption(page, 'Candidate 2').first().hover();
+	const lastOption = getBallotOption(page, 'Candidate 100');
+	await expect(async () => {
+		await page.mouse.wheel(0, 3000);
+		await expect(lastOption).toBeVisible({ timeout: 500 });
+	}).toPass({ intervals: [100] });
+	await lastOption.click();
+	await goToNextPage(page);
+	await expect(page.getByRole('group', { name: 'Council' })).toContainText('Candidate 100');
+	await castReviewedBallot(page);
+});
+
 test('a voter who leaves at the review is told that they have not voted, and can still vote', async ({
 	page,
 	stack,

@@ -18,12 +18,15 @@ const MAX_REASON_LENGTH = 500;
 interface RejectionSheetProps {
 	electionId: string;
 	writeIn: WriteInItem;
+	/** The typed reason is kept while the sheet is hidden. */
+	visible: boolean;
 	onClose: () => void;
 }
 
 export function RejectionSheet({
 	electionId,
 	writeIn,
+	visible,
 	onClose,
 }: RejectionSheetProps): ReactElement {
 	const { t } = useTranslation('writeIns');
@@ -45,7 +48,7 @@ export function RejectionSheet({
 
 	return (
 		<Sheet
-			visible
+			visible={visible}
 			title={t('reject.title', { name })}
 			onClose={onClose}
 			footer={

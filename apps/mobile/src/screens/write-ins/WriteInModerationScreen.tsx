@@ -32,6 +32,7 @@ export function WriteInModerationScreen({ route }: ScreenProps<'WriteInModeratio
 	const [status, setStatus] = useState<WriteInStatus>('pending');
 	const [searchText, setSearchText] = useState('');
 	const [writeInToReject, setWriteInToReject] = useState<WriteInItem | null>(null);
+	const [isRejectionVisible, setIsRejectionVisible] = useState(false);
 	const search = useDebouncedValue(searchText.trim());
 	const { data: election } = useGetElectionOverviewQuery({ electionId });
 	const summaryQuery = useGetWriteInSummaryQuery({ electionId });
@@ -51,7 +52,10 @@ export function WriteInModerationScreen({ route }: ScreenProps<'WriteInModeratio
 						electionId={electionId}
 						writeIn={writeIn}
 						canModerate={summary?.isModerationOpen ?? false}
-						onReject={() => setWriteInToReject(writeIn)}
+						onReject={() => {
+							setWriteInToReject(writeIn);
+							setIsRejectionVisible(true);
+						}}
 					/>
 				)}
 				header={
@@ -95,9 +99,11 @@ export function WriteInModerationScreen({ route }: ScreenProps<'WriteInModeratio
 			/>
 			{writeInToReject && (
 				<RejectionSheet
+					key={writeInToReject.id}
+					visible={isRejectionVisible}
 					electionId={electionId}
 					writeIn={writeInToReject}
-					onClose={() => setWriteInToReject(null)}
+					onClose={() => setIsRejectionVisible(false)}
 				/>
 			)}
 		</Screen>

@@ -56,6 +56,15 @@ test('a refused rejection shows the cause and keeps the reason', async () => {
 	expect(screen.getByDisplayValue('Not a member')).toBeOnTheScreen();
 });
 
+test('a typed reason survives closing the sheet', async () => {
+	await openQueue();
+	await pressButton('Reject Owen Pritchard');
+	fireEvent.changeText(screen.getByLabelText('Reason'), 'Not a member');
+	await pressButton('Close');
+	await pressButton('Reject Owen Pritchard');
+	expect(screen.getByDisplayValue('Not a member')).toBeOnTheScreen();
+});
+
 test('after the close the queue is read-only', async () => {
 	await openQueue('closed');
 	expect(await screen.findByText(/only be reviewed while voting is open/)).toBeOnTheScreen();
