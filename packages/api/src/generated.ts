@@ -660,6 +660,40 @@ const injectedRtkApi = api.injectEndpoints({
 			}),
 			providesTags: ['ServerData'],
 		}),
+		listRollMembers: build.query<ListRollMembersApiResponse, ListRollMembersApiArg>({
+			query: (queryArg) => ({
+				url: `/elections/${encodeURIComponent(String(queryArg.electionId))}/directory-members`,
+				params: {
+					search: queryArg.search,
+					field: queryArg.field,
+					label: queryArg.label,
+					operator: queryArg.operator,
+					value: queryArg.value,
+					cursor: queryArg.cursor,
+					limit: queryArg.limit,
+				},
+			}),
+			providesTags: ['ServerData'],
+		}),
+		countRollMembers: build.query<CountRollMembersApiResponse, CountRollMembersApiArg>({
+			query: (queryArg) => ({
+				url: `/elections/${encodeURIComponent(String(queryArg.electionId))}/directory-member-counts`,
+				params: {
+					field: queryArg.field,
+					label: queryArg.label,
+					operator: queryArg.operator,
+					value: queryArg.value,
+				},
+			}),
+			providesTags: ['ServerData'],
+		}),
+		addVoters: build.mutation<AddVotersApiResponse, AddVotersApiArg>({
+			query: (queryArg) => ({
+				url: `/elections/${encodeURIComponent(String(queryArg.electionId))}/voters`,
+				method: 'POST',
+				body: queryArg.addVotersRequest,
+			}),
+		}),
 		getRegistrationForm: build.query<GetRegistrationFormApiResponse, GetRegistrationFormApiArg>({
 			query: (queryArg) => ({
 				url: `/elections/${encodeURIComponent(String(queryArg.electionId))}/registration-form`,
@@ -1277,6 +1311,30 @@ export type GetProofsPageApiArg = {
 export type DownloadRecordApiResponse = unknown;
 export type DownloadRecordApiArg = {
 	electionId: string;
+};
+export type ListRollMembersApiResponse = /** status 200 Successful Response */ PageRollMember;
+export type ListRollMembersApiArg = {
+	electionId: string;
+	search?: string;
+	field?: MemberField | null;
+	label?: string;
+	operator?: FilterOperator;
+	value?: string;
+	cursor?: string | null;
+	limit?: number;
+};
+export type CountRollMembersApiResponse = /** status 200 Successful Response */ SelectionCounts;
+export type CountRollMembersApiArg = {
+	electionId: string;
+	field?: MemberField | null;
+	label?: string;
+	operator?: FilterOperator;
+	value?: string;
+};
+export type AddVotersApiResponse = /** status 200 Successful Response */ AddedVoters;
+export type AddVotersApiArg = {
+	electionId: string;
+	addVotersRequest: AddVotersRequest;
 };
 export type GetRegistrationFormApiResponse = /** status 200 Successful Response */ RegistrationForm;
 export type GetRegistrationFormApiArg = {
@@ -2363,6 +2421,58 @@ export type ProofsPage = {
 	pageIndex: number;
 	proofs: string[];
 };
+export type RollMember = {
+	id: string;
+	name: string;
+	email: string;
+	membershipNo: string | null;
+	isAddable: boolean;
+};
+export type PageRollMember = {
+	items: RollMember[];
+	nextCursor: string | null;
+};
+export type MemberField = 'name' | 'email' | 'membership_number' | 'locale' | 'custom';
+export type FilterOperator = 'equals' | 'not_equals' | 'contains' | 'is_empty' | 'is_not_empty';
+export type SelectionCounts = {
+	memberCount: number;
+	addableCount: number;
+};
+export type AddedVoters = {
+	addedCount: number;
+	skippedCount: number;
+};
+export type AllMembers = {
+	kind: 'all';
+};
+export type ChosenMembers = {
+	kind: 'chosen';
+	memberIds: string[];
+};
+export type MemberFilter = {
+	field: MemberField;
+	label?: string;
+	operator: FilterOperator;
+	value?: string;
+};
+export type FilteredMembers = {
+	kind: 'filter';
+	filter: MemberFilter;
+};
+export type AddVotersRequest = {
+	selection:
+		| ({
+				kind: 'all';
+		  } & AllMembers)
+		| ({
+				kind: 'chosen';
+		  } & ChosenMembers)
+		| ({
+				kind: 'filter';
+		  } & FilteredMembers);
+	/** The count that the organiser confirmed. */
+	expectedCount: number;
+};
 export type RegistrationFormField = {
 	id: string;
 	label: string;
@@ -2679,6 +2789,11 @@ export const {
 	useLazyGetProofsPageQuery,
 	useDownloadRecordQuery,
 	useLazyDownloadRecordQuery,
+	useListRollMembersQuery,
+	useLazyListRollMembersQuery,
+	useCountRollMembersQuery,
+	useLazyCountRollMembersQuery,
+	useAddVotersMutation,
 	useGetRegistrationFormQuery,
 	useLazyGetRegistrationFormQuery,
 	useRegisterVoterMutation,

@@ -150,6 +150,11 @@ TEAM_ROUTES = {
     "remove_voter": RouteCase(
         ORGANISER, given.arrange_voter_before_opening, {"reason": "duplicate"}
     ),
+    "list_roll_members": RouteCase(ORGANISER, given.arrange_open_election),
+    "count_roll_members": RouteCase(ORGANISER, given.arrange_open_election),
+    "add_voters": RouteCase(
+        ORGANISER, given.arrange_open_election, {"selection": {"kind": "all"}, "expectedCount": 0}
+    ),
     # Mail
     "get_delivery_summary": RouteCase(WATCHERS, given.arrange_open_election),
     "list_notices": RouteCase(ORGANISER, given.arrange_open_election),

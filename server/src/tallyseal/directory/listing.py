@@ -1,10 +1,10 @@
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, func, literal, select, true
+from sqlalchemy import ColumnElement, func, select
 from sqlalchemy.orm import Session
 
 from tallyseal.core.paging import PageRequest, fetch_page
-from tallyseal.directory.folding import build_folded_text, fold_text
+from tallyseal.core.search import build_word_search, fold_text
 from tallyseal.directory.models import Member
 from tallyseal.directory.schemas import MemberPage, MemberSummary
 
@@ -18,7 +18,7 @@ def fetch_member_page(
     page = fetch_page(
         session,
         select(*SUMMARY_COLUMNS).where(
-            Member.organisation_id == organisation_id, build_member_search(search)
+            Member.organisation_id == organisation_id, build_word_search(search, Member.search_text)
         ),
         paging,
         order_by=MEMBER_ORDER,
@@ -29,13 +29,6 @@ def fetch_member_page(
         next_cursor=page.next_cursor,
         member_count=count_members(session, organisation_id),
     )
-
-
-def build_member_search(search: str) -> ColumnElement[bool]:
-    """Match members whose values contain every word of `search`, ignoring case and accents."""
-    # A scalar subquery is evaluated once, also in the generic plan of a prepared statement.
-    words = (select(build_folded_text(literal(word))).scalar_subquery() for word in search.split())
-    return and_(true(), *(func.strpos(Member.search_text, word) > 0 for word in words))
 
 
 def count_members(session: Session, organisation_id: UUID, *conditions: ColumnElement[bool]) -> int:

@@ -14,7 +14,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from tallyseal.core.inputs import Locale
 from tallyseal.core.models import Base, CreatedAt, UuidPrimaryKey
-from tallyseal.directory.folding import build_folded_text
+from tallyseal.core.search import build_folded_text
 
 _SEARCHED_TEXT = (
     "name || ' ' || email || ' ' || coalesce(membership_no, '') || ' ' "

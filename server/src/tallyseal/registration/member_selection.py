@@ -12,10 +12,11 @@ from tallyseal.access.dependencies import Actor
 from tallyseal.core.errors import ApiError
 from tallyseal.core.paging import Page, PageRequest, fetch_page
 from tallyseal.core.schemas import RequestSchema, ResponseSchema
+from tallyseal.core.search import build_word_search
 from tallyseal.directory.changes import lock_directory
 from tallyseal.directory.errors import DirectoryError
 from tallyseal.directory.filters import MemberFilter, build_filter_condition
-from tallyseal.directory.listing import MEMBER_ORDER, SUMMARY_COLUMNS, build_member_search
+from tallyseal.directory.listing import MEMBER_ORDER, SUMMARY_COLUMNS
 from tallyseal.directory.models import Member
 from tallyseal.directory.schemas import MemberSummary
 from tallyseal.registration import member_roll
@@ -66,7 +67,7 @@ def fetch_roll_member_page(
     page = fetch_page(
         session,
         select(*SUMMARY_COLUMNS).where(
-            _build_scope(actor, member_filter), build_member_search(search)
+            _build_scope(actor, member_filter), build_word_search(search, Member.search_text)
         ),
         paging,
         order_by=MEMBER_ORDER,

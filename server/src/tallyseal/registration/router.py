@@ -8,7 +8,7 @@ from tallyseal.core.database import DatabaseSession
 from tallyseal.core.paging import Page, Paging, Search
 from tallyseal.core.rate_limits import ClientIp, RateLimit
 from tallyseal.elections.dependencies import OrganiserElection, ReadableElection
-from tallyseal.registration import listing, lost_codes, review, self_registration
+from tallyseal.registration import listing, lost_codes, member_router, review, self_registration
 from tallyseal.registration.models import RegistrantStatus
 from tallyseal.registration.schemas import (
     BulkReviewRequest,
@@ -30,6 +30,7 @@ LOST_CODE_IP_LIMIT = RateLimit("lost_code_ip", "200 per 10 minutes", is_per_ip=T
 LOST_CODE_ADDRESS_LIMIT = RateLimit("lost_code_address", "3 per hour")
 
 router = APIRouter(tags=["registration"])
+router.include_router(member_router.router)
 
 
 @router.get("/elections/{election_id}/registration-form")

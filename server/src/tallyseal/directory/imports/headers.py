@@ -2,7 +2,7 @@
 
 import re
 
-from tallyseal.directory.folding import fold_text
+from tallyseal.core.search import fold_text
 from tallyseal.directory.imports.schemas import ColumnRole
 from tallyseal.directory.membership_numbers import is_membership_number_label
 

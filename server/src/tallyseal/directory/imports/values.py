@@ -7,7 +7,7 @@ import babel
 
 from tallyseal.core.errors import FieldError
 from tallyseal.core.inputs import MAX_EMAIL_LENGTH, Locale, normalise_email
-from tallyseal.directory.folding import fold_text
+from tallyseal.core.search import fold_text
 
 _ADDRESS_SHAPE = re.compile(r"[^\s@,;|]+@[^\s@,;|]+")
 _WRAPPED_ADDRESS = re.compile(r"(?:[^<>@]*<([^<>]+)>|mailto:(.+))")
