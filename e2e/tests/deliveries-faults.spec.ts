@@ -31,7 +31,11 @@ const test = baseTest.extend<{ redis: TestRedis; stack: TestStack }>({
 		await redis.dispose();
 	},
 	stack: async ({ redis }, provide) => {
-		const environment = { REDIS_URL: redis.url, MAIL_RATE_PER_SECOND: '10' };
+		const environment = {
+			REDIS_URL: redis.url,
+			MAIL_RATE_PER_SECOND: '10',
+			MAIL_RETRY_DELAY_SECONDS: '1',
+		};
 		const stack = await startTestStack({ environment });
 		await provide(stack);
 		await stack.stop();
@@ -101,6 +105,22 @@ test('after a worker is killed during a mailing, the latest code of every voter 
 		const lookup = createApiClient(stack).lookUpCredential({ credentialLookup: { credential } });
 		await expect(lookup).resolves.toMatchObject({ electionId });
 	}
+});
+
+test('codes queued while the mail server is stopped are sent once it starts', async ({ stack }) => {
+	const { client } = await createOrganiser(stack);
+	const { id: electionId } = await createElection(client);
+	await registerVoters(stack, electionId, 5);
+	await stopProcess(stack.processes.get('mail')!);
+	await approveAllPending(client, electionId);
+	await waitUntil('a failed attempt', async () => {
+		const { items } = await client.listNotices({ electionId });
+		return items.some(({ failureReason }) => failureReason === 'server_unreachable');
+	});
+
+	stack.startProcess('mail', stack.commands.mail);
+
+	expect(await waitForEmptyQueue(client, electionId)).toMatchObject({ sent: 5, failed: 0 });
 });
 
 test('after a whole election no plain credential is in PostgreSQL, Redis or the logs', async ({

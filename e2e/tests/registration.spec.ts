@@ -3,6 +3,7 @@ import { buildField, createElection } from '@tallyseal/dev/scenarios/elections';
 import { createUniqueAddress, waitForLink } from '@tallyseal/dev/scenarios/inbox';
 import { createVoter, waitForCode } from '@tallyseal/dev/scenarios/registration';
 import { castVotes } from '@tallyseal/dev/scenarios/voting';
+import { expectAccessible } from '../support/accessibility';
 import { getButton, getField, signIn } from '../support/accounts';
 import { expect, openInApp, test } from '../support/fixtures';
 import { approveAllInApp, openElectionScreen, registerInApp } from '../support/registration';
@@ -72,4 +73,20 @@ test('a new code does not give a second vote', async ({ stack }) => {
 
 	const newCode = await waitForCode(stack, voter.email, 1);
 	await expect(castVotes(stack, newCode, VOTES)).rejects.toThrow(/already_voted/);
+});
+
+test('the registration form, its errors and its confirmation pass axe', async ({ page, stack }) => {
+	const election = await createElection((await createOrganiser(stack)).client, {
+		registrationFields: [
+			buildField('Block', { type: 'choice', choices: ['A', 'B'], required: false }),
+		],
+	});
+	await registerInApp(page, election.id, { 'Full name': 'Ann Lee' });
+	await page.getByText('Fill in this field.').first().waitFor();
+	await expectAccessible(page);
+
+	await getField(page, 'Email address').fill(createUniqueAddress());
+	await getButton(page, 'Register').click();
+	await getButton(page, 'Done').waitFor();
+	await expectAccessible(page);
 });

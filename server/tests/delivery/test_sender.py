@@ -143,3 +143,7 @@ def test_failing_composer_defers_only_its_own_notices(session, api):
     deferred = session.query(Notice).filter_by(status=NoticeStatus.QUEUED).one()
     assert [mail.to for mail in mails] == [credential.recipient]
     assert deferred.failure_reason is FailureReason.INTERNAL_ERROR
+
+
+def test_every_kind_has_a_composer():
+    assert set(composition.load_composers()) == set(NoticeKind)

@@ -93,6 +93,14 @@ def test_approved_registration_stays_linked_to_its_member(session, api):
     assert add_members(session, api) == (0, 1)
 
 
+def test_false_number_in_a_pending_registration_excludes_no_member(session, api):
+    member = create_member(session, api.actor.organisation, membership_no="AW-1")
+    create_member(session, api.actor.organisation, membership_no="AW-2")
+    create_registrant(session, api.election, email=member.email, membership_key="aw-2")
+
+    assert add_members(session, api) == (2, 0)
+
+
 def test_voters_added_to_a_draft_get_their_codes_at_publish(session, client):
     api = create_election_api(session, client, factory=create_draft)
     create_member(session, api.actor.organisation)

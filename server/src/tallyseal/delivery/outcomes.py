@@ -47,6 +47,6 @@ def commit_asynchronously(session: Session) -> None:
 
 
 def publish_status_event(session: Session, notice: Notice, *, has_bounced: bool) -> None:
-    if notice.organisation_id is not None and notice.election_id is not None:
+    if notice.organisation_id is not None:
         kind = EventKind.NOTICE_BOUNCED if has_bounced else EventKind.NOTICES_CHANGED
         publish_event(session, notice.organisation_id, kind, notice.election_id)

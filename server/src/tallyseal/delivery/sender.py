@@ -81,7 +81,9 @@ def send_batch(pool: SmtpPool) -> bool:
 
         pool.send_envelopes(envelopes, handle_outcome)
         for group in groups:
-            has_bounced = any(notice.id in bounced_ids for notice in group)
+            has_bounced = any(
+                notice.id in bounced_ids and not notice.is_resolved for notice in group
+            )
             publish_status_event(session, group[0], has_bounced=has_bounced)
     return set(outcomes) != {UNREACHABLE}
 

@@ -67,13 +67,18 @@ def approve_pending_members(
     session: Session, election: Election, condition: ColumnElement[bool]
 ) -> int:
     """Approve the pending registrants whose address is that of a member who meets `condition`."""
-    members = select(Member.id, Member.email).where(condition).subquery()
+    members = select(Member).where(condition).subquery()
     session.connection().execute(
         update(Registrant)
         .where(
             Registrant.election_id == election.id, IS_PENDING, Registrant.email == members.c.email
         )
-        .values(member_id=members.c.id)
+        # Anyone can register under a member's address, so the directory's details prevail.
+        .values(
+            member_id=members.c.id,
+            name=members.c.name,
+            membership_key=func.lower(members.c.membership_no),
+        )
     )
     return approve_matching(session, election, IS_PENDING & Registrant.member_id.is_not(None))
 
