@@ -30,7 +30,7 @@ export async function runElection(
 	backend: Backend & { databaseUrl: string },
 	{ votes, voterNames, organiser: givenOrganiser, ...draftOptions }: ElectionScenario,
 ): Promise<FinishedElection> {
-	const organiser = givenOrganiser ?? await createOrganiser(backend);
+	const organiser = givenOrganiser ?? (await createOrganiser(backend));
 	const { id: electionId } = await createElection(organiser.client, draftOptions);
 	const voterDetails = voterNames?.map((name) => ({ name })) ?? votes.length + 1;
 	const voters = await createVoters(backend, organiser.client, electionId, voterDetails);
@@ -42,7 +42,7 @@ export async function runElection(
 		}
 	}
 	await closeVotingNow(backend.databaseUrl, electionId);
-	const header = (await waitForResults(backend, electionId));
+	const header = await waitForResults(backend, electionId);
 	const { resultsHash, certificates } = header.result!;
 	return { organiser, electionId, resultsHash, certificates, header, receiptHashes };
 }

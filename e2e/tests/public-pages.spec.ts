@@ -7,7 +7,12 @@ import { buildTestRecord } from '@tallyseal/protocol/testing';
 import { randomUUID } from 'node:crypto';
 import { getButton, getField } from '../support/accounts';
 import { expect, test } from '../support/fixtures';
-import { expectAccessible, expectFullyVerified, getHeading, serveRecord } from '../support/results';
+import {
+	expectAccessiblePage,
+	expectFullyVerified,
+	getHeading,
+	serveRecord,
+} from '../support/results';
 
 const ELECTION_ID = '6f1c2a34-7b8d-4e9f-a012-3456789abcde';
 const APP_LINK_HEADINGS = {
@@ -31,7 +36,7 @@ for (const [path, heading] of Object.entries(APP_LINK_HEADINGS)) {
 			'href',
 			`${stack.previewUrl}${path}`,
 		);
-		await expectAccessible(page);
+		await expectAccessiblePage(page);
 	});
 }
 
@@ -44,7 +49,7 @@ for (const [path, heading] of [
 		await page.goto(path);
 
 		await expect(getHeading(page, heading)).toBeVisible();
-		await expectAccessible(page);
+		await expectAccessiblePage(page);
 	});
 }
 

@@ -3,7 +3,7 @@ import { createOrganiser } from '@tallyseal/dev/scenarios/accounts';
 import { answerPoll, createPoll } from '@tallyseal/dev/scenarios/polls';
 import { getButton } from '../support/accounts';
 import { expect, test } from '../support/fixtures';
-import { expectAccessible, getHeading } from '../support/results';
+import { expectAccessiblePage, getHeading } from '../support/results';
 
 async function answerSaturday(page: Page): Promise<void> {
 	await page.getByRole('radio', { name: 'Saturday' }).check();
@@ -13,7 +13,7 @@ async function answerSaturday(page: Page): Promise<void> {
 test('a browser answers a poll once and then sees its own answer', async ({ page, stack }) => {
 	await page.goto((await createPoll((await createOrganiser(stack)).client)).url);
 	await expect(page.getByText('Non-binding', { exact: true })).toBeVisible();
-	await expectAccessible(page);
+	await expectAccessiblePage(page);
 
 	await answerSaturday(page);
 	await expect(page.getByText('1 answer', { exact: true })).toBeVisible();
@@ -21,7 +21,7 @@ test('a browser answers a poll once and then sees its own answer', async ({ page
 
 	await expect(page.getByText('Saturday Your answer')).toBeVisible();
 	await expect(page.getByRole('radio')).toHaveCount(0);
-	await expectAccessible(page);
+	await expectAccessiblePage(page);
 });
 
 test("the web page follows other people's answers", async ({ page, stack }) => {
@@ -64,5 +64,5 @@ test('an unknown poll says that it does not exist', async ({ page, stack }) => {
 	await page.goto(`${stack.serverUrl}/p/unknown`);
 
 	await expect(getHeading(page, 'This poll does not exist')).toBeVisible();
-	await expectAccessible(page);
+	await expectAccessiblePage(page);
 });

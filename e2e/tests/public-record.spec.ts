@@ -5,7 +5,7 @@ import { buildTestRecord, createTestElection, createTestOffice } from '@tallysea
 import { expect, test } from '../support/fixtures';
 import {
 	decodeQrCode,
-	expectAccessible,
+	expectAccessiblePage,
 	expectFullyVerified,
 	getHeading,
 	serveRecord,
@@ -26,7 +26,7 @@ test('a meeting shows its motion, tie, write-ins, amendments and board', async (
 	);
 	await expect(page.getByText('Ian Ford withdrew (Chair)')).toBeVisible();
 	await expect(page.getByText(/^([0-9A-F]{4} ){9}[0-9A-F]{4}$/)).toBeVisible();
-	await expectAccessible(page);
+	await expectAccessiblePage(page);
 });
 
 test('a missed quorum is stated beside the verdict', async ({ page }) => {
@@ -48,7 +48,7 @@ test('a closed election shows the hash of its encrypted totals as text and QR', 
 	const qrCode = page.getByRole('img', { name: 'Hash of the encrypted totals' });
 	expect(hashText.replace(/\s/g, '')).toBe(encryptedTotalsHash);
 	expect(decodeQrCode(await qrCode.screenshot())).toBe(buildQrText('totals', encryptedTotalsHash));
-	await expectAccessible(page);
+	await expectAccessiblePage(page);
 });
 
 test('the hash of the encrypted totals is withheld while proofs are unchecked', async ({
@@ -61,7 +61,7 @@ test('the hash of the encrypted totals is withheld while proofs are unchecked', 
 
 	await expect(page.getByRole('progressbar', { name: 'Checking every ballot' })).toBeVisible();
 	await expect(page.getByTestId('encrypted-totals-hash')).toHaveCount(0);
-	await expectAccessible(page);
+	await expectAccessiblePage(page);
 });
 
 test('an invalid proof that a worker finds shows Mismatch and names the ballot', async ({
@@ -75,7 +75,7 @@ test('an invalid proof that a worker finds shows Mismatch and names the ballot',
 	await expect(getHeading(page, 'Mismatch')).toBeVisible();
 	await expect(page.getByText(record.ballots[0]!.ballots[0]!.receiptHash)).toBeVisible();
 	await expect(page.getByTestId('encrypted-totals-hash')).toHaveCount(0);
-	await expectAccessible(page);
+	await expectAccessiblePage(page);
 });
 
 test('a cancelled election shows its reason and no totals', async ({ page }) => {
@@ -84,7 +84,7 @@ test('a cancelled election shows its reason and no totals', async ({ page }) => 
 	await expect(getHeading(page, 'This election was cancelled')).toBeVisible();
 	await expect(page.getByText('The roll left out the members of Block C.')).toBeVisible();
 	await expect(getHeading(page, 'Recounted totals')).toHaveCount(0);
-	await expectAccessible(page);
+	await expectAccessiblePage(page);
 });
 
 test('an election that is still open says so', async ({ page, stack }) => {
@@ -93,7 +93,7 @@ test('an election that is still open says so', async ({ page, stack }) => {
 	await page.goto(`/e/${id}`);
 
 	await expect(getHeading(page, 'Voting has not closed yet')).toBeVisible();
-	await expectAccessible(page);
+	await expectAccessiblePage(page);
 });
 
 test("markup in a certificate holder's name stays text", async ({ page }) => {
@@ -107,5 +107,5 @@ test("markup in a certificate holder's name stays text", async ({ page }) => {
 	await page.goto(`/v/${verifyCode}`);
 
 	await expect(page.getByText(`${name} was elected to the office of <Chair>.`)).toBeVisible();
-	await expectAccessible(page);
+	await expectAccessiblePage(page);
 });

@@ -48,6 +48,14 @@
 	gap: var(--space-lg);
 }
 
+@media (width < 23rem) {
+	.introduction {
+		flex-direction: column;
+		align-items: start;
+		gap: var(--space-md);
+	}
+}
+
 .button {
 	display: flex;
 	align-items: center;

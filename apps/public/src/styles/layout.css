@@ -81,6 +81,7 @@ main.page-column {
 	border: 0;
 	border-radius: var(--radius-full);
 	appearance: none;
+	field-sizing: content;
 	background: var(--color-header-inset);
 	color: inherit;
 	font: inherit;
@@ -122,7 +123,7 @@ main.page-column {
 	flex-wrap: wrap;
 	align-items: baseline;
 	justify-content: space-between;
-	gap: 0 var(--space-md);
+	gap: var(--space-xs) var(--space-md);
 }
 
 .button-row {
@@ -149,6 +150,16 @@ main.page-column {
 
 @media (pointer: coarse), (width < 30rem) {
 	.computer-only {
+		display: none;
+	}
+}
+
+@media (width < 23rem) {
+	.language-picker select {
+		padding-right: 1em;
+	}
+
+	.language-picker .icon:last-child {
 		display: none;
 	}
 }

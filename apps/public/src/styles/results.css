@@ -65,6 +65,7 @@
 
 .seal-card-hash {
 	grid-area: hash;
+	font: var(--font-supporting);
 	color: var(--color-text-secondary);
 }
 
@@ -72,6 +73,11 @@
 	font: var(--font-supporting);
 	font-family: var(--font-family-mono);
 	font-size: 0.8125rem;
+}
+
+.hash > span {
+	display: inline-block;
+	white-space: pre;
 }
 
 .section-heading {
@@ -85,7 +91,6 @@
 .offices {
 	columns: 20rem 2;
 	column-gap: var(--space-md);
-	margin-bottom: calc(-1 * var(--space-md));
 }
 
 .offices > :only-child {
@@ -93,8 +98,11 @@
 }
 
 .offices > * {
-	margin-bottom: var(--space-md);
 	break-inside: avoid;
+}
+
+.offices > * + * {
+	margin-top: var(--space-md);
 }
 
 .option-row {
@@ -248,7 +256,16 @@
 	}
 
 	.seal-card {
-		grid-template: 'icon text status' '. hash hash' / auto 1fr auto;
-		row-gap: var(--space-xs);
+		grid-template: 'icon text status' 'hash hash hash' / auto 1fr auto;
+	}
+}
+
+@media (width < 23rem) {
+	.seal-card {
+		grid-template: 'text status' 'hash hash' / 1fr auto;
+	}
+
+	.seal-card .icon-tile {
+		display: none;
 	}
 }

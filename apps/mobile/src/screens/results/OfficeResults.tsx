@@ -30,7 +30,7 @@ function ResultRow({ row }: { row: OptionRow }): ReactElement {
 			<OptionAvatar option={row} />
 			<Stack fill gap="xs">
 				<Row align="flex-end" gap="md">
-					<Row fill wrap gap="none" style={styles.name}>
+					<Row fill wrap>
 						<Text variant={variant} style={styles.shrinkable}>
 							{row.name}
 						</Text>
@@ -122,6 +122,5 @@ export function OfficeResults({ offices, isQuorumMissed }: OfficeResultsProps): 
 }
 
 const styles = StyleSheet.create({
-	name: { columnGap: 8, rowGap: 2 },
 	shrinkable: { flexShrink: 1 },
 });

@@ -9,6 +9,7 @@ import {
 	PagedList,
 	Screen,
 	SearchField,
+	Text,
 } from '../../components';
 import { useDebouncedValue, usePagedQuery } from '../../hooks';
 import type { ScreenProps } from '../../navigation/types';
@@ -27,13 +28,18 @@ export function ParticipantsScreen({ route }: ScreenProps<'Participants'>): Reac
 			subtitle={electionTitle}
 			body="list"
 			footer={
-				<FileButtons
-					file={{
-						path: `/elections/${electionId}/participants.csv`,
-						name: `${t('voters.fileName', { title: electionTitle })}.csv`,
-						mimeType: 'text/csv',
-					}}
-				/>
+				<>
+					<Text variant="supporting" color="textSecondary" align="center">
+						{t('voters.exportHint')}
+					</Text>
+					<FileButtons
+						file={{
+							path: `/elections/${electionId}/participants.csv`,
+							name: `${t('voters.fileName', { title: electionTitle })}.csv`,
+							mimeType: 'text/csv',
+						}}
+					/>
+				</>
 			}
 		>
 			<PagedList

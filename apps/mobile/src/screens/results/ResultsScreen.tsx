@@ -15,6 +15,9 @@ import {
 import { useFormat } from '../../hooks';
 import type { ScreenProps } from '../../navigation/types';
 import { useServices } from '../../services';
+import { useAppSelector } from '../../store';
+import { selectRole } from '../../store/session-slice';
+import { BoardRow } from '../board';
 import { DetailsCards } from './DetailsCards';
 import { DocumentRows } from './DocumentRows';
 import { OfficeResults } from './OfficeResults';
@@ -48,6 +51,7 @@ export function ResultsScreen({ route, navigation }: ScreenProps<'Results'>): Re
 	const { electionId } = route.params;
 	const { t } = useTranslation('results');
 	const { serverUrl, sharing } = useServices();
+	const isOrganiser = useAppSelector(selectRole) === 'organiser';
 	const query = useStoredResult(electionId);
 	const stored = query.currentData;
 	const sealed = stored?.status === 'sealed' ? stored : undefined;
@@ -104,12 +108,21 @@ export function ResultsScreen({ route, navigation }: ScreenProps<'Results'>): Re
 							<DocumentRows electionId={electionId} electionTitle={result.configuration.title} />
 						</>
 					) : (
-						<EmptyState
-							icon={EMPTY_STATE_ICONS[result.status]}
-							tone={result.status === 'damaged' ? 'error' : 'neutral'}
-							title={t(`${result.status}.title`)}
-							message={t(`${result.status}.message`)}
-						/>
+						<>
+							<EmptyState
+								icon={EMPTY_STATE_ICONS[result.status]}
+								tone={result.status === 'damaged' ? 'error' : 'neutral'}
+								title={t(`${result.status}.title`)}
+								message={t(`${result.status}.message`)}
+							/>
+							{isOrganiser &&
+								result.status === 'pending' &&
+								result.configuration.key.holder === 'board' && (
+									<RowGroup>
+										<BoardRow electionId={electionId} />
+									</RowGroup>
+								)}
+						</>
 					)
 				}
 			</QueryState>

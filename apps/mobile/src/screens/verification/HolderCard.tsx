@@ -1,20 +1,49 @@
+import type { Office } from '@tallyseal/protocol';
 import type { CertificateHolder } from '@tallyseal/verification';
-import type { ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListRow, RowGroup } from '../../components';
-import { OptionAvatar } from '../results/OptionAvatar';
+import { StyleSheet } from 'react-native';
+import { Avatar, Card, Row, Stack, Text } from '../../components';
 import { OutcomeBadge } from '../results/OutcomeBadge';
+import { useCandidatePhotos } from '../voting/ballot/use-candidate-photos';
 
-export function HolderCard({ holder }: { holder: CertificateHolder }): ReactElement {
+interface HolderCardProps {
+	holder: CertificateHolder;
+	offices: Office[];
+}
+
+/** The photo identifies the holder, so it is shown only if it has its sealed hash. */
+export function HolderCard({ holder, offices }: HolderCardProps): ReactElement {
 	const { t } = useTranslation('results');
+	const { optionId } = holder;
+	const photoUris = useCandidatePhotos(
+		useMemo(
+			() =>
+				offices.map((office) => ({
+					...office,
+					candidates: office.candidates.filter(({ id }) => id === optionId),
+				})),
+			[offices, optionId],
+		),
+	);
 	return (
-		<RowGroup testID="certificate-holder">
-			<ListRow
-				leading={<OptionAvatar option={holder} size={56} />}
-				title={holder.name}
-				subtitle={`${holder.officeTitle} · ${t('office.votes', { count: holder.votes })}`}
-				trailing={holder.badge && <OutcomeBadge {...holder.badge} />}
-			/>
-		</RowGroup>
+		<Card testID="certificate-holder">
+			<Row accessible gap="md">
+				<Avatar name={holder.name} photoUri={photoUris[optionId]} size={56} />
+				<Stack fill gap="xs">
+					<Row spread wrap gap="xs">
+						<Text variant="rowTitle" style={styles.name}>
+							{holder.name}
+						</Text>
+						{holder.badge && <OutcomeBadge {...holder.badge} />}
+					</Row>
+					<Text variant="supporting" color="textSecondary">
+						{`${holder.officeTitle} · ${t('office.votes', { count: holder.votes })}`}
+					</Text>
+				</Stack>
+			</Row>
+		</Card>
 	);
 }
+
+const styles = StyleSheet.create({ name: { flexShrink: 1 } });

@@ -10,10 +10,12 @@ interface QrScannerProps {
 	onScan: (text: string) => void;
 	/** Why the last code was refused; shown under the viewfinder. */
 	error?: string;
+	/** Replaces the advice to type the code, which is shown when the camera cannot be used. */
+	noCameraMessage?: string;
 }
 
-/** A button that asks for the camera, then the viewfinder. The caller offers manual entry beside it. */
-export function QrScanner({ onScan, error }: QrScannerProps): ReactElement {
+/** A button that asks for the camera, then the viewfinder. */
+export function QrScanner({ onScan, error, noCameraMessage }: QrScannerProps): ReactElement {
 	const { t } = useTranslation('verification');
 	const { colors } = useAppTheme();
 	const { scanner } = useServices();
@@ -46,7 +48,7 @@ export function QrScanner({ onScan, error }: QrScannerProps): ReactElement {
 			{permission !== null && (
 				<Banner
 					tone="warning"
-					message={t(`scanner.${permission}`)}
+					message={noCameraMessage ?? t(`scanner.${permission}`)}
 					action={
 						permission === 'blocked'
 							? { label: t('scanner.openSettings'), onPress: () => Linking.openSettings() }

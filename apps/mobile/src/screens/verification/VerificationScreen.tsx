@@ -14,7 +14,20 @@ import {
 	type VerificationTarget,
 } from '@tallyseal/verification';
 import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
-import { Banner, Button, ListRow, RowGroup, Screen, Skeleton, VerdictCard } from '../../components';
+import {
+	Banner,
+	Button,
+	Card,
+	EmptyState,
+	HashBlock,
+	ListRow,
+	RowGroup,
+	Screen,
+	Skeleton,
+	Text,
+	useAnnouncement,
+	VerdictCard,
+} from '../../components';
 import type { ScreenProps } from '../../navigation/types';
 import { useServices } from '../../services';
 import { useAppStore } from '../../store';
@@ -64,7 +77,14 @@ export function VerificationScreen({
 	const configuration = getConfiguration(state);
 	const record = getRecord(state);
 	const summary = useMemo(() => record && describeRecord(record, localizer), [record, localizer]);
+	const verdict = describeVerdict(state, 'phone', localizer);
+	useAnnouncement(state.status === 'failed' ? verdict.title : undefined);
 	const progress = describeProgress(state, localizer);
+	// A typed code brings no results hash that would expose a record rewritten as a whole.
+	const hashToCompare =
+		record?.certificate && !route.params.resultsHash
+			? record.header.result?.resultsHash
+			: undefined;
 	const mismatch =
 		state.status === 'mismatch' &&
 		describeMismatch(state, buildTargetUrl(serverUrl, route.params), localizer);
@@ -110,17 +130,31 @@ export function VerificationScreen({
 			leading="close"
 			footer={renderFooter()}
 		>
-			<VerdictCard
-				{...describeVerdict(state, 'phone', localizer)}
-				compact={state.status === 'failed'}
-			/>
-			{summary?.holder && <HolderCard holder={summary.holder} />}
+			{state.status === 'failed' ? (
+				<EmptyState
+					icon="circle-exclamation"
+					tone={verdict.tone}
+					title={verdict.title}
+					message={verdict.message}
+				/>
+			) : (
+				<VerdictCard {...verdict} />
+			)}
+			{record && summary?.holder && (
+				<HolderCard holder={summary.holder} offices={record.configuration.offices} />
+			)}
 			{summary?.isQuorumMissed && (
 				<Banner outlined tone="warning" message={t('results:quorum.missedNotice')} />
 			)}
 			{record && <StoredReceiptBanner record={record} />}
 			<SealRows state={state} />
 			{progress && <ProgressCard progress={progress} />}
+			{hashToCompare && (
+				<Card>
+					<Text variant="supporting">{t('verification:holder.compareHash')}</Text>
+					<HashBlock value={hashToCompare} />
+				</Card>
+			)}
 			{state.status === 'recounting' && <Skeleton count={3} />}
 			{mismatch && <MismatchCard details={mismatch} />}
 			{record && summary && (

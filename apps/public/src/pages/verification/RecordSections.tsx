@@ -1,8 +1,8 @@
 import { buildQrText } from '@tallyseal/protocol';
-import { splitIntoGroups } from '@tallyseal/theme';
 import type { RecordSummary, RecountedRecord } from '@tallyseal/verification';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { HashText } from '../../components/HashText';
 import { QrCode } from '../../components/QrCode';
 import { DetailsCards } from './DetailsCards';
 import { OfficeCard } from './OfficeCard';
@@ -19,8 +19,8 @@ function EncryptedTotalsCard({ hash }: { hash: string }): ReactElement {
 				</div>
 				<dl className="inset">
 					<dt className="hint">{t('encryptedTotals.label')}</dt>
-					<dd className="monospace" data-testid="encrypted-totals-hash">
-						{splitIntoGroups(hash).join(' ')}
+					<dd data-testid="encrypted-totals-hash">
+						<HashText value={hash} />
 					</dd>
 				</dl>
 			</div>

@@ -6,9 +6,9 @@ import {
 	faListCheck,
 	faUsers,
 } from '@fortawesome/free-solid-svg-icons';
-import { splitIntoGroups } from '@tallyseal/theme';
 import { describeSeals, useLocalizer, type VerificationState } from '@tallyseal/verification';
 import type { ReactElement } from 'react';
+import { HashText } from '../../components/HashText';
 import { Icon } from '../../components/Icon';
 
 const SEAL_ICONS = { configSeal: faListCheck, rollSeal: faUsers, resultsHash: faChartSimple };
@@ -35,7 +35,9 @@ export function SealCards({ state }: { state: VerificationState }): ReactElement
 						<Icon icon={STATUS_ICONS[status]} />
 						{statusText}
 					</p>
-					<p className="hash seal-card-hash">{splitIntoGroups(hash).join(' ')}</p>
+					<p className="seal-card-hash">
+						<HashText value={hash} />
+					</p>
 				</li>
 			))}
 		</ul>

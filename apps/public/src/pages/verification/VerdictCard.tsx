@@ -1,3 +1,4 @@
+import { faQuestion } from '@fortawesome/free-solid-svg-icons';
 import {
 	type CertificateHolder,
 	describeProgress,
@@ -10,6 +11,7 @@ import {
 import type { ReactElement } from 'react';
 import { Trans, useTranslation } from 'react-i18next';
 import { Bar } from '../../components/Bar';
+import { Introduction } from '../../components/Introduction';
 import { Notice } from '../../components/Notice';
 import { Seal } from '../../components/Seal';
 import { OptionAvatar } from './OptionAvatar';
@@ -68,6 +70,13 @@ export function VerdictCard({ state, summary }: VerdictCardProps): ReactElement 
 	const localizer = useLocalizer();
 	const { tone, symbol, title, message } = describeVerdict(state, 'browser', localizer);
 	const progress = describeProgress(state, localizer);
+	if (state.status === 'failed') {
+		return (
+			<section className="card" role="alert">
+				<Introduction icon={faQuestion} tone={tone} title={title} message={message} />
+			</section>
+		);
+	}
 	return (
 		<section className="card verdict-card">
 			<div className="verdict" data-tone={tone} aria-live="polite" aria-atomic>

@@ -10,6 +10,7 @@ import {
 } from '@tallyseal/verification';
 import { type ReactElement, useMemo } from 'react';
 import { Button, LinkButton } from '../../components/Button';
+import { Notice } from '../../components/Notice';
 import { OpenInApp } from '../../components/OpenInApp';
 import { Page } from '../../components/Page';
 import { Skeleton } from '../../components/Skeleton';
@@ -52,6 +53,9 @@ export function VerificationPage({ link }: VerificationPageProps): ReactElement 
 		>
 			<VerdictCard state={state} summary={summary} />
 			<SealCards state={state} />
+			{summary?.holder && link.resultsHash === undefined && (
+				<Notice tone="primary" message={t('verification:holder.compareHash')} />
+			)}
 			{state.status === 'recounting' && <Skeleton rowCount={3} />}
 			{state.status === 'failed' &&
 				(canRetry(state.reason) ? (
