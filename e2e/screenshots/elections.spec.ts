@@ -10,9 +10,10 @@ import {
 } from '@tallyseal/dev/scenarios/elections';
 import { createVoters, registerVoter } from '@tallyseal/dev/scenarios/registration';
 import { castVotes } from '@tallyseal/dev/scenarios/voting';
+import { buildIllustratedOffice } from '@tallyseal/dev/seed/people';
 import type { Page } from '@playwright/test';
 import { getButton, getField, signIn } from '../support/accounts';
-import { getRow, getText, pickPhoto, pickTime } from '../support/elections';
+import { getRow, getText, pickTime } from '../support/elections';
 import { test } from '../support/fixtures';
 import { captureScreen } from '../support/screenshot';
 
@@ -132,7 +133,13 @@ test('Console, overview and amendments', async ({ page, stack }) => {
 
 test('editor', async ({ page, context, stack }) => {
 	const organiser = await createOrganiser(stack);
-	const { id, draft } = await createDraft(organiser.client, buildGardenDraft());
+	const garden = buildGardenDraft();
+	garden.offices[0] = await buildIllustratedOffice(organiser.client, 'Convenor', 1, [
+		'Noor Haddad',
+		'Callum Reid',
+		'Ewa Sobczak',
+	]);
+	const { id, draft } = await createDraft(organiser.client, garden);
 	await signIn(page, stack, organiser);
 
 	await getButton(page, 'New election').click();
@@ -152,7 +159,6 @@ test('editor', async ({ page, context, stack }) => {
 	await page.getByRole('radio', { name: /^London/ }).click();
 	await captureRow(page, 'Convenor', 'editor-office');
 	await page.getByRole('button', { name: /Noor Haddad/ }).click();
-	await pickPhoto(page);
 	await captureScreen(page, 'editor-candidate');
 	await goBack(page);
 	await getButton(page, 'Change order').click();
@@ -192,4 +198,41 @@ test('editor', async ({ page, context, stack }) => {
 	await getButton(page, 'Review').click();
 	await getText(page, 'What differs').waitFor();
 	await captureScreen(page, 'draft-conflict');
+});
+
+test('narrow phone with long names and 100 candidates', async ({ page, context, stack }) => {
+	const organiser = await createOrganiser(stack);
+	const names = Array.from(
+		{ length: 100 },
+		(_, index) => `Maria-Magdalena Brzęczyszczykiewicz ${index + 1}`,
+	);
+	const buildLongDraft = () => ({
+		title: 'Election of the Regional Delegates to the National Conference 2027',
+		timeZone: 'America/Argentina/Buenos_Aires',
+		offices: [buildOffice('Delegates to the National Conference', 12, names)],
+	});
+	const { id } = await createElection(organiser.client, buildLongDraft());
+	await registerVoter(stack, id);
+	await createDraft(organiser.client, { ...buildLongDraft(), title: 'Next year’s conference' });
+	await page.setViewportSize({ width: 320, height: 640 });
+	await signIn(page, stack, organiser);
+
+	await getRow(page, 'Next year').waitFor();
+	await captureScreen(page, 'console-narrow');
+	await captureRow(page, 'Election of', 'overview-narrow');
+	await goBack(page);
+	await captureRow(page, 'Next year', 'editor-narrow');
+	await captureRow(page, 'Delegates', 'editor-office-narrow');
+	await page.getByRole('button', { name: /Brzęczyszczykiewicz 2 / }).click();
+	await captureScreen(page, 'editor-candidate-narrow');
+	await goBack(page);
+	await goBack(page);
+	await getButton(page, 'Publish').click();
+	await getText(page, /^Open for/).waitFor();
+	await captureScreen(page, 'publish-narrow');
+
+	await context.route(`${stack.serverUrl}/**`, (route) => route.abort());
+	await page.reload();
+	await getButton(page, 'Retry').waitFor();
+	await captureScreen(page, 'console-unreachable');
 });

@@ -7,6 +7,7 @@ import {
 } from '@tallyseal/dev/scenarios/elections';
 import { createVoter, createVoters, registerVoter } from '@tallyseal/dev/scenarios/registration';
 import { castVotes } from '@tallyseal/dev/scenarios/voting';
+import { expectAccessible } from '../support/accessibility';
 import { getButton, getField, signIn } from '../support/accounts';
 import {
 	addCandidate,
@@ -257,4 +258,24 @@ test('an observer sees counts, and neither drafts nor the organiser’s actions'
 	await expect(getText(page, '0 of 1 have voted')).toBeVisible();
 	await expect(getRow(page, 'Registrations')).toBeHidden();
 	await expect(getButton(page, 'Share registration link')).toBeHidden();
+});
+
+test('the Console, overview, editor and Publish summary pass axe', async ({ page, stack }) => {
+	const organiser = await createOrganiser(stack);
+	const { id } = await createElection(organiser.client);
+	await createVoter(stack, organiser.client, id);
+	await createDraft(organiser.client, { title: 'Next year' });
+	await signIn(page, stack, organiser);
+
+	await getRow(page, 'Next year').waitFor();
+	await expectAccessible(page);
+	await getRow(page, 'Annual Election').click();
+	await getText(page, 'Drafted').waitFor();
+	await expectAccessible(page);
+	await getButton(page, 'Back').click();
+	await getRow(page, 'Next year').click();
+	await expectAccessible(page);
+	await getButton(page, 'Publish').click();
+	await getText(page, /^Open for/).waitFor();
+	await expectAccessible(page);
 });

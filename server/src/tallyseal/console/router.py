@@ -18,7 +18,7 @@ def list_elections(
     return list_summaries(session, actor, paging)
 
 
-@router.get("/elections/{election_id}/overview")
+@router.get("/elections/{election_id}/overview")  # noqa: FAST003 - `ReadableElection` reads it
 def get_election_overview(session: DatabaseSession, election: ReadableElection) -> ElectionOverview:
     return build_overview(session, election)
 

@@ -17,7 +17,10 @@ export function describeRule(
 	t: Translate,
 	{ comparison, base, numerator, denominator }: MotionRule,
 ): string {
-	return t(`rule.sentence.${comparison}.${base}`, { numerator, denominator });
+	return t(`motion.rule.${comparison}.${base}`, {
+		ns: 'results',
+		fraction: `${numerator}/${denominator}`,
+	});
 }
 
 export function describeOffice(t: Translate, { seats, candidates, motion }: DraftOffice): string {

@@ -1,3 +1,4 @@
+import { buildPhotoUrl } from '@tallyseal/verification';
 import { useServices } from '../../services';
 import type { LocalCandidate } from '../../store/drafts-slice';
 
@@ -8,6 +9,6 @@ export function usePhotoUri(): (candidate: LocalCandidate) => string | null {
 		if (photoName) {
 			return photos.getPhoto(photoName).uri;
 		}
-		return photoHash && `${serverUrl}/photos/${photoHash}`;
+		return buildPhotoUrl(serverUrl, photoHash);
 	};
 }

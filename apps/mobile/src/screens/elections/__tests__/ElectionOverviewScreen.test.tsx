@@ -45,13 +45,9 @@ test('rows show what waits for the organiser', async () => {
 		undeliveredCount: 2,
 	});
 
-	for (const name of [
-		/Registrations.*3 waiting/,
-		/Write-ins.*1 waiting/,
-		/Deliveries.*2 bounced/,
-	]) {
-		expect(screen.getByRole('button', { name })).toBeOnTheScreen();
-	}
+	expect(screen.getByRole('button', { name: 'Registrations' })).toHaveTextContent(/3 waiting/);
+	expect(screen.getByRole('button', { name: 'Write-ins' })).toHaveTextContent(/1 waiting/);
+	expect(screen.getByRole('button', { name: 'Deliveries' })).toHaveTextContent(/2 bounced/);
 });
 
 test('the registration link is not offered while registration is off', async () => {
