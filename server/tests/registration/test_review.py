@@ -180,7 +180,7 @@ def test_list_shows_answers_under_their_labels(session, client):
     assert item["answers"] == [{"label": "Flat", "value": "Block A, 14"}]
 
 
-@pytest.mark.parametrize("search", ["ŻÓŁĆ", "lukasz@", "AW-7"])
+@pytest.mark.parametrize("search", ["ŻÓŁĆ", "zolc lukasz", "lukasz@", "AW-7"])
 def test_search_matches_name_address_and_membership_number(session, api, search):
     create_registrant(session, api.election)
     create_registrant(

@@ -8,7 +8,8 @@ from sqlalchemy.orm import Session
 from tallyseal.access.dependencies import Actor
 from tallyseal.audit.chain import append_audit_entry
 from tallyseal.core.errors import NotFoundError
-from tallyseal.core.paging import Page, PageRequest, build_search_condition, fetch_page
+from tallyseal.core.paging import Page, PageRequest, fetch_page
+from tallyseal.core.search import build_word_search
 from tallyseal.delivery.audit_actions import DeliveryAction
 from tallyseal.delivery.schemas import (
     CredentialChangeCounts,
@@ -53,7 +54,7 @@ def fetch_notice_page(
     """Return the notices that need attention first, then the others; newest first in both."""
     statement = select(Notice).where(
         Notice.election_id == election.id,
-        build_search_condition(search, Notice.recipient, Notice.recipient_name),
+        build_word_search(search, Notice.search_text),
     )
     return fetch_page(
         session,

@@ -3,11 +3,25 @@ from enum import StrEnum, auto
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import BigInteger, Computed, ForeignKey, Identity, Index, func, text, true
+from sqlalchemy import (
+    BigInteger,
+    Computed,
+    ForeignKey,
+    Identity,
+    Index,
+    Text,
+    func,
+    literal_column,
+    text,
+    true,
+)
 from sqlalchemy.orm import Mapped, mapped_column
 
 from tallyseal.core.inputs import Locale
 from tallyseal.core.models import Base, CreatedAt
+from tallyseal.core.search import build_folded_text
+
+_SEARCHED_TEXT = literal_column("recipient_name || ' ' || recipient", Text)
 
 
 class NoticeKind(StrEnum):
@@ -74,6 +88,9 @@ class Notice(Base):
     kind: Mapped[NoticeKind]
     recipient: Mapped[str]
     recipient_name: Mapped[str]
+    search_text: Mapped[str] = mapped_column(
+        Computed(build_folded_text(_SEARCHED_TEXT), persisted=True), deferred=True
+    )
     locale: Mapped[Locale]
     # Input of the composer. Never a secret.
     params: Mapped[dict[str, Any]]

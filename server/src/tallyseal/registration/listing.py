@@ -6,7 +6,8 @@ from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
 from tallyseal.core.links import build_registration_url
-from tallyseal.core.paging import Page, PageRequest, build_search_condition, fetch_page
+from tallyseal.core.paging import Page, PageRequest, fetch_page
+from tallyseal.core.search import build_word_search
 from tallyseal.elections.models import Election
 from tallyseal.registration.match_hints import find_match_hints
 from tallyseal.registration.models import Registrant, RegistrantStatus
@@ -43,9 +44,7 @@ def fetch_registrant_page(
     statement = select(Registrant).where(
         Registrant.election_id == election.id,
         Registrant.status == status,
-        build_search_condition(
-            search, Registrant.name, Registrant.email, Registrant.membership_key
-        ),
+        build_word_search(search, Registrant.search_text),
     )
     page: Page[Any] = fetch_page(
         session, statement, paging, order_by=[Registrant.position], build_item=lambda row: row[0]

@@ -1,11 +1,24 @@
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, func, text
+from sqlalchemy import (
+    CheckConstraint,
+    Computed,
+    ForeignKey,
+    Index,
+    Text,
+    UniqueConstraint,
+    func,
+    literal_column,
+    text,
+)
 from sqlalchemy.orm import Mapped, mapped_column
 
 from tallyseal.core.inputs import Locale
 from tallyseal.core.models import Base, CreatedAt, UuidPrimaryKey
+from tallyseal.core.search import build_folded_text
+
+_SEARCHED_TEXT = literal_column("name || ' ' || email || ' ' || coalesce(membership_key, '')", Text)
 
 
 class RegistrantStatus(StrEnum):
@@ -71,6 +84,9 @@ class Registrant(Base):
     answers: Mapped[dict[str, str]] = mapped_column(server_default="{}")
     # The membership number in lower case, for matching.
     membership_key: Mapped[str | None]
+    search_text: Mapped[str] = mapped_column(
+        Computed(build_folded_text(_SEARCHED_TEXT), persisted=True), deferred=True
+    )
 
     status: Mapped[RegistrantStatus] = mapped_column(default=RegistrantStatus.PENDING)
     # A removed voter keeps theirs, so that it is never assigned to someone else.

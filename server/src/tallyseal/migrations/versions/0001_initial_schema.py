@@ -527,6 +527,15 @@ def upgrade() -> None:
         ),
         sa.Column("membership_key", sa.Text(), nullable=True),
         sa.Column(
+            "search_text",
+            sa.Text(),
+            sa.Computed(
+                "replace(lower(translate(regexp_replace(normalize(name || ' ' || email || ' ' || coalesce(membership_key, ''), NFKD), '[̀-ͯ]', '', 'g'), 'łŁøØ’', 'lLoO''')), 'ß', 'ss')",
+                persisted=True,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
             "status",
             sa.Enum(
                 "pending",
@@ -969,6 +978,15 @@ def upgrade() -> None:
         ),
         sa.Column("recipient", sa.Text(), nullable=False),
         sa.Column("recipient_name", sa.Text(), nullable=False),
+        sa.Column(
+            "search_text",
+            sa.Text(),
+            sa.Computed(
+                "replace(lower(translate(regexp_replace(normalize(recipient_name || ' ' || recipient, NFKD), '[̀-ͯ]', '', 'g'), 'łŁøØ’', 'lLoO''')), 'ß', 'ss')",
+                persisted=True,
+            ),
+            nullable=False,
+        ),
         sa.Column(
             "locale",
             sa.Enum(
