@@ -59,12 +59,16 @@ export function AccountScreen({ navigation }: ScreenProps<'Account'>): ReactElem
 			<Card>
 				<Row gap="lg">
 					<Avatar name={account.name} size={56} />
-					<Stack fill gap="xs" align="flex-start">
+					<Stack fill gap="xs">
 						<Text variant="cardTitle">{account.name}</Text>
 						<Text variant="supporting" color="textSecondary">
 							{account.email}
 						</Text>
-						{account.role && <Badge tone="primary" label={t(`roles.${account.role}.name`)} />}
+						{account.role && (
+							<Row>
+								<Badge tone="primary" label={t(`roles.${account.role}.name`)} />
+							</Row>
+						)}
 					</Stack>
 				</Row>
 			</Card>

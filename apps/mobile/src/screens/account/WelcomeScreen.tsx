@@ -1,7 +1,7 @@
 import { LANGUAGE_NAMES } from '@tallyseal/i18n';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import {
 	Button,
 	ListRow,
@@ -18,9 +18,12 @@ import { SPACING } from '../../theme';
 import { LanguageSheet } from './LanguageSheet';
 import { VoterActions } from './VoterActions';
 
+const MIN_HEIGHT_FOR_LARGE_SEAL = 740;
+
 export function WelcomeScreen(): ReactElement {
 	const { t } = useTranslation('account');
 	const navigation = useRootNavigation();
+	const { height } = useWindowDimensions();
 	const languageName = LANGUAGE_NAMES[useLanguage()];
 	const [isLanguageSheetOpen, setIsLanguageSheetOpen] = useState(false);
 	return (
@@ -40,7 +43,7 @@ export function WelcomeScreen(): ReactElement {
 			}
 			hero={
 				<Stack align="center" gap="sm" style={styles.hero}>
-					<SealMark halo size={190} />
+					<SealMark halo size={height < MIN_HEIGHT_FOR_LARGE_SEAL ? 96 : 190} />
 					<Text role="heading" variant="display" align="center">
 						{t('welcome.appName')}
 					</Text>
