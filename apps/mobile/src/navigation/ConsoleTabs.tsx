@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { TabBar } from '../components';
 import { AuditScreen } from '../screens/audit/AuditScreen';
 import { BillingScreen } from '../screens/billing/BillingScreen';
+import { DirectoryScreen } from '../screens/directory/DirectoryScreen';
 import { ElectionsScreen } from '../screens/elections/ElectionsScreen';
 import { PollsScreen } from '../screens/polls/PollsScreen';
 import { useAppSelector } from '../store';
@@ -39,6 +40,13 @@ export function ConsoleTabs(): ReactElement {
 			/>
 			{isOrganiser && (
 				<Tabs.Screen name="Polls" component={PollsScreen} options={{ title: t('tabs.polls') }} />
+			)}
+			{isOrganiser && (
+				<Tabs.Screen
+					name="Directory"
+					component={DirectoryScreen}
+					options={{ title: t('tabs.directory') }}
+				/>
 			)}
 			<Tabs.Screen name="Audit" component={AuditScreen} options={{ title: t('tabs.audit') }} />
 			{isOrganiser && (

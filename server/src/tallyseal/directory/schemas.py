@@ -35,7 +35,7 @@ class MemberInput(RequestSchema):
     email: Email
     membership_no: Annotated[str, StringConstraints(max_length=MAX_NUMBER_LENGTH), CELL] = ""
     locale: Locale | None = None
-    custom_fields: Annotated[list[CustomField], Field(max_length=MAX_CUSTOM_COLUMN_COUNT)] = []
+    custom_fields: list[CustomField] = Field(default=[], max_length=MAX_CUSTOM_COLUMN_COUNT)
 
 
 class MemberSummary(ResponseSchema):

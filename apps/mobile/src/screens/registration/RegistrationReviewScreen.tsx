@@ -26,7 +26,7 @@ export function RegistrationReviewScreen({
 	route,
 }: ScreenProps<'RegistrationReview'>): ReactElement {
 	const { electionId } = route.params;
-	const { t } = useTranslation(['registration', 'common']);
+	const { t } = useTranslation(['registration', 'common', 'directory']);
 	const summaryQuery = useGetRollSummaryQuery({ electionId });
 	const summary = summaryQuery.currentData;
 	const [selectedStatus, setSelectedStatus] = useState<RegistrantStatus>();
@@ -47,6 +47,16 @@ export function RegistrationReviewScreen({
 		label: t('review.share'),
 		onPress: () => navigation.navigate('RegistrationShare', { electionId }),
 	};
+	const addAction = {
+		label: t('directory:voters.title'),
+		onPress: () => navigation.navigate('AddVoters', { electionId }),
+	};
+	const emptyActions = {
+		pending: canShare ? shareAction : undefined,
+		approved: canApprove ? addAction : undefined,
+		rejected: undefined,
+		removed: undefined,
+	};
 	const chips = STATUSES.filter(
 		(value) => value !== 'removed' || value === status || summary?.removedCount,
 	).map((value) => ({
@@ -60,7 +70,12 @@ export function RegistrationReviewScreen({
 			title={t('review.title')}
 			subtitle={summary?.title}
 			body="list"
-			actions={canShare && <IconButton icon="qrcode" {...shareAction} />}
+			actions={
+				<>
+					{canApprove && <IconButton icon="user-plus" {...addAction} />}
+					{canShare && <IconButton icon="qrcode" {...shareAction} />}
+				</>
+			}
 			footer={
 				canApprove &&
 				showsAllPending && <BulkReviewButtons electionId={electionId} summary={summary} />
@@ -103,7 +118,7 @@ export function RegistrationReviewScreen({
 							icon="users"
 							title={t(`review.empty.${status}.title`)}
 							message={canApprove ? t(`review.empty.${status}.message`) : undefined}
-							action={canShare && status === 'pending' ? shareAction : undefined}
+							action={emptyActions[status]}
 						/>
 					)
 				}

@@ -1,0 +1,104 @@
+import type { ImportOptions, ImportPreview, TextEncoding } from '@tallyseal/api';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+	Avatar,
+	Badge,
+	Banner,
+	Card,
+	ListRow,
+	RowGroup,
+	Section,
+	SelectField,
+	SelectSheet,
+} from '../../components';
+import { assignRole, COLUMN_ROLES, isNameRole } from './column-roles';
+import { describeMember } from './describe-member';
+
+const ENCODINGS = [
+	'utf-8',
+	'windows-1252',
+	'windows-1250',
+	'iso-8859-2',
+	'macintosh',
+	'ibm850',
+	'utf-16le',
+	'utf-16be',
+] as const satisfies TextEncoding[];
+
+interface ImportSettingsProps {
+	preview: ImportPreview;
+	disabled: boolean;
+	onChange: (changes: ImportOptions) => void;
+}
+
+/** The columns and the encoding of a file, with the members that they give. */
+export function ImportSettings({ preview, disabled, onChange }: ImportSettingsProps): ReactElement {
+	const { t } = useTranslation('directory');
+	const [columnIndex, setColumnIndex] = useState(0);
+	const [isSheetOpen, setIsSheetOpen] = useState(false);
+	const { columns, sampleMembers } = preview;
+	const roles = columns.map(({ role }) => role);
+	return (
+		<>
+			{!roles.includes('email') && (
+				<Banner tone="error" message={t('errors.import_needs_email_column')} />
+			)}
+			{!roles.some(isNameRole) && <Banner tone="warning" message={t('import.noName')} />}
+			<Section title={t('import.columns')}>
+				<RowGroup>
+					{columns.map(({ label, example, role }, index) => (
+						<ListRow
+							key={index}
+							title={label}
+							subtitle={example}
+							disabled={disabled}
+							trailing={
+								<Badge
+									label={t(`columns.${role}`)}
+									tone={role === 'custom' || role === 'ignored' ? 'neutral' : 'primary'}
+									icon={role === 'ignored' ? 'ban' : undefined}
+								/>
+							}
+							onPress={() => {
+								setColumnIndex(index);
+								setIsSheetOpen(true);
+							}}
+						/>
+					))}
+				</RowGroup>
+			</Section>
+			<Section title={t('import.samples')}>
+				{sampleMembers.length > 0 && (
+					<RowGroup>
+						{sampleMembers.map((member) => (
+							<ListRow
+								key={member.rowNumber}
+								{...describeMember(member)}
+								leading={<Avatar name={member.name || member.email} size={40} />}
+							/>
+						))}
+					</RowGroup>
+				)}
+				<Card>
+					<SelectField
+						label={t('import.encoding')}
+						hint={t('import.encodingHint')}
+						disabled={disabled}
+						options={ENCODINGS.map((value) => ({ value, label: t(`import.encodings.${value}`) }))}
+						value={preview.encoding}
+						onChange={(encoding) => onChange({ encoding })}
+					/>
+				</Card>
+			</Section>
+			<SelectSheet
+				visible={isSheetOpen}
+				title={t('import.columnQuestion', { label: columns[columnIndex]?.label ?? '' })}
+				options={COLUMN_ROLES.map((value) => ({ value, label: t(`columns.${value}`) }))}
+				value={roles[columnIndex]}
+				onChange={(role) => onChange({ roles: assignRole(roles, columnIndex, role) })}
+				onClose={() => setIsSheetOpen(false)}
+			/>
+		</>
+	);
+}

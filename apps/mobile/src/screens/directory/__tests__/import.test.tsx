@@ -1,0 +1,92 @@
+import type { ImportPreview } from '@tallyseal/api';
+import { StandInError } from '@tallyseal/dev/api-stand-in/route';
+import { createFakeFile } from '@tallyseal/dev/fakes/files';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { createTestDevice, navigateTo, renderApp } from '../../../testing';
+import { signInTestDevice } from '../../account/__tests__/sign-in-test-device';
+import { assignRole } from '../column-roles';
+
+const PREVIEW: ImportPreview = {
+	id: 'import-1',
+	encoding: 'windows-1252',
+	columns: [
+		{ label: 'Mail', role: 'email', example: 'ann@example.org' },
+		{ label: 'Card', role: 'custom', example: '007' },
+	],
+	counts: { addedCount: 104, updatedCount: 0, skippedCount: 11 },
+	sampleMembers: [],
+	skippedRows: [{ rowNumber: 9, reason: 'repeated_email', value: 'a@x.org', firstRowNumber: 2 }],
+};
+
+async function openPreview() {
+	const device = await createTestDevice();
+	await signInTestDevice(device);
+	device.services.files.pickCsvFile.mockResolvedValue(createFakeFile('list.csv', 'text/csv'));
+	device.standIn.routes.uploadMemberFile = () => PREVIEW;
+	await renderApp(device.services);
+	navigateTo('ImportMembers');
+	fireEvent.press(await screen.findByText('Choose a file'));
+	await screen.findByText('Import 104 members');
+	return device.standIn.routes;
+}
+
+test('the preview gives the reason for a listed row and counts the unlisted ones', async () => {
+	await openPreview();
+
+	expect(screen.getByText('Same address as row 2')).toBeOnTheScreen();
+	expect(screen.getByText('10 more rows are skipped.')).toBeOnTheScreen();
+});
+
+test('confirming sends the encoding and the roles on screen', async () => {
+	const routes = await openPreview();
+	const confirmImport = jest.fn((_arguments) => PREVIEW.counts);
+	routes.confirmMemberImport = confirmImport;
+	routes.previewMemberImport = ({ importOptions: { roles } }) => ({
+		...PREVIEW,
+		columns: PREVIEW.columns.map((column, index) => ({ ...column, role: roles![index]! })),
+	});
+	fireEvent.press(screen.getByText('Card'));
+	fireEvent.press(await screen.findByRole('radio', { name: 'Leave out' }));
+	await screen.findByRole('button', { name: /Card.*Leave out/, disabled: false });
+
+	fireEvent.press(screen.getByText('Import 104 members'));
+
+	await screen.findByText('104 added, 11 skipped');
+	expect(confirmImport.mock.calls[0]?.[0].importOptions).toEqual({
+		encoding: 'windows-1252',
+		roles: ['email', 'ignored'],
+	});
+});
+
+test('a refused confirmation keeps the preview', async () => {
+	const routes = await openPreview();
+	routes.confirmMemberImport = () => {
+		throw new StandInError(409, 'directory_full', { limit: 250_000 });
+	};
+
+	fireEvent.press(screen.getByText('Import 104 members'));
+
+	await screen.findByText('A directory holds at most 250,000 members.');
+	expect(screen.getByText('Card')).toBeOnTheScreen();
+});
+
+test('an expired upload asks for the file again', async () => {
+	const routes = await openPreview();
+	routes.confirmMemberImport = () => {
+		throw new StandInError(404, 'not_found');
+	};
+
+	fireEvent.press(screen.getByText('Import 104 members'));
+
+	await screen.findByText(/no longer on the server/);
+	expect(screen.getByText('Choose a file')).toBeOnTheScreen();
+});
+
+test.each([
+	{ roles: ['email', 'custom'], role: 'email', expected: ['custom', 'email'] },
+	{ roles: ['name', 'custom'], role: 'last_name', expected: ['custom', 'last_name'] },
+	{ roles: ['first_name', 'custom'], role: 'last_name', expected: ['first_name', 'last_name'] },
+	{ roles: ['ignored', 'custom'], role: 'ignored', expected: ['ignored', 'ignored'] },
+] as const)('assigning $role next to $roles gives $expected', ({ roles, role, expected }) => {
+	expect(assignRole([...roles], 1, role)).toEqual(expected);
+});
