@@ -141,6 +141,7 @@ export const accountsRoutes: StandInRoutes = {
 			email,
 			role: invitationRequest.role,
 			status: 'pending' as const,
+			isUndelivered: false,
 			expiresAt: new Date(Date.now() + INVITATION_LIFETIME_MS).toISOString(),
 		};
 		invitations.push({ ...invitation, organisation });

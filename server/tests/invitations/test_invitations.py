@@ -129,3 +129,14 @@ def test_team_member_cannot_be_invited(client, organiser_headers, invitee_header
     accept(client, invitee_headers, invite(client, organiser_headers).json())
 
     assert invite(client, organiser_headers).json()["code"] == "already_on_team"
+
+
+def test_bounced_invitation_is_marked_until_it_is_sent_again(client, session, organiser_headers):
+    invite(client, organiser_headers)
+    invite(client, organiser_headers, email="bo@example.org")
+
+    send_queued_mail(session, {EMAIL: "550 No such user"})
+
+    assert [item["isUndelivered"] for item in list_sent(client, organiser_headers)] == [True, False]
+    invite(client, organiser_headers)
+    assert not list_sent(client, organiser_headers)[0]["isUndelivered"]

@@ -2,7 +2,6 @@ from http import HTTPStatus
 from uuid import UUID
 
 from fastapi import APIRouter
-from sqlalchemy import select
 
 from tallyseal.access.dependencies import CurrentAccount, Organiser
 from tallyseal.access.errors import AccessError
@@ -30,13 +29,7 @@ def list_sent_invitations(
     session: DatabaseSession, actor: Organiser, paging: Paging
 ) -> Page[SentInvitation]:
     """List the pending and expired invitations."""
-    return fetch_page(
-        session,
-        select(Invitation).filter_by(organisation_id=actor.organisation_id, is_accepted=False),
-        paging,
-        order_by=[Invitation.email],
-        build_item=lambda row: SentInvitation.model_validate(row[0]),
-    )
+    return service.list_sent_invitations(session, actor, paging)
 
 
 @router.delete("/team/invitations/{invitation_id}", status_code=HTTPStatus.NO_CONTENT)

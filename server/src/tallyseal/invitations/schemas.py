@@ -20,6 +20,8 @@ class SentInvitation(ResponseSchema):
     role: Role
     status: InvitationStatus
     expires_at: datetime
+    # Its latest mail bounced or could not be sent.
+    is_undelivered: bool = False
 
 
 class ReceivedInvitation(ResponseSchema):

@@ -11,12 +11,14 @@ from tallyseal.access.membership import join_organisation
 from tallyseal.access.models import Account, Role
 from tallyseal.audit.chain import append_audit_entry
 from tallyseal.core.errors import ApiError, NotFoundError
+from tallyseal.core.paging import Page, PageRequest, fetch_page
 from tallyseal.core.rate_limits import RateLimit
 from tallyseal.invitations.audit_actions import InvitationAction
 from tallyseal.invitations.errors import InvitationError
 from tallyseal.invitations.models import Invitation, InvitationStatus
+from tallyseal.invitations.schemas import SentInvitation
 from tallyseal.live.events import EventKind, publish_event
-from tallyseal.notices.models import NoticeKind
+from tallyseal.notices.models import IS_UNDELIVERED, Notice, NoticeKind
 from tallyseal.notices.queue import queue_notice
 
 INVITATION_LIFETIME = timedelta(days=14)
@@ -82,6 +84,34 @@ def select_pending_invitations(email: str) -> Select[Invitation]:
         select(Invitation)
         .filter_by(email=email, status=InvitationStatus.PENDING.value)
         .options(joinedload(Invitation.organisation))
+    )
+
+
+def list_sent_invitations(
+    session: Session, actor: Actor, paging: PageRequest
+) -> Page[SentInvitation]:
+    is_latest_notice_undelivered = (
+        select(IS_UNDELIVERED)
+        .where(
+            Notice.organisation_id == Invitation.organisation_id,
+            Notice.election_id.is_(None),
+            Notice.kind == NoticeKind.INVITE,
+            Notice.recipient == Invitation.email,
+        )
+        .order_by(Notice.sequence.desc())
+        .limit(1)
+        .scalar_subquery()
+    )
+    return fetch_page(
+        session,
+        select(Invitation, is_latest_notice_undelivered).where(
+            Invitation.organisation_id == actor.organisation_id, ~Invitation.is_accepted
+        ),
+        paging,
+        order_by=[Invitation.email],
+        build_item=lambda row: SentInvitation.model_validate(row[0]).model_copy(
+            update={"is_undelivered": bool(row[1])}
+        ),
     )
 
 

@@ -45,6 +45,7 @@ export function InvitationRow({ invitation }: { invitation: SentInvitation }): R
 				icon={isExpired ? 'clock' : 'envelope'}
 				iconTone={isExpired ? 'warning' : 'primary'}
 				title={email}
+				error={invitation.isUndelivered ? t('team.undelivered') : undefined}
 				subtitle={t(isExpired ? 'team.expired' : 'team.pending', {
 					role: t(`roles.${role}.name`),
 					date: formatDate(expiresAt, 'shortDate'),
