@@ -65,6 +65,13 @@ test('results, certificates and verification', async ({ page, stack }) => {
 	await getButton(page, 'Record the outcome').click();
 	await captureScreen(page, 'certificates-settle-tie');
 
+	await page.route(/\/results$/, (route) => route.abort());
+	await page.goto('/');
+	await getRow(page, TITLE).click();
+	await getButton(page, 'See the results').click();
+	await getButton(page, 'Retry').waitFor();
+	await captureScreen(page, 'results-error');
+
 	const certificatePath = `/v/${certificates[0]!.verifyCode}`;
 	await page.route(/record\/proofs/, () => undefined, { times: 1 });
 	await openInApp(page, certificatePath);
