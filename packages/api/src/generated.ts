@@ -2226,6 +2226,7 @@ export type SentInvitation = {
 	role: Role;
 	status: InvitationStatus;
 	expiresAt: string;
+	isUndelivered: boolean;
 };
 export type InvitationRequest = {
 	email: string;

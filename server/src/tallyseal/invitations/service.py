@@ -18,7 +18,7 @@ from tallyseal.invitations.errors import InvitationError
 from tallyseal.invitations.models import Invitation, InvitationStatus
 from tallyseal.invitations.schemas import SentInvitation
 from tallyseal.live.events import EventKind, publish_event
-from tallyseal.notices.models import IS_UNDELIVERED, Notice, NoticeKind
+from tallyseal.notices.models import NEEDS_ATTENTION, Notice, NoticeKind
 from tallyseal.notices.queue import queue_notice
 
 INVITATION_LIFETIME = timedelta(days=14)
@@ -91,7 +91,7 @@ def list_sent_invitations(
     session: Session, actor: Actor, paging: PageRequest
 ) -> Page[SentInvitation]:
     is_latest_notice_undelivered = (
-        select(IS_UNDELIVERED)
+        select(NEEDS_ATTENTION)
         .where(
             Notice.organisation_id == Invitation.organisation_id,
             Notice.election_id.is_(None),
