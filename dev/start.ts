@@ -1,5 +1,4 @@
 // `npm run dev`: starts the server, its workers, the mail inbox, Metro and the preview.
-import concurrently from 'concurrently';
 import { mkdir } from 'node:fs/promises';
 import path from 'node:path';
 import { waitUntil } from './scenarios/wait-until';
@@ -15,7 +14,7 @@ import {
 import { createDatabaseIfMissing } from './stack/database';
 import { ROOT_DIRECTORY } from './stack/paths';
 import { findMissingPrerequisites } from './stack/prerequisites';
-import { runCommand } from './stack/processes';
+import { runCommand, startProcess, stopProcess } from './stack/processes';
 import { createEnvironment, DATABASE_URL, getLocalUrl, type StackConfig } from './stack/settings';
 
 const METRO_PORT = 8081;
@@ -61,18 +60,17 @@ const commands: Record<string, Command> = {
 		'--no-interactive',
 	],
 };
-const { result } = concurrently(
-	Object.entries(commands).map(([name, command]) => ({
-		name,
-		command: command.map((part) => `'${part}'`).join(' '),
-		env: environment,
-	})),
-	{ cwd: ROOT_DIRECTORY, killOthersOn: ['failure'], prefixColors: ['auto'] },
+const children = Object.entries(commands).map(([name, command]) =>
+	startProcess(command, environment, (line) => console.log(`[${name}] ${line}`)),
 );
-void result.then(
-	() => process.exit(0),
-	() => process.exit(1),
-);
+
+async function stopAll(exitCode: number): Promise<never> {
+	await Promise.all(children.map((child) => stopProcess(child)));
+	process.exit(exitCode);
+}
+
+process.on('SIGINT', () => void stopAll(0));
+void Promise.race(children).then(() => stopAll(1));
 
 for (const url of [`${backend.serverUrl}/health`, backend.inboxUrl]) {
 	await waitUntil(url, () => fetch(url).catch(() => null));
