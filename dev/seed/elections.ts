@@ -6,7 +6,6 @@ import type { TestTeamMember } from '../scenarios/accounts';
 import type { ApiClient } from '../scenarios/api-client';
 import type { Backend } from '../scenarios/backend';
 import { setUpBoard } from '../scenarios/board';
-import { closeVotingNow, waitForResults } from '../scenarios/closing';
 import {
 	buildField,
 	buildMotion,
@@ -24,12 +23,11 @@ import { buildIllustratedOffice, MEMBERS } from './people';
 const TIME_ZONE = 'Europe/London';
 const YEAR = new Date().getFullYear();
 const MOTION_TITLE = 'Rule change: pets';
-// A board member's phone decrypts only after the sealed close time.
-const BOARD_ELECTION_DURATION_MS = 40_000;
+// Long enough to approve and cast for the elections that close while the seed runs.
+const SHORT_VOTING_PERIOD_MS = 45_000;
 
 export interface SeedContext {
 	backend: Backend;
-	databaseUrl: string;
 	organiser: ApiClient;
 }
 
@@ -128,11 +126,13 @@ export async function seedOpenElection(context: SeedContext): Promise<string[]> 
 	return codes;
 }
 
-export async function seedTalliedMeeting(context: SeedContext): Promise<void> {
-	const { backend, databaseUrl, organiser } = context;
+/** Returns the election's id; it closes and is tallied by the clock. */
+export async function seedMeeting(context: SeedContext): Promise<string> {
+	const { backend, organiser } = context;
 	const { id } = await createElection(organiser, {
 		title: 'General Meeting',
 		timeZone: TIME_ZONE,
+		closesAt: Date.now() + SHORT_VOTING_PERIOD_MS,
 		quorum: { kind: 'percentage', value: 50 },
 		offices: [
 			...(await buildAnnualOffices(organiser)),
@@ -146,8 +146,7 @@ export async function seedTalliedMeeting(context: SeedContext): Promise<void> {
 			[MOTION_TITLE]: [index < 8 ? 'yes' : index < 10 ? 'no' : 'abstain'],
 		});
 	}
-	await closeVotingNow(databaseUrl, id);
-	await waitForResults(backend, id);
+	return id;
 }
 
 /** Leaves a closed election that waits for two of the three board members. */
@@ -165,7 +164,7 @@ export async function seedBoardElection(
 	});
 	await saveSeededShares(await setUpBoard(organiser, id, members, 2));
 	await editDraft(organiser, id, {
-		localClosesAt: toLocalTime(Date.now() + BOARD_ELECTION_DURATION_MS, TIME_ZONE),
+		localClosesAt: toLocalTime(Date.now() + SHORT_VOTING_PERIOD_MS, TIME_ZONE),
 	});
 	await publishDraft(organiser, id);
 	for (const [index, code] of (await approveMembers(context, id, 5)).entries()) {

@@ -45,12 +45,12 @@ export function createAppStore(services: Services): { store: AppStore; persistor
 	const context: ThunkContext = {
 		services,
 		serverUrl: services.serverUrl,
-		getSessionToken: (): string | null => selectSessionToken(store.getState()),
+		getSessionToken: (): string | null => selectSessionToken(getState()),
 		flushStorage: async (): Promise<void> => {
 			await persistor.flush();
 		},
 	};
-	const store: AppStore = configureStore({
+	const store = configureStore({
 		reducer: persistReducer(
 			{
 				key: 'tallyseal',
@@ -72,6 +72,7 @@ export function createAppStore(services: Services): { store: AppStore; persistor
 		// Actions carry passwords, credentials and ballots.
 		devTools: false,
 	});
+	const getState: () => RootState = () => store.getState();
 	const persistor = persistStore(store);
 	return { store, persistor };
 }
