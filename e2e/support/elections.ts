@@ -75,3 +75,32 @@ export async function publishInApp(page: Page): Promise<void> {
 	await getButton(page, 'Publish and seal').click();
 	await getRow(page, 'Ballot and settings').waitFor();
 }
+
+/** Starts and ends on the Amendments screen. */
+export async function extendVotingInApp(
+	page: Page,
+	localTime: string,
+	reason: string,
+): Promise<void> {
+	await getRow(page, 'Extend voting').click();
+	await pickTime(page, 'New closing time', localTime);
+	await getField(page, 'Reason').fill(reason);
+	await getButton(page, 'Extend voting').click();
+	await getButton(page, 'Extend').click();
+	await getText(page, 'Voting extended to').waitFor();
+}
+
+/** Starts and ends on the Amendments screen. */
+export async function withdrawCandidateInApp(
+	page: Page,
+	name: string,
+	reason: string,
+): Promise<void> {
+	await getRow(page, 'Withdraw a candidate').click();
+	await getRow(page, 'Candidate,').click();
+	await page.getByRole('radio', { name }).click();
+	await getField(page, 'Reason').fill(reason);
+	await getButton(page, 'Withdraw candidate').click();
+	await getButton(page, 'Withdraw').click();
+	await getText(page, `${name} withdrew`).waitFor();
+}

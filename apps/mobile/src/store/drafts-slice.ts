@@ -64,6 +64,7 @@ export interface DraftKey {
 
 type DraftAction<Payload = unknown> = PayloadAction<DraftKey & Payload>;
 
+const initialState: DraftsState = {};
 const NO_DRAFTS: DraftsById = {};
 
 export function createLocalDraft(
@@ -86,7 +87,7 @@ export function createLocalDraft(
 
 export const draftsSlice = createSlice({
 	name: 'drafts',
-	initialState: {} as DraftsState,
+	initialState,
 	reducers: {
 		draftCreated(state, { payload }: PayloadAction<{ accountId: string; draft: LocalDraft }>) {
 			(state[payload.accountId] ??= {})[payload.draft.id] = payload.draft;

@@ -40,7 +40,7 @@ export function OptionsSection({ editor }: { editor: DraftEditor }): ReactElemen
 }
 
 export function VotersSection({ editor }: { editor: DraftEditor }): ReactElement {
-	const { t } = useTranslation('editor');
+	const { t } = useTranslation(['editor', 'directory']);
 	const dispatch = useAppDispatch();
 	const navigation = useRootNavigation();
 	const isOnline = useIsOnline();
@@ -52,7 +52,7 @@ export function VotersSection({ editor }: { editor: DraftEditor }): ReactElement
 	);
 
 	// These screens work on the server's copy, which a new draft does not have yet.
-	const openAfterSync = async (routeName: 'RegistrationReview' | 'MailSettings'): Promise<void> => {
+	const openAfterSync = async (routeName: 'AddVoters' | 'MailSettings'): Promise<void> => {
 		if (await dispatch(syncDraft(electionId))) {
 			navigation.navigate(routeName, { electionId });
 		}
@@ -72,12 +72,18 @@ export function VotersSection({ editor }: { editor: DraftEditor }): ReactElement
 					onChange={(value) => edit((draft) => (draft.allowSelfRegistration = value))}
 				/>
 				<ListRow
-					title={t('voters.roll')}
-					subtitle={t(isOnline ? 'voters.rollHint' : 'voters.needsConnection')}
-					value={roll && formatNumber(roll.approvedCount)}
+					title={t('directory:voters.title')}
+					subtitle={t(isOnline ? 'voters.addHint' : 'voters.needsConnection')}
 					disabled={!isOnline}
-					onPress={() => openAfterSync('RegistrationReview')}
+					onPress={() => openAfterSync('AddVoters')}
 				/>
+				{roll && roll.registrantCount > 0 && (
+					<ListRow
+						title={t('voters.roll')}
+						value={formatNumber(roll.approvedCount)}
+						onPress={() => navigation.navigate('RegistrationReview', { electionId })}
+					/>
+				)}
 				<ListRow
 					title={t('voters.mail')}
 					subtitle={t(isOnline ? 'voters.mailHint' : 'voters.needsConnection')}

@@ -7,7 +7,7 @@ import { BoardRow } from '../board';
 
 /** The organiser's day-to-day tasks, each with the count that waits for them. */
 export function OrganiserRows({ election }: { election: ElectionOverview }): ReactElement {
-	const { t } = useTranslation('console');
+	const { t } = useTranslation(['console', 'directory']);
 	const navigation = useRootNavigation();
 	const { id: electionId, state, allowWriteIns, undeliveredCount } = election;
 	const isBeforeClose = state === 'published' || state === 'open';
@@ -29,6 +29,13 @@ export function OrganiserRows({ election }: { election: ElectionOverview }): Rea
 				trailing={renderWaiting(election.pendingRegistrationCount)}
 				onPress={() => navigation.navigate('RegistrationReview', { electionId })}
 			/>
+			{isBeforeClose && (
+				<ListRow
+					icon="user-plus"
+					title={t('directory:voters.title')}
+					onPress={() => navigation.navigate('AddVoters', { electionId })}
+				/>
+			)}
 			{allowWriteIns && (
 				<ListRow
 					icon="pen"
