@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
 	IconButton,
@@ -11,11 +11,20 @@ import {
 
 interface OrderedRowsProps<Item> {
 	items: Item[];
+	/** Apart from `error`, the result must depend on `item` alone. */
 	describeItem: (item: Item) => ListRowProps;
 	onMove: (fromIndex: number, toIndex: number) => void;
 	/** Under the rows, opposite the Reorder link. */
 	extraAction?: ReactElement | false;
 }
+
+/** Each keystroke changes the draft; only the edited item's row, of up to 100, renders again. */
+const ItemRow = memo(
+	function ItemRow({ row }: { item: unknown; row: ListRowProps }): ReactElement {
+		return <ListRow {...row} />;
+	},
+	(previous, next) => previous.item === next.item && previous.row.error === next.row.error,
+);
 
 /** A card of rows, with a mode in which each row has buttons to move it up and down. */
 export function OrderedRows<Item extends { id: string }>({
@@ -31,7 +40,7 @@ export function OrderedRows<Item extends { id: string }>({
 	const renderRow = (item: Item, index: number): ReactElement => {
 		const row = describeItem(item);
 		if (!isReordering || !canReorder) {
-			return <ListRow key={item.id} {...row} />;
+			return <ItemRow key={item.id} item={item} row={row} />;
 		}
 		const moveButtons = (
 			<Row gap="none">

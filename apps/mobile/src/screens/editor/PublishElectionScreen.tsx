@@ -10,6 +10,7 @@ import {
 	Button,
 	EmptyState,
 	ErrorBanner,
+	LinkButton,
 	ListRow,
 	Note,
 	QueryState,
@@ -23,6 +24,7 @@ import { useIsOnline } from '../../hooks';
 import type { ScreenProps } from '../../navigation/types';
 import { describeOffice, getOfficeTitle } from './describe-draft';
 import { SettingsSection } from './SettingsSection';
+import { useDraftActions } from './use-draft-actions';
 import { VotingPeriodCard } from './VotingPeriodCard';
 
 /** Shows the server's copy of the draft, and publishes exactly the revision that it shows. */
@@ -34,6 +36,7 @@ export function PublishElectionScreen({
 	const { electionId } = route.params;
 	const showToast = useToast();
 	const isOnline = useIsOnline();
+	const { previewBallot } = useDraftActions();
 	const [publishElection, publication] = usePublishElectionMutation();
 	const summaryQuery = useGetPublicationSummaryQuery({ electionId });
 	const draftQuery = useGetDraftQuery({ electionId });
@@ -121,7 +124,16 @@ export function PublishElectionScreen({
 														: 'publish.noVotersClosed',
 												)}
 									</Note>
-									<Section title={t('publish.ballot')}>
+									<Section
+										title={t('publish.ballot')}
+										action={
+											<LinkButton
+												icon="eye"
+												label={t('preview')}
+												onPress={() => previewBallot(draft)}
+											/>
+										}
+									>
 										<RowGroup>
 											{draft.offices.map((office) => (
 												<ListRow

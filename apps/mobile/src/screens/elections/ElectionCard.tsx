@@ -82,7 +82,7 @@ function OpenElectionDetails({
 	const { unit, count } = splitTimeLeft(Date.parse(closesAt) - now);
 	return (
 		<Stack gap="sm" style={styles.openDetails}>
-			<Stack gap="none">
+			<Stack gap="xs">
 				<Row spread wrap gap="xs">
 					<Text variant="cardTitle" style={styles.title}>
 						{title}
@@ -93,11 +93,18 @@ function OpenElectionDetails({
 					{t('closes', { time: formatZonedTime(closesAt, timeZone) })}
 				</Text>
 			</Stack>
-			<Row spread>
-				<TurnoutSentence ballotCount={ballotCount} voterCount={voterCount} />
-				<Text variant="label">{formatPercent(ballotCount, voterCount)}</Text>
-			</Row>
-			<ProgressBar value={ballotCount} total={voterCount} tone="success" />
+			{voterCount === 0 ? (
+				<Text variant="supporting">{t('turnout.noVoters')}</Text>
+			) : (
+				<>
+					{' '}
+					<Row spread>
+						<TurnoutSentence ballotCount={ballotCount} voterCount={voterCount} />
+						<Text variant="label">{formatPercent(ballotCount, voterCount)}</Text>
+					</Row>
+					<ProgressBar value={ballotCount} total={voterCount} tone="success" />
+				</>
+			)}
 		</Stack>
 	);
 }
