@@ -25,6 +25,9 @@ import {
 import { test } from '../support/fixtures';
 import { captureScreen } from '../support/screenshot';
 
+// A share's QR code is too dense to decode from one pixel per point.
+test.use({ deviceScaleFactor: 2 });
+
 const TITLE = 'Annual Election 2027';
 
 test('choosing a board', async ({ page, stack }) => {

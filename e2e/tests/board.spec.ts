@@ -26,6 +26,9 @@ import {
 import { expect, openInApp, test } from '../support/fixtures';
 import { DESKTOP_VIEWPORT, expectFullyVerified } from '../support/results';
 
+// A share's QR code is too dense to decode from one pixel per point.
+test.use({ deviceScaleFactor: 2 });
+
 async function waitForVotes(backend: Backend, electionId: string) {
 	const { result } = await waitForResults(backend, electionId);
 	const [office] = (JSON.parse(result!.tallyJson) as Tally).offices;
