@@ -31,12 +31,12 @@ export type ShareHolder<Account extends BoardAccount = BoardAccount> = Account &
 	keyShare: KeyShare;
 };
 
-export type Trio<Member> = [Member, Member, Member];
+export type ThreeTuple<Member> = [Member, Member, Member];
 
 export function createBoardAccounts(
 	backend: Backend,
 	organiser: TestTeamMember,
-): Promise<Trio<TestTeamMember>> {
+): Promise<ThreeTuple<TestTeamMember>> {
 	const createMember = (name: string): Promise<TestTeamMember> =>
 		createTeamMember(backend, organiser, 'board', { name });
 	return Promise.all([
@@ -50,7 +50,7 @@ export function createBoardAccounts(
 export async function createBoardDraft(
 	backend: Backend,
 	options?: DraftOptions,
-): Promise<{ organiser: TestTeamMember; members: Trio<TestTeamMember>; electionId: string }> {
+): Promise<{ organiser: TestTeamMember; members: ThreeTuple<TestTeamMember>; electionId: string }> {
 	const organiser = await createOrganiser(backend);
 	const members = await createBoardAccounts(backend, organiser);
 	return { organiser, members, electionId: (await createDraft(organiser.client, options)).id };

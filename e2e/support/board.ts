@@ -4,7 +4,7 @@ import {
 	createBoardDraft,
 	setUpBoard,
 	type ShareHolder,
-	type Trio,
+	type ThreeTuple,
 } from '@tallyseal/dev/scenarios/board';
 import { closeVotingNow, waitForRecord } from '@tallyseal/dev/scenarios/closing';
 import { type DraftOptions, publishDraft } from '@tallyseal/dev/scenarios/elections';
@@ -26,7 +26,7 @@ const AFTER_CLOSE_OFFSET_MS = 25 * 3_600_000;
 export interface BoardElection {
 	organiser: TestTeamMember;
 	electionId: string;
-	holders: Trio<ShareHolder<TestTeamMember>>;
+	holders: ThreeTuple<ShareHolder<TestTeamMember>>;
 }
 
 /** Returns the text on the top screen; the screens under it stay in the document. */

@@ -126,12 +126,12 @@ test('a 2-of-3 board that loses a phone still opens the result', async ({
 }) => {
 	const election = await createBoardElection(stack);
 	const { electionId } = election;
-	const [unlucky, ...others] = election.holders;
+	const [holderWithoutPhone, ...others] = election.holders;
 	await castChairVotes(stack, election);
 	const phones = [await openDevice(), await openDevice()];
 	await closeVoting(stack, electionId, phones);
 
-	await signIn(replacementPhone, stack, unlucky);
+	await signIn(replacementPhone, stack, holderWithoutPhone);
 	await openBoardElection(replacementPhone, electionId);
 	await expect(getText(replacementPhone, 'Your key is not on this phone')).toBeVisible();
 	for (const [index, phone] of phones.entries()) {

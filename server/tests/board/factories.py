@@ -23,7 +23,7 @@ class BoardDriver:
         ]
         self.emails = [member.email for member in self.members]
         self.threshold = threshold
-        self.configure().raise_for_status()
+        self.configure_board().raise_for_status()
         self.generate_key()
 
     def generate_key(self):
@@ -40,7 +40,7 @@ class BoardDriver:
         url = f"/board-memberships/{self.election.id}{path}"
         return self.client.request(method, url, json=body, headers=build_auth_headers(member))
 
-    def configure(self, **overrides):
+    def configure_board(self, **overrides):
         settings = {"threshold": self.threshold, "emails": self.emails, **overrides}
         return self.request_as_organiser("PUT", body=settings)
 
@@ -53,7 +53,7 @@ class BoardDriver:
     def read_membership(self, member):
         return self.request_as_member(member, "GET").json()
 
-    def remind(self, index):
+    def remind_member(self, index):
         member_id = self.read_member_fields("id")[index]
         return self.request_as_organiser("POST", f"/board/members/{member_id}/reminder")
 
@@ -85,7 +85,7 @@ class BoardDriver:
             for member in self.members:
                 step(member).raise_for_status()
 
-    def publish(self):
+    def publish_election(self):
         return self.request_as_organiser("POST", "/publish", {"revision": 1})
 
 

@@ -30,11 +30,11 @@ def test_configuring_stores_k_and_n_on_the_election(session, board):
 def test_k_and_n_outside_their_range_are_refused(board, threshold, size, expected):
     emails = [f"member{index}@example.org" for index in range(size)]
 
-    assert get_field_codes(board.configure(threshold=threshold, emails=emails)) == expected
+    assert get_field_codes(board.configure_board(threshold=threshold, emails=emails)) == expected
 
 
 def test_an_address_in_another_case_is_a_repeated_member(board):
-    response = board.configure(emails=[*board.emails, f" {board.emails[0].upper()} "])
+    response = board.configure_board(emails=[*board.emails, f" {board.emails[0].upper()} "])
 
     assert get_field_codes(response) == {"emails.3": "board_member_repeated"}
 
@@ -42,13 +42,13 @@ def test_an_address_in_another_case_is_a_repeated_member(board):
 def test_an_observer_cannot_be_a_member(session, board):
     observer = create_account(session, board.organisation, Role.OBSERVER)
 
-    response = board.configure(emails=[observer.email, *board.emails])
+    response = board.configure_board(emails=[observer.email, *board.emails])
 
     assert get_field_codes(response) == {"emails.0": "board_member_is_observer"}
 
 
 def test_an_organiser_can_be_a_member(board):
-    board.configure(emails=[board.organiser.email, *board.emails[1:]])
+    board.configure_board(emails=[board.organiser.email, *board.emails[1:]])
 
     assert board.request_as_member(board.organiser, "GET").status_code == 200
 
@@ -56,7 +56,7 @@ def test_an_organiser_can_be_a_member(board):
 def test_an_invited_address_becomes_a_member_on_accepting(session, client, board):
     invitee = create_account(session, role=None)
     headers = build_auth_headers(invitee)
-    board.configure(emails=[*board.emails[:2], invitee.email])
+    board.configure_board(emails=[*board.emails[:2], invitee.email])
     assert board.read_member_fields("status")[2] == "invited"
 
     invitations = client.get("/invitations", params={"email": invitee.email}, headers=headers)
@@ -67,18 +67,18 @@ def test_an_invited_address_becomes_a_member_on_accepting(session, client, board
 
 
 def test_an_account_of_another_organisation_is_neither_named_nor_admitted(session, board):
-    outsider = create_account(session, name="Outside Name")
+    foreign_account = create_account(session, name="Outside Name")
 
-    board.configure(emails=[*board.emails[:2], outsider.email])
+    board.configure_board(emails=[*board.emails[:2], foreign_account.email])
 
     assert board.read_member_fields("name")[2] is None
-    assert board.request_as_member(outsider, "GET").status_code == 404
+    assert board.request_as_member(foreign_account, "GET").status_code == 404
 
 
 def test_replacing_a_member_who_has_not_begun_keeps_the_other_packages(board):
     board.submit_package(board.members[0])
 
-    progress = board.configure(emails=[*board.emails[:2], "new@example.org"]).json()
+    progress = board.configure_board(emails=[*board.emails[:2], "new@example.org"]).json()
 
     assert progress["attempt"] == 1
     assert board.read_member_fields("completedStepCount") == [1, 0, 0]
@@ -87,7 +87,7 @@ def test_replacing_a_member_who_has_not_begun_keeps_the_other_packages(board):
 def test_a_change_that_discards_steps_needs_allow_restart(board):
     board.complete_steps(1)
 
-    response = board.configure(emails=[*board.emails[:2], "new@example.org"])
+    response = board.configure_board(emails=[*board.emails[:2], "new@example.org"])
 
     assert get_error_code(response) == "board_restart_required"
     assert board.read_member_fields("completedStepCount") == [1, 1, 1]
@@ -96,7 +96,9 @@ def test_a_change_that_discards_steps_needs_allow_restart(board):
 def test_replacing_a_member_who_has_begun_starts_a_new_attempt(board):
     board.complete_steps()
 
-    progress = board.configure(emails=[*board.emails[:2], "new@example.org"], allowRestart=True)
+    progress = board.configure_board(
+        emails=[*board.emails[:2], "new@example.org"], allowRestart=True
+    )
 
     assert progress.json()["attempt"] == 2
     assert board.read_member_fields("completedStepCount") == [0, 0, 0]
@@ -104,13 +106,13 @@ def test_replacing_a_member_who_has_begun_starts_a_new_attempt(board):
 
 
 def test_changing_the_threshold_starts_a_new_attempt(board):
-    assert board.configure(threshold=3).json()["attempt"] == 2
+    assert board.configure_board(threshold=3).json()["attempt"] == 2
 
 
 def test_saving_unchanged_settings_keeps_the_key(board):
     board.complete_steps()
 
-    assert board.configure(allowRestart=True).json()["stage"] == "ready"
+    assert board.configure_board(allowRestart=True).json()["stage"] == "ready"
 
 
 def test_setup_completes_after_a_restart(board):
@@ -132,7 +134,7 @@ def test_a_removed_board_reads_as_null(board):
 def test_a_board_added_again_does_not_reuse_an_attempt(board):
     board.request_as_organiser("DELETE")
 
-    assert board.configure().json()["attempt"] == 2
+    assert board.configure_board().json()["attempt"] == 2
 
 
 @pytest.mark.parametrize(
@@ -147,14 +149,14 @@ def test_the_board_is_frozen_after_publish(published_board, method, path):
 
 
 def test_a_member_lists_only_their_own_boards(session, client, board):
-    bystander = create_account(session, board.organisation, Role.BOARD)
+    non_member = create_account(session, board.organisation, Role.BOARD)
 
     def list_election_ids(account):
         page = client.get("/board-memberships", headers=build_auth_headers(account)).json()
         return [item["electionId"] for item in page["items"]]
 
     assert list_election_ids(board.members[0]) == [str(board.election.id)]
-    assert list_election_ids(bystander) == []
+    assert list_election_ids(non_member) == []
 
 
 def test_every_step_is_audited_without_an_address(session, board):

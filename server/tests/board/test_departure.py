@@ -41,7 +41,7 @@ def test_a_member_who_leaves_during_setup_invalidates_the_key(session, board):
 
     assert board.read_member_fields("status") == ["left", "due", "due"]
     assert board.read_member_fields("email")[0] is None
-    assert get_error_code(board.publish()) == "board_key_not_ready"
+    assert get_error_code(board.publish_election()) == "board_key_not_ready"
 
 
 def test_a_member_who_left_can_be_replaced_without_another_restart(session, board):
@@ -49,12 +49,12 @@ def test_a_member_who_left_can_be_replaced_without_another_restart(session, boar
     remove_account(session, board.members[0])
     board.members[0] = board.organiser
 
-    progress = board.configure(emails=[member.email for member in board.members]).json()
+    progress = board.configure_board(emails=[member.email for member in board.members]).json()
     board.generate_key()
     board.complete_steps()
 
     assert progress["attempt"] == 2
-    assert board.publish().is_success
+    assert board.publish_election().is_success
 
 
 def test_the_record_is_unchanged_by_deleting_the_members_accounts(session, published_board):

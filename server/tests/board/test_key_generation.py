@@ -55,9 +55,11 @@ def test_a_package_from_another_election_or_attempt_is_refused(board, origin):
 
 def test_another_members_package_is_refused(board):
     package = board.generated.key.members[0].model_dump(mode="json")
-    thief = next(member for member in board.members if str(member.id) != package["accountId"])
+    other_member = next(
+        member for member in board.members if str(member.id) != package["accountId"]
+    )
 
-    assert get_error_code(board.submit_package(thief, **package)) == "invalid_board_package"
+    assert get_error_code(board.submit_package(other_member, **package)) == "invalid_board_package"
 
 
 @pytest.mark.parametrize("transport_public_key", ["", "02" + "ff" * 32])
@@ -135,7 +137,7 @@ def test_publish_waits_for_the_last_confirmation(board):
     for member in board.members[:2]:
         board.confirm_key(member)
 
-    assert get_error_code(board.publish()) == "board_key_not_ready"
+    assert get_error_code(board.publish_election()) == "board_key_not_ready"
 
 
 def test_publish_seals_the_boards_key(published_board):

@@ -13,7 +13,7 @@ from tallyseal.board.key import derive_key
 from tallyseal.board.lookup import Membership
 from tallyseal.board.models import Board
 from tallyseal.board.progress import SETUP_STAGES, get_stage
-from tallyseal.board.reminders import queue_member_notices
+from tallyseal.board.reminders import queue_key_ready_notices, queue_member_notices
 from tallyseal.board.schemas import (
     BoardStage,
     PackageSubmission,
@@ -26,7 +26,7 @@ from tallyseal.protocol.configuration import KeyMember
 from tallyseal.protocol.election_key import verify_board_package, verify_possession_proof
 from tallyseal.protocol.exceptions import CommitmentCountError, ProtocolError
 
-# A member whose app is open does the next step within this time, and so gets no mail.
+# Someone whose app is open does the next step within this time, and so gets no mail.
 NEXT_STEP_NOTICE_DELAY = timedelta(minutes=5)
 
 
@@ -77,6 +77,8 @@ def confirm_key(session: Session, membership: Membership, submission: Possession
     _require_attempt(board, submission.attempt)
     _require_due_step(membership, BoardStage.CONFIRMATIONS)
     _accept_possession_proof(session, membership, "confirm", submission.proof)
+    if get_stage(board) is BoardStage.READY:
+        queue_key_ready_notices(session, membership.actor, board, NEXT_STEP_NOTICE_DELAY)
     record_board_change(session, membership.actor, board, BoardAction.KEY_CONFIRMED)
 
 

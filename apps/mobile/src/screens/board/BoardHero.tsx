@@ -1,9 +1,27 @@
 import type { BoardProgress } from '@tallyseal/api';
+import type { SealSymbol } from '@tallyseal/theme';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Hero, SealMark, StepBar, useAnnouncement } from '../../components';
+import { StyleSheet } from 'react-native';
+import { Hero, SealMark, Stack, StepBar, useAnnouncement } from '../../components';
+import { SPACING } from '../../theme';
 import { countSubmittedShares, isSetupStage, SETUP_STAGES } from './board-progress';
 import { useBoardText } from './use-board-text';
+
+const STAGE_SYMBOLS = {
+	ready: 'lock',
+	closing: 'lock',
+	opened: 'check',
+	cancelled: 'cross',
+} as const;
+
+function HeroSeal({ symbol }: { symbol: SealSymbol }): ReactElement {
+	return (
+		<Stack style={styles.seal}>
+			<SealMark symbol={symbol} size={72} />
+		</Stack>
+	);
+}
 
 /** Where the whole board stands, for a screen's header. */
 export function BoardHero({ board }: { board: BoardProgress }): ReactElement {
@@ -25,7 +43,7 @@ export function BoardHero({ board }: { board: BoardProgress }): ReactElement {
 		return (
 			<>
 				<Hero
-					mark={<SealMark symbol="lock" size={72} />}
+					mark={<HeroSeal symbol="lock" />}
 					title={summary}
 					message={t(submittedCount === 0 ? 'hero.lockedAtStart' : 'hero.locked', {
 						count: threshold - submittedCount,
@@ -35,14 +53,13 @@ export function BoardHero({ board }: { board: BoardProgress }): ReactElement {
 			</>
 		);
 	}
-	const symbol = ({ ready: 'lock', closing: 'lock', opened: 'check', cancelled: 'cross' } as const)[
-		stage
-	];
 	return (
 		<Hero
-			mark={<SealMark symbol={symbol} size={72} />}
+			mark={<HeroSeal symbol={STAGE_SYMBOLS[stage]} />}
 			title={summary}
 			message={t(`hero.${stage}`, { threshold, size: board.members.length })}
 		/>
 	);
 }
+
+const styles = StyleSheet.create({ seal: { paddingTop: SPACING.md } });

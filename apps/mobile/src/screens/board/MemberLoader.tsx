@@ -42,7 +42,7 @@ function ElectionMemberLoader({ electionId, title, children }: MemberLoaderProps
 		[attempt, publication, storedKeys],
 	);
 	useEffect(() => {
-		if (attempt && publication && observation?.hasNews) {
+		if (attempt && publication && observation?.isStateOutdated) {
 			// After a failure, the next visit or the decryption stores the same facts.
 			keyStore
 				.updateShare(attempt, ({ state }) => ({ state: observePublication(state, publication) }))

@@ -82,14 +82,14 @@ test('the share survives signing out', async () => {
 
 test('a restart announced after Publish is refused, and the share works afterwards', async () => {
 	const { board, store } = await openPublishedElection();
-	const truth = { ...board };
+	const originalBoard = { ...board };
 	const members = board.members.map(({ id, email, checkNonce }) => ({ id, email, checkNonce }));
 	Object.assign(board, { attempt: 2, state: 'draft', publication: null, members });
 
 	refetchServerData(store);
 	expect(await screen.findByText('Something does not add up')).toBeOnTheScreen();
 
-	Object.assign(board, truth);
+	Object.assign(board, originalBoard);
 	refetchServerData(store);
 	await pressButton('Check my key');
 	await enterPassphrase('Check now');

@@ -3,7 +3,6 @@ import { type ShareState, TOTALS_SCAN_THRESHOLD } from '@tallyseal/protocol';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Divider, ListRow, RowGroup } from '../../../components';
-import { useRootNavigation } from '../../../navigation/use-root-navigation';
 import { useAppDispatch } from '../../../store';
 import { ceremonyFinished } from '../../../store/ceremony-slice';
 import { BoardErrorBanner } from '../BoardErrorBanner';
@@ -13,6 +12,7 @@ import { useUnlockForm } from '../key/use-unlock-form';
 import type { MemberProps } from '../member-context';
 import { MemberList } from '../MemberRow';
 import { MemberScreen } from '../MemberScreen';
+import { MoveKeyRow } from '../move/MoveKeyRow';
 import { BallotProgressCard } from './BallotProgressCard';
 import { TotalsScanCard } from './TotalsScanCard';
 import { useBallotCheck } from './use-ballot-check';
@@ -22,7 +22,6 @@ export function CeremonyView({
 	shareState,
 }: MemberProps & { shareState: ShareState }): ReactElement {
 	const { t } = useTranslation('board');
-	const navigation = useRootNavigation();
 	const dispatch = useAppDispatch();
 	const [submitBoardDecryption] = useSubmitBoardDecryptionMutation();
 	const { board, keyStore } = context;
@@ -75,12 +74,7 @@ export function CeremonyView({
 				</>
 			)}
 			<RowGroup>
-				<ListRow
-					icon="mobile-screen"
-					title={t('move.title')}
-					subtitle={t('move.rowHint')}
-					onPress={() => navigation.navigate('MoveKey', { electionId })}
-				/>
+				<MoveKeyRow electionId={electionId} />
 			</RowGroup>
 		</MemberScreen>
 	);

@@ -6,6 +6,7 @@ import { BoardHero } from '../BoardHero';
 import type { MemberProps } from '../member-context';
 import { MemberList } from '../MemberRow';
 import { MemberScreen } from '../MemberScreen';
+import { MoveKeyRow } from '../move/MoveKeyRow';
 import { useBoardText } from '../use-board-text';
 import { FingerprintCode } from './FingerprintCode';
 
@@ -60,12 +61,7 @@ export function KeyView({
 					subtitle={t('fingerprint.showHint')}
 					onPress={() => setIsFingerprintShown(true)}
 				/>
-				<ListRow
-					icon="mobile-screen"
-					title={t('move.title')}
-					subtitle={t('move.rowHint')}
-					onPress={() => navigation.navigate('MoveKey', { electionId })}
-				/>
+				<MoveKeyRow electionId={electionId} />
 			</RowGroup>
 			<Note icon="triangle-exclamation">{t('key.keepApp')}</Note>
 			<Sheet

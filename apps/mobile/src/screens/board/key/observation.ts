@@ -15,9 +15,9 @@ export function observePublication(state: ShareState, publication: BoardPublicat
 
 export type Observation =
 	/** The server contradicts what this device remembers. */
-	| { conflict: unknown; hasNews?: undefined }
-	/** `hasNews`: the publication holds something that the stored share has yet to remember. */
-	| { conflict?: undefined; hasNews: boolean };
+	| { conflict: unknown; isStateOutdated?: undefined }
+	/** `isStateOutdated`: the publication holds something that the stored share has yet to remember. */
+	| { conflict?: undefined; isStateOutdated: boolean };
 
 export function compareWithStoredKeys(
 	attempt: number,
@@ -35,11 +35,11 @@ export function compareWithStoredKeys(
 	}
 	const key = keysByAttempt[attempt];
 	if (key?.kind !== 'share' || publication === null) {
-		return { hasNews: false };
+		return { isStateOutdated: false };
 	}
 	try {
 		const observed = observePublication(key.state, publication);
-		return { hasNews: JSON.stringify(observed) !== JSON.stringify(key.state) };
+		return { isStateOutdated: JSON.stringify(observed) !== JSON.stringify(key.state) };
 	} catch (conflict) {
 		return { conflict };
 	}

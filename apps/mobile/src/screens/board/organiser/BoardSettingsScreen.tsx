@@ -94,8 +94,7 @@ function SettingsForm({
 	return (
 		<Screen
 			leading="close"
-			heading={t('settings.title')}
-			description={t('settings.description')}
+			title={t('settings.title')}
 			footer={
 				<>
 					<ErrorBanner error={saving.error} />
@@ -108,6 +107,7 @@ function SettingsForm({
 				</>
 			}
 		>
+			<Note icon="key">{t('settings.description')}</Note>
 			<MemberPicker emails={emails} getError={getEmailError} onChange={setEmails} />
 			<Section title={t('settings.opening')}>
 				{size < MIN_THRESHOLD ? (
@@ -145,7 +145,7 @@ export function BoardSettingsScreen({ route }: ScreenProps<'BoardSettings'>): Re
 		return <SettingsForm electionId={electionId} board={query.currentData} />;
 	}
 	return (
-		<Screen leading="close" heading={t('settings.title')}>
+		<Screen leading="close" title={t('settings.title')}>
 			<QueryState query={query}>{() => null}</QueryState>
 		</Screen>
 	);
