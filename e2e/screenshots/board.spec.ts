@@ -16,7 +16,7 @@ import {
 	confirmFingerprint,
 	createBoardElection,
 	enterPassphrase,
-	getText,
+	getFirstText,
 	insertBallots,
 	openBoardElection,
 	scanQrCode,
@@ -34,13 +34,13 @@ test('choosing a board', async ({ page, stack }) => {
 	const { organiser, members, electionId } = await createBoardDraft(stack, { title: TITLE });
 	await signIn(page, stack, organiser);
 	await getButton(page, new RegExp(TITLE)).click();
-	await getText(page, /Without a board/).scrollIntoViewIfNeeded();
+	await getFirstText(page, /Without a board/).scrollIntoViewIfNeeded();
 	await captureScreen(page, 'board-editor-off');
 	await page.getByRole('switch', { name: /Protect with a board/ }).click();
 	await page.getByRole('checkbox', { name: 'Helen Marsh' }).click();
 	await page.getByRole('checkbox', { name: 'Idris Bello' }).click();
 	await captureScreen(page, 'board-settings-members');
-	await getText(page, /Every member is needed/).scrollIntoViewIfNeeded();
+	await getFirstText(page, /Every member is needed/).scrollIntoViewIfNeeded();
 	await captureScreen(page, 'board-settings-everyone-needed');
 	await getField(page, 'Someone else’s email address').fill('r.ferreira@example.org');
 	await getButton(page, 'Add to the board').click();
@@ -48,12 +48,12 @@ test('choosing a board', async ({ page, stack }) => {
 	await getButton(page, 'I understand').waitFor();
 	await captureScreen(page, 'board-settings-warning');
 	await getButton(page, 'I understand').click();
-	await getText(page, '2 of 3 needed').waitFor();
+	await getFirstText(page, '2 of 3 needed').waitFor();
 	await submitPackage(members[0], electionId);
 	await getButton(page, /waiting for 2 members/).scrollIntoViewIfNeeded();
 	await captureScreen(page, 'board-editor-on');
 	await getButton(page, /waiting for 2 members/).click();
-	await getText(page, 'Until you publish').waitFor();
+	await getFirstText(page, 'Until you publish').waitFor();
 	await captureScreen(page, 'board-progress-setup');
 });
 
@@ -61,16 +61,16 @@ test('key setup', async ({ page, stack }) => {
 	const { organiser, members, electionId } = await createBoardDraft(stack, { title: TITLE });
 	const [helen, ...peers] = members;
 	await signIn(page, stack, helen);
-	await getText(page, 'You are not on a board yet').waitFor();
+	await getFirstText(page, 'You are not on a board yet').waitFor();
 	await captureScreen(page, 'board-home-empty');
 	await configureBoard(organiser.client, electionId, members);
-	await getText(page, 'Set up your key').waitFor();
+	await getFirstText(page, 'Set up your key').waitFor();
 	await captureScreen(page, 'board-home');
 	await getButton(page, new RegExp(TITLE)).click();
 	await getField(page, 'Choose a passphrase').waitFor();
 	await captureScreen(page, 'board-setup-passphrase');
 	await choosePassphrase(page, 'Create my share');
-	await getText(page, /Stay here/).waitFor();
+	await getFirstText(page, /Stay here/).waitFor();
 	await captureScreen(page, 'board-setup-waiting');
 
 	await openBoardElection(page, electionId);
@@ -89,20 +89,20 @@ test('key setup', async ({ page, stack }) => {
 	await confirmFingerprint(page);
 	await Promise.all(peers.map((peer, index) => confirmKey(peer, afterStepTwo[index]!)));
 	await publishDraft(organiser.client, electionId);
-	await getText(page, /Voting closes/).waitFor();
+	await getFirstText(page, /Voting closes/).waitFor();
 	await captureScreen(page, 'board-key');
 
 	await getButton(page, 'Check my key').click();
 	await enterPassphrase(page, 'Check now');
-	await getText(page, 'Your key works').waitFor();
+	await getFirstText(page, 'Your key works').waitFor();
 	await captureScreen(page, 'board-key-checked');
 	await getButton(page, 'Done').click();
 	await getButton(page, 'Check my key').click();
 	for (let failureCount = 0; failureCount < 5; failureCount += 1) {
 		await enterPassphrase(page, 'Check now', `wrong passphrase ${failureCount}`);
-		await getText(page, 'That passphrase is wrong.').waitFor();
+		await getFirstText(page, 'That passphrase is wrong.').waitFor();
 	}
-	await getText(page, /Try again in/).waitFor();
+	await getFirstText(page, /Try again in/).waitFor();
 	await captureScreen(page, 'board-key-lockout');
 });
 
@@ -117,7 +117,7 @@ test('moving a key', async ({ page, stack, openDevice }) => {
 	const newPhone = await openDevice({ viewport: { width: 320, height: 640 } });
 	await signIn(newPhone, stack, holders[1]);
 	await openBoardElection(newPhone, electionId);
-	await getText(newPhone, 'Your key is not on this phone').waitFor();
+	await getFirstText(newPhone, 'Your key is not on this phone').waitFor();
 	await captureScreen(newPhone, 'board-key-missing-320');
 	await getButton(newPhone, 'Move my key to this phone').click();
 	await captureScreen(newPhone, 'board-receive-320');
@@ -126,7 +126,7 @@ test('moving a key', async ({ page, stack, openDevice }) => {
 	await captureScreen(newPhone, 'board-receive-code-320');
 	await getButton(newPhone, 'Continue').click();
 	await choosePassphrase(newPhone, 'Save my share');
-	await getText(newPhone, 'Share verified').waitFor();
+	await getFirstText(newPhone, 'Share verified').waitFor();
 	await captureScreen(newPhone, 'board-receive-verified-320');
 	await getButton(page, 'Finish the move').waitFor();
 	await captureScreen(page, 'board-move-received');
@@ -146,7 +146,7 @@ test('the ceremony', async ({ page, stack, openDevice }) => {
 	await closeVoting(stack, electionId, []);
 	await submitShare(holders[0]);
 	await signInWithShare(page, stack, holders[1]);
-	await getText(page, /voting has not closed yet/).waitFor();
+	await getFirstText(page, /voting has not closed yet/).waitFor();
 	await captureScreen(page, 'board-ceremony-refused');
 	await captureScreen(organiserPhone, 'board-progress-ceremony');
 	await closeVoting(stack, electionId, [page]);
@@ -164,9 +164,9 @@ test('the ceremony of a large election', async ({ page, stack }) => {
 	await insertBallots(stack, election, TOTALS_SCAN_THRESHOLD + 1);
 	await closeVoting(stack, election.electionId, [page]);
 	await signInWithShare(page, stack, election.holders[1]);
-	await getText(page, 'Checking every ballot').waitFor({ timeout: 120_000 });
+	await getFirstText(page, 'Checking every ballot').waitFor({ timeout: 120_000 });
 	await getButton(page, 'Pause').click();
 	await captureScreen(page, 'board-ceremony-paused');
-	await getText(page, /Only scan a code/).scrollIntoViewIfNeeded();
+	await getFirstText(page, /Only scan a code/).scrollIntoViewIfNeeded();
 	await captureScreen(page, 'board-ceremony-scan');
 });

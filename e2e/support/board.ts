@@ -16,6 +16,7 @@ import type { StackAddresses } from '@tallyseal/dev/stack/test-stack';
 import { openConfiguration } from '@tallyseal/protocol';
 import { buildTestBallots } from '@tallyseal/protocol/testing';
 import { getButton, getField, signIn } from './accounts';
+import { getText } from './elections';
 import { expect, openInApp } from './fixtures';
 
 export const PASSPHRASE = 'otter lantern gravel plum';
@@ -29,9 +30,8 @@ export interface BoardElection {
 	holders: ThreeTuple<ShareHolder<TestTeamMember>>;
 }
 
-/** Returns the text on the top screen; the screens under it stay in the document. */
-export function getText(page: Page, text: string | RegExp): Locator {
-	return page.getByText(text).filter({ visible: true }).first();
+export function getFirstText(page: Page, text: string | RegExp): Locator {
+	return getText(page, text).first();
 }
 
 export function openBoardElection(page: Page, electionId: string): Promise<void> {
@@ -117,13 +117,13 @@ export async function moveKey(
 	} else {
 		await getButton(oldPhone, 'Can’t scan it?').click();
 		await getButton(oldPhone, 'Send it').click();
-		await expect(getText(oldPhone, /^Sent\./)).toBeVisible();
+		await expect(getFirstText(oldPhone, /^Sent\./)).toBeVisible();
 		await getButton(newPhone, 'Fetch it from the server').click();
 	}
 	await getField(newPhone, 'Transfer code').fill(transferCode);
 	await getButton(newPhone, 'Continue').click();
 	await choosePassphrase(newPhone, 'Save my share', newPassphrase);
-	await expect(getText(newPhone, 'Share verified')).toBeVisible();
+	await expect(getFirstText(newPhone, 'Share verified')).toBeVisible();
 	await getButton(newPhone, 'Done').click();
 	return transferCode;
 }
@@ -131,7 +131,7 @@ export async function moveKey(
 export async function finishMove(oldPhone: Page): Promise<void> {
 	await getButton(oldPhone, 'Finish the move').click();
 	await getButton(oldPhone, 'Yes, delete it here').click();
-	await expect(getText(oldPhone, 'Your key is not on this phone')).toBeVisible();
+	await expect(getFirstText(oldPhone, 'Your key is not on this phone')).toBeVisible();
 }
 
 /** Registers one voter per name in `choices`, and casts their vote for Chair. */

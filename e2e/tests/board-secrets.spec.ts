@@ -15,7 +15,7 @@ import {
 	confirmFingerprint,
 	enterPassphrase,
 	finishMove,
-	getText,
+	getFirstText,
 	moveKey,
 	openBoardElection,
 	PASSPHRASE,
@@ -88,7 +88,7 @@ test('no share, passphrase or transfer code reaches a request, the database or t
 	}
 
 	await choosePassphrase(helen, 'Create my share');
-	await expect(getText(helen, 'You have done your part for now')).toBeVisible();
+	await expect(getFirstText(helen, 'You have done your part for now')).toBeVisible();
 	const setup = await readPhoneSecret<SetupSecrets>(helen);
 	await choosePassphrase(idris, 'Create my share');
 	await choosePassphrase(sanne, 'Create my share');
@@ -101,7 +101,7 @@ test('no share, passphrase or transfer code reaches a request, the database or t
 	await castChairVotes(stack, { organiser, electionId });
 	await getButton(sanne, 'Check my key').click();
 	await enterPassphrase(sanne, 'Check now');
-	await expect(getText(sanne, 'Your key works')).toBeVisible();
+	await expect(getFirstText(sanne, 'Your key works')).toBeVisible();
 	const transferCode = await moveKey(helen, newPhone, 'relay');
 	const { blob } = await members[0].client.getRelayedShare({ electionId });
 	const databaseDuringMove = await dumpDatabase(stack.databaseUrl);

@@ -16,7 +16,7 @@ import {
 	createBoardElection,
 	enterPassphrase,
 	finishMove,
-	getText,
+	getFirstText,
 	insertBallots,
 	moveKey,
 	openBoardElection,
@@ -65,32 +65,32 @@ test('acceptance check 6: with a 2-of-3 board, one share shows "1 of 2" and the 
 	}
 	const [helen, idris] = phones;
 	await scanQrCode(helen, idris.getByLabel('QR code of the board fingerprint'));
-	await expect(getText(helen, 'That phone shows the same fingerprint.')).toBeVisible();
+	await expect(getFirstText(helen, 'That phone shows the same fingerprint.')).toBeVisible();
 	await expect(publishDraft(organiser.client, electionId)).rejects.toMatchObject({
 		code: 'board_key_not_ready',
 	});
 	for (const phone of phones) {
 		await confirmFingerprint(phone);
 	}
-	await expect(getText(page, 'The key is ready')).toBeVisible();
+	await expect(getFirstText(page, 'The key is ready')).toBeVisible();
 	await publishDraft(organiser.client, electionId);
 	await castChairVotes(stack, { organiser, electionId });
 	await closeVoting(stack, electionId, [helen, idris]);
 
-	await expect(getText(helen, '3 ballots added up')).toBeVisible();
+	await expect(getFirstText(helen, '3 ballots added up')).toBeVisible();
 	await submitShareInApp(helen);
 
 	await page.goto('/');
 	await getButton(page, /Annual Election/).click();
 	for (const device of [page, ...phones]) {
-		await expect(getText(device, '1 of 2 shares submitted')).toBeVisible();
+		await expect(getFirstText(device, '1 of 2 shares submitted')).toBeVisible();
 		await expect(getButton(device, 'See the results')).toBeHidden();
 	}
 	expect((await organiser.client.getResults({ electionId })).tallyJson).toBeNull();
 
 	await submitShareInApp(idris);
 
-	await expect(getText(page, 'The results are open')).toBeVisible();
+	await expect(getFirstText(page, 'The results are open')).toBeVisible();
 	await getButton(helen, 'See the results').click();
 	await expectFullyVerified(helen);
 	expect(await waitForVotes(stack, electionId)).toEqual([2, 1]);
@@ -133,7 +133,7 @@ test('a 2-of-3 board that loses a phone still opens the result', async ({
 
 	await signIn(replacementPhone, stack, holderWithoutPhone);
 	await openBoardElection(replacementPhone, electionId);
-	await expect(getText(replacementPhone, 'Your key is not on this phone')).toBeVisible();
+	await expect(getFirstText(replacementPhone, 'Your key is not on this phone')).toBeVisible();
 	for (const [index, phone] of phones.entries()) {
 		await signInWithShare(phone, stack, others[index]!);
 		await submitShareInApp(phone);
@@ -148,7 +148,7 @@ test('the ceremony screen meets WCAG AA', async ({ page, stack }) => {
 
 	await signInWithShare(page, stack, holders[0]);
 
-	await expect(getText(page, '0 ballots added up')).toBeVisible();
+	await expect(getFirstText(page, '0 ballots added up')).toBeVisible();
 	await expectAccessible(page);
 });
 
@@ -172,13 +172,13 @@ test("above 2,000 ballots, the web page's totals hash replaces the phone's proof
 	await signInWithShare(phone, stack, holders[0]);
 
 	const computer = await openDevice({ viewport: DESKTOP_VIEWPORT });
-	await computer.goto(await getText(phone, `/e/${electionId}`).innerText());
+	await computer.goto(await getFirstText(phone, `/e/${electionId}`).innerText());
 	const qrCode = computer.getByLabel('Hash of the encrypted totals');
 	await qrCode.waitFor({ timeout: 240_000 });
 	await expect(getButton(phone, 'Submit my share')).toBeDisabled();
 	await scanQrCode(phone, qrCode);
 
-	await expect(getText(phone, '2,001 ballots added up')).toBeVisible({ timeout: 120_000 });
+	await expect(getFirstText(phone, '2,001 ballots added up')).toBeVisible({ timeout: 120_000 });
 	await submitShareInApp(phone);
 	await submitShare(holders[1]);
 	expect(await waitForVotes(stack, electionId)).toEqual([ballotCount, 0]);

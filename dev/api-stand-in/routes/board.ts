@@ -11,7 +11,7 @@ import { verifyPossessionProof } from '@tallyseal/protocol/testing';
 import { randomUUID } from 'node:crypto';
 import { defineState, type StandInContext, StandInError, type StandInRoutes } from '../route';
 import { getAccountsState, requireActor } from './accounts';
-import { getElectionsState, requireElection } from './elections';
+import { buildOverview, getElectionsState, requireElection } from './elections';
 
 interface StoredMember {
 	id: string;
@@ -94,7 +94,7 @@ function buildProgress(context: StandInContext, board: StoredBoard): BoardProgre
 		title,
 		state,
 		timeZone,
-		closesAt: election?.closesAt ?? null,
+		closesAt: election ? buildOverview(election).closesAt : null,
 		attempt,
 		threshold,
 		stage,

@@ -11,6 +11,6 @@ def board(session, client):
 @pytest.fixture
 def published_board(session, board):
     board.complete_steps()
-    board.publish_election().raise_for_status()
+    board.publish().raise_for_status()
     session.refresh(board.election)
     return board

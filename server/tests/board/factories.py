@@ -85,7 +85,7 @@ class BoardDriver:
             for member in self.members:
                 step(member).raise_for_status()
 
-    def publish_election(self):
+    def publish(self):
         return self.request_as_organiser("POST", "/publish", {"revision": 1})
 
 

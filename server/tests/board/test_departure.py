@@ -41,7 +41,7 @@ def test_a_member_who_leaves_during_setup_invalidates_the_key(session, board):
 
     assert board.read_member_fields("status") == ["left", "due", "due"]
     assert board.read_member_fields("email")[0] is None
-    assert get_error_code(board.publish_election()) == "board_key_not_ready"
+    assert get_error_code(board.publish()) == "board_key_not_ready"
 
 
 def test_a_member_who_left_can_be_replaced_without_another_restart(session, board):
@@ -54,7 +54,7 @@ def test_a_member_who_left_can_be_replaced_without_another_restart(session, boar
     board.complete_steps()
 
     assert progress["attempt"] == 2
-    assert board.publish_election().is_success
+    assert board.publish().is_success
 
 
 def test_the_record_is_unchanged_by_deleting_the_members_accounts(session, published_board):

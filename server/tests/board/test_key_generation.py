@@ -137,7 +137,7 @@ def test_publish_waits_for_the_last_confirmation(board):
     for member in board.members[:2]:
         board.confirm_key(member)
 
-    assert get_error_code(board.publish_election()) == "board_key_not_ready"
+    assert get_error_code(board.publish()) == "board_key_not_ready"
 
 
 def test_publish_seals_the_boards_key(published_board):

@@ -2,7 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { CeremonyCheckpoint } from '@tallyseal/protocol';
 
 /** How far this device has verified each election's ballots, by election id. */
-type CeremonyState = Partial<Record<string, CeremonyCheckpoint>>;
+type CeremonyState = Record<string, CeremonyCheckpoint>;
 
 const initialState: CeremonyState = {};
 

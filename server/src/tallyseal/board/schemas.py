@@ -3,7 +3,7 @@ from enum import StrEnum, auto
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import Field, StringConstraints
+from pydantic import FailFast, Field, StringConstraints
 
 from tallyseal.core.inputs import Email
 from tallyseal.core.schemas import RequestSchema, ResponseSchema
@@ -125,7 +125,7 @@ class PossessionSubmission(RequestSchema):
 
 
 class DecryptionSubmission(RequestSchema):
-    factors: list[Hex | None]
+    factors: Annotated[list[Hex | None], FailFast()]
 
 
 class RelayedShare(RequestSchema):
