@@ -1,6 +1,7 @@
 /** Reads a record with plain requests: its pages are large, read once, and must not be cached. */
 import { isRequestError, type RequestError } from '@tallyseal/api';
 import { MAX_DOCUMENT_BYTE_LENGTH, type RecordSource, UnreadableError } from '@tallyseal/protocol';
+import { addReadAhead } from './read-ahead';
 
 const REQUEST_TIMEOUT_MS = 60_000;
 
@@ -74,10 +75,10 @@ export function createHttpRecordSource(
 	signal?: AbortSignal,
 ): RecordSource {
 	const recordUrl = `${serverUrl}${getRecordPath(electionId)}`;
-	return {
+	return addReadAhead({
 		readHeader: () => fetchDocument(recordUrl, signal),
 		readPage: (type, pageIndex) => fetchDocument(`${recordUrl}/${type}/${pageIndex}`, signal),
-	};
+	});
 }
 
 /** The reply is not trusted: the verifier then requires `verifyCode` in that election's record. */
