@@ -83,10 +83,13 @@ def test_file_that_is_not_an_image_is_refused(upload_photo, content):
     assert upload_photo(content).json()["code"] == "invalid_image"
 
 
-def test_image_above_50_megapixels_is_refused(upload_photo):
-    reply = upload_photo(encode_image(Image.new("1", (10_000, 5001)), "PNG")).json()
+@pytest.mark.parametrize(
+    ("image_format", "size", "expected"), [("PNG", (10_000, 5001), 50), ("WEBP", (4000, 3001), 12)]
+)
+def test_image_above_the_megapixel_limit_is_refused(upload_photo, image_format, size, expected):
+    reply = upload_photo(encode_image(Image.new("1", size), image_format, method=0)).json()
 
-    assert (reply["code"], reply["params"]) == ("image_too_large", {"limit": 50})
+    assert (reply["code"], reply["params"]) == ("image_too_large", {"limit": expected})
 
 
 def test_upload_above_10_megabytes_is_refused(upload_photo):
