@@ -1,10 +1,10 @@
 """RFC 3464 delivery reports, posted to the API as an operator's mail server would."""
 
 import logging
-from urllib.error import URLError
-from urllib.request import Request, urlopen
 
-REQUEST_TIMEOUT_SECONDS = 10
+import httpx2
+
+REQUEST_TIMEOUT_SECONDS = 30
 BOUNDARY = "delivery-report-boundary"
 
 logger = logging.getLogger(__name__)
@@ -43,12 +43,11 @@ def build_report(
 
 
 def post_report(report: bytes, *, api_url: str, secret: str) -> None:
-    request = Request(
-        f"{api_url.rstrip('/')}/delivery-reports",
-        data=report,
-        headers={"Authorization": f"Bearer {secret}", "Content-Type": "message/rfc822"},
-    )
+    headers = {"Authorization": f"Bearer {secret}", "Content-Type": "message/rfc822"}
+    url = f"{api_url.rstrip('/')}/delivery-reports"
     try:
-        urlopen(request, timeout=REQUEST_TIMEOUT_SECONDS).close()
-    except URLError as error:
-        logger.warning("POST %s failed: %s", request.full_url, error)
+        httpx2.post(
+            url, content=report, headers=headers, timeout=REQUEST_TIMEOUT_SECONDS, trust_env=False
+        ).raise_for_status()
+    except httpx2.HTTPError as error:
+        logger.warning("POST %s failed: %s", url, error)

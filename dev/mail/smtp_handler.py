@@ -33,7 +33,12 @@ class InboxHandler:
     submit_report: Callable[[bytes], None]
 
     async def handle_RCPT(  # noqa: N802
-        self, server: SMTP, session: Session, envelope: Envelope, address: str, options: list[str]
+        self,
+        _server: SMTP,
+        _session: Session,
+        envelope: Envelope,
+        address: str,
+        _options: list[str],
     ) -> str:
         if refusal := REFUSALS_BY_DOMAIN.get(get_domain(address)):
             return refusal
@@ -41,7 +46,7 @@ class InboxHandler:
         return "250 OK"
 
     async def handle_DATA(  # noqa: N802
-        self, server: SMTP, session: Session, envelope: Envelope
+        self, _server: SMTP, _session: Session, envelope: Envelope
     ) -> str:
         content = envelope.original_content or b""
         for recipient in envelope.rcpt_tos:

@@ -96,8 +96,8 @@ test('after a worker is killed during a mailing, the latest code of every voter 
 	await waitForCode(stack, 'voter5@example.org');
 
 	await stopProcess(worker, 'SIGKILL');
-	stack.startProcess('worker', command);
-	stack.startProcess('second-worker', command);
+	void stack.startProcess('worker', command);
+	void stack.startProcess('second-worker', command);
 
 	expect(await waitForEmptyQueue(client, electionId)).toMatchObject({ sent: 50 });
 	for (const email of emails) {
@@ -118,7 +118,7 @@ test('codes queued while the mail server is stopped are sent once it starts', as
 		return items.some(({ failureReason }) => failureReason === 'server_unreachable');
 	});
 
-	stack.startProcess('mail', stack.commands.mail);
+	void stack.startProcess('mail', stack.commands.mail);
 
 	expect(await waitForEmptyQueue(client, electionId)).toMatchObject({ sent: 5, failed: 0 });
 });

@@ -2,6 +2,8 @@ from concurrent.futures import ThreadPoolExecutor
 from unittest.mock import patch
 
 import pytest
+from sqlalchemy import text
+from sqlalchemy.exc import OperationalError
 
 from tallyseal.delivery import composition, smtp
 from tallyseal.delivery.outcomes import MAX_ATTEMPT_COUNT
@@ -12,6 +14,11 @@ from tests.delivery.outbox import Outbox, find_free_port, run_smtp_server, send_
 from tests.registration.factories import create_pending_registrants, extract_code, is_code_valid
 
 DEFERRAL = "451 4.3.0 Try again later"
+END_LOCK_CONNECTION = text("""
+    SELECT pg_terminate_backend(pid, 10000) FROM pg_locks
+    WHERE locktype = 'advisory'
+        AND database = (SELECT oid FROM pg_database WHERE datname = current_database())
+""")
 
 
 def queue_credentials(session, api, count):
@@ -117,6 +124,23 @@ def test_concurrent_workers_send_each_notice_once(session, api):
         list(executor.map(send_due_notices, [600] * 3))
 
     assert len(outbox.mails) == len({mail.to for mail in outbox.mails}) == 40
+
+
+def test_sender_stops_once_its_lock_connection_is_lost(session, api, settings, monkeypatch):
+    monkeypatch.setattr(settings, "smtp_connection_count", 1)
+    queue_credentials(session, api, 10)
+    send_envelope = smtp.send_envelope
+
+    async def end_lock_and_send(client, envelope):
+        session.execute(END_LOCK_CONNECTION)
+        return await send_envelope(client, envelope)
+
+    monkeypatch.setattr(smtp, "send_envelope", end_lock_and_send)
+
+    with run_smtp_server(Outbox()) as outbox, pytest.RaisesGroup(OperationalError):
+        send_due_notices(timeout_seconds=600)
+
+    assert len(outbox.mails) == 1
 
 
 def test_single_notice_overtakes_a_large_mailing(session, api, settings, monkeypatch):

@@ -38,8 +38,8 @@ def send_due_notices(timeout_seconds: float) -> bool:
         while has_due_notices():
             if time.monotonic() >= deadline:
                 return True
-            with try_sender_lock() as is_locked:
-                if not is_locked or not send_batch(pool):
+            with try_sender_lock() as lock_session:
+                if lock_session is None or not send_batch(pool, lock_session):
                     break
     return False
 
@@ -55,13 +55,14 @@ def fetch_due_notices(session: Session, limit: int) -> Sequence[Notice]:
 
 
 @contextmanager
-def try_sender_lock() -> Iterator[bool]:
+def try_sender_lock() -> Iterator[Session | None]:
+    """Yield the session that holds the lock, or None if another sender has it."""
     with open_session() as session:
         lock_key = func.hashtextextended("notice-sender", 0)
-        yield bool(session.scalar(select(func.pg_try_advisory_xact_lock(lock_key))))
+        yield session if session.scalar(select(func.pg_try_advisory_xact_lock(lock_key))) else None
 
 
-def send_batch(pool: SmtpPool) -> bool:
+def send_batch(pool: SmtpPool, lock_session: Session) -> bool:
     """Send one batch. Return False if the mail server was unreachable throughout."""
     batch_size = min(MAX_BATCH_SIZE, get_settings().mail_rate_per_second * BATCH_DURATION_SECONDS)
     with open_session() as session:
@@ -74,6 +75,9 @@ def send_batch(pool: SmtpPool) -> bool:
     with open_session() as session:
 
         def handle_outcome(notice_id: UUID, outcome: Outcome) -> None:
+            # Raises if a restart of PostgreSQL ended the lock. Another sender may then have
+            # replaced the codes in the remaining envelopes.
+            lock_session.execute(select(1))
             outcomes.append(outcome)
             if record_outcome(session, notices[notice_id], outcome) is NoticeStatus.BOUNCED:
                 bounced_ids.add(notice_id)

@@ -42,7 +42,9 @@ class RegistrationRequest(RequestSchema):
     email: Email
     locale: Locale | None = None
     answers: Annotated[
-        dict[UUID, Answer], Field(max_length=MAX_FIELD_COUNT, description="By field id")
+        dict[UUID, Answer],
+        # The length is checked last, after an error has been built for every invalid item.
+        Field(max_length=MAX_FIELD_COUNT, fail_fast=True, description="By field id"),
     ]
 
 
