@@ -126,7 +126,7 @@ export const directoryRoutes: StandInRoutes = {
 			({ id }) => selection.kind !== 'chosen' || selection.memberIds.includes(id),
 		);
 		const voters = members.filter(({ isAddable }) => isAddable);
-		if (voters.length !== expectedCount) {
+		if (selection.kind !== 'chosen' && voters.length !== expectedCount) {
 			throw new StandInError(409, 'member_selection_changed');
 		}
 		for (const { name, email } of voters) {

@@ -94,7 +94,7 @@ def count_selection(
 def add_selection(
     session: Session, actor: Actor, election_id: UUID, request: AddVotersRequest
 ) -> AddedVoters:
-    """Raise unless exactly `request.expected_count` members would be added."""
+    """Raise if a selection that does not name its members differs from `expected_count`."""
     lock_directory(session, actor.organisation_id)
     lock_roll(session, election_id)
     selection = request.selection
@@ -102,9 +102,7 @@ def add_selection(
     scope = _build_scope(actor, member_filter)
     if isinstance(selection, ChosenMembers):
         scope &= Member.id.in_(selection.member_ids)
-
-    addable_count = _count_addable(session, election_id, scope)
-    if addable_count != request.expected_count:
+    elif (addable_count := _count_addable(session, election_id, scope)) != request.expected_count:
         raise ApiError(
             HTTPStatus.CONFLICT,
             DirectoryError.MEMBER_SELECTION_CHANGED,

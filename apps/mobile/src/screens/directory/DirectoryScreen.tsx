@@ -28,7 +28,7 @@ export function DirectoryScreen(): ReactElement {
 	const hasMembers = memberCount > 0;
 
 	const header = (
-		<Stack gap="xs">
+		<Stack>
 			<SearchField label={t('search')} value={search} onChangeText={setSearch} />
 			<Row spread wrap>
 				<Text variant="label" color="textSecondary">
