@@ -660,38 +660,18 @@ const injectedRtkApi = api.injectEndpoints({
 			}),
 			providesTags: ['ServerData'],
 		}),
-		listRollMembers: build.query<ListRollMembersApiResponse, ListRollMembersApiArg>({
+		requestLostCode: build.mutation<RequestLostCodeApiResponse, RequestLostCodeApiArg>({
 			query: (queryArg) => ({
-				url: `/elections/${encodeURIComponent(String(queryArg.electionId))}/directory-members`,
-				params: {
-					search: queryArg.search,
-					field: queryArg.field,
-					label: queryArg.label,
-					operator: queryArg.operator,
-					value: queryArg.value,
-					cursor: queryArg.cursor,
-					limit: queryArg.limit,
-				},
-			}),
-			providesTags: ['ServerData'],
-		}),
-		countRollMembers: build.query<CountRollMembersApiResponse, CountRollMembersApiArg>({
-			query: (queryArg) => ({
-				url: `/elections/${encodeURIComponent(String(queryArg.electionId))}/directory-member-counts`,
-				params: {
-					field: queryArg.field,
-					label: queryArg.label,
-					operator: queryArg.operator,
-					value: queryArg.value,
-				},
-			}),
-			providesTags: ['ServerData'],
-		}),
-		addVoters: build.mutation<AddVotersApiResponse, AddVotersApiArg>({
-			query: (queryArg) => ({
-				url: `/elections/${encodeURIComponent(String(queryArg.electionId))}/voters`,
+				url: `/lost-code-requests`,
 				method: 'POST',
-				body: queryArg.addVotersRequest,
+				body: queryArg.lostCodeRequest,
+			}),
+		}),
+		confirmNewCode: build.mutation<ConfirmNewCodeApiResponse, ConfirmNewCodeApiArg>({
+			query: (queryArg) => ({
+				url: `/lost-code-confirmations`,
+				method: 'POST',
+				body: queryArg.newCodeConfirmation,
 			}),
 		}),
 		getRegistrationForm: build.query<GetRegistrationFormApiResponse, GetRegistrationFormApiArg>({
@@ -718,20 +698,6 @@ const injectedRtkApi = api.injectEndpoints({
 				},
 			}),
 			providesTags: ['ServerData'],
-		}),
-		requestLostCode: build.mutation<RequestLostCodeApiResponse, RequestLostCodeApiArg>({
-			query: (queryArg) => ({
-				url: `/lost-code-requests`,
-				method: 'POST',
-				body: queryArg.lostCodeRequest,
-			}),
-		}),
-		confirmNewCode: build.mutation<ConfirmNewCodeApiResponse, ConfirmNewCodeApiArg>({
-			query: (queryArg) => ({
-				url: `/lost-code-confirmations`,
-				method: 'POST',
-				body: queryArg.newCodeConfirmation,
-			}),
 		}),
 		getRollSummary: build.query<GetRollSummaryApiResponse, GetRollSummaryApiArg>({
 			query: (queryArg) => ({
@@ -786,6 +752,40 @@ const injectedRtkApi = api.injectEndpoints({
 				url: `/elections/${encodeURIComponent(String(queryArg.electionId))}/registrants/${encodeURIComponent(String(queryArg.registrantId))}/remove`,
 				method: 'POST',
 				body: queryArg.removalRequest,
+			}),
+		}),
+		listRollMembers: build.query<ListRollMembersApiResponse, ListRollMembersApiArg>({
+			query: (queryArg) => ({
+				url: `/elections/${encodeURIComponent(String(queryArg.electionId))}/directory-members`,
+				params: {
+					search: queryArg.search,
+					field: queryArg.field,
+					label: queryArg.label,
+					operator: queryArg.operator,
+					value: queryArg.value,
+					cursor: queryArg.cursor,
+					limit: queryArg.limit,
+				},
+			}),
+			providesTags: ['ServerData'],
+		}),
+		countRollMembers: build.query<CountRollMembersApiResponse, CountRollMembersApiArg>({
+			query: (queryArg) => ({
+				url: `/elections/${encodeURIComponent(String(queryArg.electionId))}/directory-member-counts`,
+				params: {
+					field: queryArg.field,
+					label: queryArg.label,
+					operator: queryArg.operator,
+					value: queryArg.value,
+				},
+			}),
+			providesTags: ['ServerData'],
+		}),
+		addVoters: build.mutation<AddVotersApiResponse, AddVotersApiArg>({
+			query: (queryArg) => ({
+				url: `/elections/${encodeURIComponent(String(queryArg.electionId))}/voters`,
+				method: 'POST',
+				body: queryArg.addVotersRequest,
 			}),
 		}),
 		listParticipants: build.query<ListParticipantsApiResponse, ListParticipantsApiArg>({
@@ -1312,29 +1312,13 @@ export type DownloadRecordApiResponse = unknown;
 export type DownloadRecordApiArg = {
 	electionId: string;
 };
-export type ListRollMembersApiResponse = /** status 200 Successful Response */ PageRollMember;
-export type ListRollMembersApiArg = {
-	electionId: string;
-	search?: string;
-	field?: MemberField | null;
-	label?: string;
-	operator?: FilterOperator;
-	value?: string;
-	cursor?: string | null;
-	limit?: number;
+export type RequestLostCodeApiResponse = unknown;
+export type RequestLostCodeApiArg = {
+	lostCodeRequest: LostCodeRequest;
 };
-export type CountRollMembersApiResponse = /** status 200 Successful Response */ SelectionCounts;
-export type CountRollMembersApiArg = {
-	electionId: string;
-	field?: MemberField | null;
-	label?: string;
-	operator?: FilterOperator;
-	value?: string;
-};
-export type AddVotersApiResponse = /** status 200 Successful Response */ AddedVoters;
-export type AddVotersApiArg = {
-	electionId: string;
-	addVotersRequest: AddVotersRequest;
+export type ConfirmNewCodeApiResponse = /** status 200 Successful Response */ NewCodeResult;
+export type ConfirmNewCodeApiArg = {
+	newCodeConfirmation: NewCodeConfirmation;
 };
 export type GetRegistrationFormApiResponse = /** status 200 Successful Response */ RegistrationForm;
 export type GetRegistrationFormApiArg = {
@@ -1352,14 +1336,6 @@ export type ListRegistrantsApiArg = {
 	search?: string;
 	cursor?: string | null;
 	limit?: number;
-};
-export type RequestLostCodeApiResponse = unknown;
-export type RequestLostCodeApiArg = {
-	lostCodeRequest: LostCodeRequest;
-};
-export type ConfirmNewCodeApiResponse = /** status 200 Successful Response */ NewCodeResult;
-export type ConfirmNewCodeApiArg = {
-	newCodeConfirmation: NewCodeConfirmation;
 };
 export type GetRollSummaryApiResponse = /** status 200 Successful Response */ RollSummary;
 export type GetRollSummaryApiArg = {
@@ -1395,6 +1371,30 @@ export type RemoveVoterApiArg = {
 	registrantId: string;
 	electionId: string;
 	removalRequest: RemovalRequest;
+};
+export type ListRollMembersApiResponse = /** status 200 Successful Response */ PageRollMember;
+export type ListRollMembersApiArg = {
+	electionId: string;
+	search?: string;
+	field?: MemberField | null;
+	label?: string;
+	operator?: FilterOperator;
+	value?: string;
+	cursor?: string | null;
+	limit?: number;
+};
+export type CountRollMembersApiResponse = /** status 200 Successful Response */ SelectionCounts;
+export type CountRollMembersApiArg = {
+	electionId: string;
+	field?: MemberField | null;
+	label?: string;
+	operator?: FilterOperator;
+	value?: string;
+};
+export type AddVotersApiResponse = /** status 200 Successful Response */ AddedVoters;
+export type AddVotersApiArg = {
+	electionId: string;
+	addVotersRequest: AddVotersRequest;
 };
 export type ListParticipantsApiResponse = /** status 200 Successful Response */ PageParticipant;
 export type ListParticipantsApiArg = {
@@ -2422,57 +2422,15 @@ export type ProofsPage = {
 	pageIndex: number;
 	proofs: string[];
 };
-export type RollMember = {
-	id: string;
-	name: string;
+export type LostCodeRequest = {
 	email: string;
-	membershipNo: string | null;
-	isAddable: boolean;
 };
-export type PageRollMember = {
-	items: RollMember[];
-	nextCursor: string | null;
+export type NewCodeResult = {
+	electionTitle: string;
+	email: string;
 };
-export type MemberField = 'name' | 'email' | 'membership_number' | 'locale' | 'custom';
-export type FilterOperator = 'equals' | 'not_equals' | 'contains' | 'is_empty' | 'is_not_empty';
-export type SelectionCounts = {
-	memberCount: number;
-	addableCount: number;
-};
-export type AddedVoters = {
-	addedCount: number;
-	skippedCount: number;
-};
-export type AllMembers = {
-	kind: 'all';
-};
-export type ChosenMembers = {
-	kind: 'chosen';
-	memberIds: string[];
-};
-export type MemberFilter = {
-	field: MemberField;
-	label?: string;
-	operator: FilterOperator;
-	value?: string;
-};
-export type FilteredMembers = {
-	kind: 'filter';
-	filter: MemberFilter;
-};
-export type AddVotersRequest = {
-	selection:
-		| ({
-				kind: 'all';
-		  } & AllMembers)
-		| ({
-				kind: 'chosen';
-		  } & ChosenMembers)
-		| ({
-				kind: 'filter';
-		  } & FilteredMembers);
-	/** The count that the organiser confirmed. */
-	expectedCount: number;
+export type NewCodeConfirmation = {
+	token: string;
 };
 export type RegistrationFormField = {
 	id: string;
@@ -2529,16 +2487,6 @@ export type PageRegistrantItem = {
 	items: RegistrantItem[];
 	nextCursor: string | null;
 };
-export type LostCodeRequest = {
-	email: string;
-};
-export type NewCodeResult = {
-	electionTitle: string;
-	email: string;
-};
-export type NewCodeConfirmation = {
-	token: string;
-};
 export type RollSummary = {
 	title: string;
 	state: ElectionState;
@@ -2563,6 +2511,58 @@ export type BulkReviewRequest = {
 export type RemovalReason = 'not_eligible' | 'duplicate' | 'added_by_mistake' | 'own_request';
 export type RemovalRequest = {
 	reason: RemovalReason;
+};
+export type RollMember = {
+	id: string;
+	name: string;
+	email: string;
+	membershipNo: string | null;
+	isAddable: boolean;
+};
+export type PageRollMember = {
+	items: RollMember[];
+	nextCursor: string | null;
+};
+export type MemberField = 'name' | 'email' | 'membership_number' | 'locale' | 'custom';
+export type FilterOperator = 'equals' | 'not_equals' | 'contains' | 'is_empty' | 'is_not_empty';
+export type SelectionCounts = {
+	memberCount: number;
+	addableCount: number;
+};
+export type AddedVoters = {
+	addedCount: number;
+	skippedCount: number;
+};
+export type AllMembers = {
+	kind: 'all';
+};
+export type ChosenMembers = {
+	kind: 'chosen';
+	memberIds: string[];
+};
+export type MemberFilter = {
+	field: MemberField;
+	label?: string;
+	operator: FilterOperator;
+	value?: string;
+};
+export type FilteredMembers = {
+	kind: 'filter';
+	filter: MemberFilter;
+};
+export type AddVotersRequest = {
+	selection:
+		| ({
+				kind: 'all';
+		  } & AllMembers)
+		| ({
+				kind: 'chosen';
+		  } & ChosenMembers)
+		| ({
+				kind: 'filter';
+		  } & FilteredMembers);
+	/** The count that the organiser confirmed. */
+	expectedCount: number;
 };
 export type Participant = {
 	id: string;
@@ -2790,18 +2790,13 @@ export const {
 	useLazyGetProofsPageQuery,
 	useDownloadRecordQuery,
 	useLazyDownloadRecordQuery,
-	useListRollMembersQuery,
-	useLazyListRollMembersQuery,
-	useCountRollMembersQuery,
-	useLazyCountRollMembersQuery,
-	useAddVotersMutation,
+	useRequestLostCodeMutation,
+	useConfirmNewCodeMutation,
 	useGetRegistrationFormQuery,
 	useLazyGetRegistrationFormQuery,
 	useRegisterVoterMutation,
 	useListRegistrantsQuery,
 	useLazyListRegistrantsQuery,
-	useRequestLostCodeMutation,
-	useConfirmNewCodeMutation,
 	useGetRollSummaryQuery,
 	useLazyGetRollSummaryQuery,
 	useUpdateSelfRegistrationMutation,
@@ -2810,6 +2805,11 @@ export const {
 	useApproveRegistrantMutation,
 	useRejectRegistrantMutation,
 	useRemoveVoterMutation,
+	useListRollMembersQuery,
+	useLazyListRollMembersQuery,
+	useCountRollMembersQuery,
+	useLazyCountRollMembersQuery,
+	useAddVotersMutation,
 	useListParticipantsQuery,
 	useLazyListParticipantsQuery,
 	useExportParticipantsQuery,

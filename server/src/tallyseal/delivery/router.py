@@ -28,6 +28,7 @@ from tallyseal.notices.models import NoticeStatus
 TEST_NOTICE_LIMIT = RateLimit("test_notice", "20 per hour")
 
 router = APIRouter(tags=["delivery"])
+election_router = APIRouter(prefix="/elections/{election_id}")
 
 
 async def read_raw_body(request: Request) -> bytes:
@@ -47,13 +48,13 @@ def submit_delivery_report(
     reports.apply_report(session, content)
 
 
-@router.get("/elections/{election_id}/delivery-summary")
+@election_router.get("/delivery-summary")
 def get_delivery_summary(session: DatabaseSession, election: ReadableElection) -> DeliverySummary:
     """Counts only, so observers may read it."""
     return monitor.build_delivery_summary(session, election)
 
 
-@router.get("/elections/{election_id}/notices")
+@election_router.get("/notices")
 def list_notices(
     session: DatabaseSession,
     election: OrganiserElection,
@@ -64,14 +65,14 @@ def list_notices(
     return monitor.fetch_notice_page(session, election, status, search, paging)
 
 
-@router.post("/elections/{election_id}/notices/retry")
+@election_router.post("/notices/retry")
 def retry_failed_notices(
     session: DatabaseSession, actor: Organiser, election: LockedElection
 ) -> RetryResult:
     return RetryResult(count=monitor.retry_failed_notices(session, actor, election))
 
 
-@router.get("/elections/{election_id}/notices/{notice_id}/resend-options")
+@election_router.get("/notices/{notice_id}/resend-options")
 def get_resend_options(
     session: DatabaseSession, election: OrganiserElection, notice_id: UUID
 ) -> ResendOptions:
@@ -79,9 +80,7 @@ def get_resend_options(
     return resend.build_resend_options(session, election, notice)
 
 
-@router.post(
-    "/elections/{election_id}/notices/{notice_id}/resend", status_code=HTTPStatus.NO_CONTENT
-)
+@election_router.post("/notices/{notice_id}/resend", status_code=HTTPStatus.NO_CONTENT)
 def resend_notice(
     session: DatabaseSession,
     actor: Organiser,
@@ -93,30 +92,28 @@ def resend_notice(
     resend.resend_notice(session, actor, election, notice_id, body.email)
 
 
-@router.post(
-    "/elections/{election_id}/notices/{notice_id}/dismiss", status_code=HTTPStatus.NO_CONTENT
-)
+@election_router.post("/notices/{notice_id}/dismiss", status_code=HTTPStatus.NO_CONTENT)
 def dismiss_notice(
     session: DatabaseSession, actor: Organiser, election: LockedElection, notice_id: UUID
 ) -> None:
     monitor.dismiss_notice(session, actor, election, notice_id)
 
 
-@router.get("/elections/{election_id}/mail-preferences")
+@election_router.get("/mail-preferences")
 def get_mail_preferences(
     session: DatabaseSession, actor: Organiser, election: OrganiserElection
 ) -> MailPreferencesBody:
     return customisation.read_preferences(session, actor, election)
 
 
-@router.put("/elections/{election_id}/mail-preferences", status_code=HTTPStatus.NO_CONTENT)
+@election_router.put("/mail-preferences", status_code=HTTPStatus.NO_CONTENT)
 def update_mail_preferences(
     session: DatabaseSession, actor: Organiser, election: LockedElection, body: MailPreferencesBody
 ) -> None:
     customisation.save_preferences(session, actor, election, body)
 
 
-@router.post("/elections/{election_id}/test-notices")
+@election_router.post("/test-notices")
 def send_test_notice(
     session: DatabaseSession, actor: Organiser, election: OrganiserElection, body: TestNoticeRequest
 ) -> TestNoticeResult:
@@ -125,22 +122,23 @@ def send_test_notice(
     return TestNoticeResult(email=actor.account.email)
 
 
-@router.get("/elections/{election_id}/reminders")
+@election_router.get("/reminders")
 def get_reminders(session: DatabaseSession, election: OrganiserElection) -> ReminderOverview:
     return reminders.build_reminder_overview(session, election)
 
 
-@router.post("/elections/{election_id}/reminders", status_code=HTTPStatus.CREATED)
+@election_router.post("/reminders", status_code=HTTPStatus.CREATED)
 def create_reminder(
     session: DatabaseSession, actor: Organiser, election: OrganiserElection, body: ReminderRequest
 ) -> ReminderItem:
     return ReminderItem.model_validate(reminders.create_reminder(session, actor, election.id, body))
 
 
-@router.delete(
-    "/elections/{election_id}/reminders/{reminder_id}", status_code=HTTPStatus.NO_CONTENT
-)
+@election_router.delete("/reminders/{reminder_id}", status_code=HTTPStatus.NO_CONTENT)
 def cancel_reminder(
     session: DatabaseSession, actor: Organiser, election: LockedElection, reminder_id: UUID
 ) -> None:
     reminders.cancel_reminder(session, actor, election, reminder_id)
+
+
+router.include_router(election_router)

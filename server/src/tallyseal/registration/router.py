@@ -30,15 +30,15 @@ LOST_CODE_IP_LIMIT = RateLimit("lost_code_ip", "200 per 10 minutes", is_per_ip=T
 LOST_CODE_ADDRESS_LIMIT = RateLimit("lost_code_address", "3 per hour")
 
 router = APIRouter(tags=["registration"])
-router.include_router(member_router.router)
+election_router = APIRouter(prefix="/elections/{election_id}")
 
 
-@router.get("/elections/{election_id}/registration-form")
+@election_router.get("/registration-form")
 def get_registration_form(session: DatabaseSession, election_id: UUID) -> RegistrationForm:
     return self_registration.build_registration_form(session, election_id)
 
 
-@router.post("/elections/{election_id}/registrants", status_code=HTTPStatus.NO_CONTENT)
+@election_router.post("/registrants", status_code=HTTPStatus.NO_CONTENT)
 def register_voter(
     session: DatabaseSession, client_ip: ClientIp, election_id: UUID, body: RegistrationRequest
 ) -> None:
@@ -60,12 +60,12 @@ def confirm_new_code(session: DatabaseSession, body: NewCodeConfirmation) -> New
     return lost_codes.redeem_new_code_token(session, body.token)
 
 
-@router.get("/elections/{election_id}/roll-summary")
+@election_router.get("/roll-summary")
 def get_roll_summary(session: DatabaseSession, election: ReadableElection) -> RollSummary:
     return listing.build_roll_summary(session, election)
 
 
-@router.put("/elections/{election_id}/self-registration", status_code=HTTPStatus.NO_CONTENT)
+@election_router.put("/self-registration", status_code=HTTPStatus.NO_CONTENT)
 def update_self_registration(
     session: DatabaseSession,
     actor: Organiser,
@@ -75,7 +75,7 @@ def update_self_registration(
     self_registration.set_self_registration(session, actor, election.id, is_allowed=body.is_allowed)
 
 
-@router.get("/elections/{election_id}/registrants")
+@election_router.get("/registrants")
 def list_registrants(
     session: DatabaseSession,
     election: OrganiserElection,
@@ -86,7 +86,7 @@ def list_registrants(
     return listing.fetch_registrant_page(session, election, status, search, paging)
 
 
-@router.post("/elections/{election_id}/registrants/approve")
+@election_router.post("/registrants/approve")
 def approve_all_registrants(
     session: DatabaseSession, actor: Organiser, election: OrganiserElection, body: BulkReviewRequest
 ) -> ReviewResult:
@@ -94,7 +94,7 @@ def approve_all_registrants(
     return ReviewResult(count=count)
 
 
-@router.post("/elections/{election_id}/registrants/reject")
+@election_router.post("/registrants/reject")
 def reject_all_registrants(
     session: DatabaseSession, actor: Organiser, election: OrganiserElection, body: BulkReviewRequest
 ) -> ReviewResult:
@@ -102,8 +102,8 @@ def reject_all_registrants(
     return ReviewResult(count=count)
 
 
-@router.post(
-    "/elections/{election_id}/registrants/{registrant_id}/approve",
+@election_router.post(
+    "/registrants/{registrant_id}/approve",
     status_code=HTTPStatus.NO_CONTENT,
 )
 def approve_registrant(
@@ -112,8 +112,8 @@ def approve_registrant(
     review.approve_registrant(session, actor, election.id, registrant_id)
 
 
-@router.post(
-    "/elections/{election_id}/registrants/{registrant_id}/reject",
+@election_router.post(
+    "/registrants/{registrant_id}/reject",
     status_code=HTTPStatus.NO_CONTENT,
 )
 def reject_registrant(
@@ -122,8 +122,8 @@ def reject_registrant(
     review.reject_registrant(session, actor, election.id, registrant_id)
 
 
-@router.post(
-    "/elections/{election_id}/registrants/{registrant_id}/remove",
+@election_router.post(
+    "/registrants/{registrant_id}/remove",
     status_code=HTTPStatus.NO_CONTENT,
 )
 def remove_voter(
@@ -134,3 +134,7 @@ def remove_voter(
     body: RemovalRequest,
 ) -> None:
     review.remove_voter(session, actor, election.id, registrant_id, body.reason)
+
+
+router.include_router(election_router)
+router.include_router(member_router.router)
