@@ -48,8 +48,8 @@ def _decode_square(upload: BinaryIO) -> Image.Image:
         image.load()
         side = min(*image.size, 2 * MAX_SIDE_PX)
         # NEAREST is the one filter that makes no full-size copy of an image with transparency.
-        image = ImageOps.fit(image, (side, side), Image.Resampling.NEAREST)
-        ImageOps.exif_transpose(image, in_place=True)
+        square = ImageOps.fit(image, (side, side), Image.Resampling.NEAREST)
+        ImageOps.exif_transpose(square, in_place=True)
     except Image.DecompressionBombError as error:
         raise ApiError(
             HTTPStatus.UNPROCESSABLE_ENTITY,
@@ -63,4 +63,4 @@ def _decode_square(upload: BinaryIO) -> Image.Image:
             PhotoError.INVALID_IMAGE,
             "The file is not a complete JPEG, PNG or WebP image",
         ) from error
-    return image
+    return square
