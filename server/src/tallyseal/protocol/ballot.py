@@ -1,8 +1,10 @@
 """The encrypted ballot and its receipt hash."""
 
 from collections.abc import Sequence
-from typing import NamedTuple
+from typing import Annotated, NamedTuple
 from uuid import UUID
+
+from pydantic import FailFast
 
 from tallyseal.protocol.exceptions import EncodingError
 from tallyseal.protocol.group import POINT_SIZE, Point, add_points, decode_points
@@ -19,8 +21,8 @@ class Ciphertext(NamedTuple):
 
 class BallotOffice(ProtocolMessage):
     office_id: UUID
-    approved_option_ids: list[OptionId]
-    unapproved_option_ids: list[OptionId]
+    approved_option_ids: Annotated[list[OptionId], FailFast()]
+    unapproved_option_ids: Annotated[list[OptionId], FailFast()]
     ciphertexts: Hex
 
     @property
@@ -35,9 +37,10 @@ class ProposedWriteIn(ProtocolMessage):
 
 
 class EncryptedBallot(ProtocolMessage):
-    offices: list[BallotOffice]
+    # Without FailFast, 2 MB of invalid items become gigabytes of validation errors.
+    offices: Annotated[list[BallotOffice], FailFast()]
     proofs: Hex
-    write_ins: list[ProposedWriteIn]
+    write_ins: Annotated[list[ProposedWriteIn], FailFast()]
 
 
 def decode_ciphertexts(office: BallotOffice) -> list[Ciphertext]:
