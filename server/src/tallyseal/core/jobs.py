@@ -25,6 +25,8 @@ def build_celery_configuration() -> dict[str, Any]:
         "broker_transport_options": {
             "global_keyprefix": settings.redis_key_prefix,
             "socket_connect_timeout": REDIS_TIMEOUT_SECONDS,
+            # Without it, a Redis that accepts connections and gives no reply blocks requests.
+            "socket_timeout": REDIS_TIMEOUT_SECONDS,
             # Publishing fails at once while Redis is down.
             "max_retries": 0,
         },
