@@ -9,6 +9,7 @@ from typing import Annotated
 from fastapi import Depends, Request
 from fastapi.concurrency import contextmanager_in_threadpool
 from sqlalchemy import Engine, create_engine, event, func, make_url, select
+from sqlalchemy.engine import ExceptionContext
 from sqlalchemy.orm import Session, SessionTransaction
 
 from tallyseal.core.settings import get_settings
@@ -27,6 +28,14 @@ def create_database_engine(url: str, pool_size: int = 1) -> Engine:
         max_overflow=pool_size,
         connect_args={"options": "-c timezone=UTC"},
     )
+
+
+@event.listens_for(Engine, "handle_error")
+def _remove_error_detail(context: ExceptionContext) -> None:
+    """PostgreSQL's DETAIL quotes the refused row, which must not reach a log either."""
+    for error in (context.original_exception, context.sqlalchemy_exception):
+        if error is not None and error.args and isinstance(error.args[0], str):
+            error.args = (error.args[0].partition("\nDETAIL:")[0], *error.args[1:])
 
 
 @cache

@@ -28,6 +28,7 @@ def configure_logging() -> None:
         )
     )
     logging.basicConfig(handlers=[handler], level=logging.WARNING)
+    logging.captureWarnings(True)
     logging.getLogger("tallyseal").setLevel(logging.INFO)
 
     uvicorn_logger = logging.getLogger("uvicorn")
