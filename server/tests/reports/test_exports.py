@@ -60,6 +60,15 @@ def test_who_voted_is_paged_in_name_order(client, session, organiser, election):
     assert [item["name"] for item in first["items"] + rest["items"]] == ["adam", "Zoë"]
 
 
+def test_who_voted_sorts_accented_names_with_their_letter(client, session, organiser, election):
+    cast_choices(session, election, name="Łukasz")
+    end_voting(session, election)
+
+    items = get_export(client, organiser, election, "participants").json()["items"]
+
+    assert [item["name"] for item in items] == ["adam", "Łukasz", "Zoë"]
+
+
 def test_who_voted_exports_as_csv(client, session, organiser, election):
     end_voting(session, election)
 

@@ -3,7 +3,7 @@
 from collections.abc import Iterator, Sequence
 from uuid import UUID
 
-from sqlalchemy import Select, Text, func, select
+from sqlalchemy import Select, select
 from sqlalchemy.orm import Session
 
 from tallyseal.core.database import open_session
@@ -18,7 +18,8 @@ from tallyseal.results.stored_record import get_record
 
 ParticipantQuery = Select[UUID, str, str]
 
-_NAME_ORDER = (func.lower(Registrant.name, type_=Text), Registrant.email)
+# The database's own collation may be C, which sorts "Łukasz" after "Zoë".
+_NAME_ORDER = (Registrant.name.collate("und-x-icu"), Registrant.email)
 _FETCH_SIZE = 2000
 
 
