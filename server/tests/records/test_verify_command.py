@@ -1,7 +1,5 @@
 """The independent TypeScript verifier accepts the records that this server publishes."""
 
-import subprocess
-from pathlib import Path
 from uuid import uuid4
 
 import pytest
@@ -11,6 +9,7 @@ from tests.access.factories import build_auth_headers, create_account
 from tests.certificates.factories import settle_tie
 from tests.elections.factories import build_motion, build_office, get_time_from_now
 from tests.protocol.encryption import OfficeChoice, select_candidates
+from tests.records import verifier
 from tests.results.factories import (
     add_amendment,
     build_partial_decryption,
@@ -22,8 +21,6 @@ from tests.results.factories import (
 from tests.voting.factories import cast_choices
 from tests.write_ins.factories import moderate, propose_name
 
-ROOT_DIRECTORY = Path(__file__).parents[3]
-
 
 @pytest.fixture
 def organiser(session):
@@ -33,11 +30,8 @@ def organiser(session):
 @pytest.fixture
 def assert_record_verifies(client, tmp_path):
     def assert_record_verifies(election):
-        path = tmp_path / "record.ndjson"
-        path.write_bytes(client.get(f"/elections/{election.id}/record/download").content)
-        command = ["npm", "run", "--silent", "verify", "--", path]
-        process = subprocess.run(command, cwd=ROOT_DIRECTORY, capture_output=True, check=False)
-        assert process.returncode == 0, process.stdout + process.stderr
+        response = client.get(f"/elections/{election.id}/record/download")
+        verifier.assert_record_verifies(response.content, tmp_path)
 
     return assert_record_verifies
 
