@@ -2,11 +2,14 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType, ReactElement } from 'react';
 import { useAppSelector } from '../store';
-import { selectRole } from '../store/session-slice';
+import { selectAccount, selectRole } from '../store/session-slice';
 import { useNavigationTheme } from '../theme';
 import { navigationRef } from './navigation-ref';
 import { ROUTES } from './routes';
+import { createSessionRouter } from './session-router';
+import type { RouteName } from './types';
 import { useIncomingLinks } from './use-incoming-links';
+import { useSignInAfterExpiry } from './use-sign-in-after-expiry';
 
 const Stack = createNativeStackNavigator();
 
@@ -15,10 +18,19 @@ const HOME_ROUTES = { organiser: 'Console', observer: 'Console', board: 'BoardHo
 export function RootNavigator(): ReactElement {
 	const theme = useNavigationTheme();
 	const role = useAppSelector(selectRole);
+	const accountId = useAppSelector((state) => selectAccount(state)?.id);
 	const openPendingLink = useIncomingLinks();
-	const sessionAccess = role === null ? 'signedOut' : 'signedIn';
-	const availableRoutes = Object.entries(ROUTES).filter(
-		([, { access }]) => access === 'public' || access === sessionAccess,
+	useSignInAfterExpiry();
+	const homeName = role === null ? 'Welcome' : HOME_ROUTES[role];
+	const isAllowed = {
+		public: true,
+		account: accountId !== undefined,
+		signedOut: role === null,
+		signedIn: role !== null,
+	};
+	// The home route is first, because React Navigation reads `initialRouteName` only on mount.
+	const routeNames = [...new Set([homeName, ...Object.keys(ROUTES)] as RouteName[])].filter(
+		(name) => isAllowed[ROUTES[name].access],
 	);
 
 	return (
@@ -29,21 +41,17 @@ export function RootNavigator(): ReactElement {
 			onReady={openPendingLink}
 			onStateChange={openPendingLink}
 		>
-			<Stack.Navigator
-				initialRouteName={role === null ? 'Welcome' : HOME_ROUTES[role]}
-				screenOptions={{ headerShown: false }}
-			>
-				{/* A changed navigationKey removes the open screens, so signing in or out leads home. */}
-				<Stack.Group navigationKey={role ?? 'signedOut'}>
-					{availableRoutes.map(([name, { component, options }]) => (
-						<Stack.Screen
-							key={name}
-							name={name}
-							component={component as ComponentType}
-							options={options}
-						/>
-					))}
-				</Stack.Group>
+			<Stack.Navigator UNSTABLE_router={createSessionRouter} screenOptions={{ headerShown: false }}>
+				{routeNames.map((name) => (
+					<Stack.Screen
+						key={name}
+						name={name}
+						// A changed navigationKey removes the route's open screens.
+						navigationKey={ROUTES[name].access === 'public' ? undefined : `${accountId}:${role}`}
+						component={ROUTES[name].component as ComponentType}
+						options={ROUTES[name].options}
+					/>
+				))}
 			</Stack.Navigator>
 		</NavigationContainer>
 	);

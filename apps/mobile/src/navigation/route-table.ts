@@ -3,8 +3,11 @@ import type { ComponentType } from 'react';
 
 export interface RouteDefinition {
 	component: ComponentType<never> | ((props: never) => React.ReactNode);
-	/** `signedIn` means a verified account that belongs to an organisation. */
-	access: 'public' | 'signedOut' | 'signedIn';
+	/**
+	 * `signedIn` needs an account in an organisation, `signedOut` the lack of one, and `account` any
+	 * account. Only `public` screens stay open when the session ends or changes.
+	 */
+	access: 'public' | 'account' | 'signedOut' | 'signedIn';
 	options?: NativeStackNavigationOptions;
 }
 

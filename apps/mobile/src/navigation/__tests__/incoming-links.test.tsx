@@ -1,6 +1,7 @@
 import { createOrganiser } from '@tallyseal/dev/scenarios/accounts';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
+import '../../screens/account/__tests__/fake-web-socket';
 import { createTestDevice, navigateTo, renderApp } from '../../testing';
 import { navigationRef } from '../navigation-ref';
 

@@ -39,12 +39,11 @@ export const accountRoutes: RouteTable<AccountParamList> = {
 	SignIn: { component: SignInScreen, access: 'signedOut' },
 	ForgotPassword: { component: ForgotPasswordScreen, access: 'signedOut' },
 	ResetPassword: { component: ResetPasswordScreen, access: 'public' },
-	// Not `signedIn`, because an account in no organisation uses these too.
-	Account: { component: AccountScreen, access: 'public' },
-	ChangeName: { component: ChangeNameScreen, access: 'public' },
-	ChangePassword: { component: ChangePasswordScreen, access: 'public' },
-	DeleteAccount: { component: DeleteAccountScreen, access: 'public' },
-	OrganisationForm: { component: OrganisationFormScreen, access: 'public' },
+	Account: { component: AccountScreen, access: 'account' },
+	ChangeName: { component: ChangeNameScreen, access: 'account' },
+	ChangePassword: { component: ChangePasswordScreen, access: 'account' },
+	DeleteAccount: { component: DeleteAccountScreen, access: 'account' },
+	OrganisationForm: { component: OrganisationFormScreen, access: 'account' },
 	Team: { component: TeamScreen, access: 'signedIn' },
 	Invite: { component: InviteScreen, access: 'signedIn' },
 };

@@ -10,7 +10,7 @@ export function useStartSession(): (session: AccountSession) => Promise<void> {
 	const navigation = useRootNavigation();
 	return useCallback(
 		(session) => {
-			// The navigator resets itself only when the role changes.
+			// A public screen, such as that of a mailed link, would otherwise stay open.
 			navigation.popToTop();
 			return dispatch(startSession(session));
 		},

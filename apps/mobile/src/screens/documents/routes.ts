@@ -5,5 +5,5 @@ import type { ServerFile } from './use-server-file';
 export type DocumentsParamList = { Pdf: { title: string; subtitle?: string; file: ServerFile } };
 
 export const documentsRoutes: RouteTable<DocumentsParamList> = {
-	Pdf: { component: PdfScreen, access: 'public' },
+	Pdf: { component: PdfScreen, access: 'signedIn' },
 };
