@@ -21,10 +21,14 @@ export function startSession(session: AccountSession): AppThunk {
 		if (isAnotherAccount) {
 			dispatch(signedOut());
 		}
-		dispatch(sessionStarted(session));
+		// The stored account comes first: it may have left its organisation while it had no session.
+		const account = isAnotherAccount ? session.account : (previous.account ?? session.account);
+		dispatch(sessionStarted({ token: session.token, account }));
+		const accountRefresh = dispatch(refreshAccount(session.account));
 		if (session.token !== previous.token) {
 			dispatch(invalidateServerData());
 		}
+		await accountRefresh;
 		if (isAnotherAccount) {
 			await services.files.clearCache();
 		}
@@ -35,7 +39,7 @@ export function startSession(session: AccountSession): AppThunk {
 export function refreshAccount(account: AccountDetails): AppThunk {
 	return async (dispatch, getState) => {
 		const { token, account: previous } = selectStoredSession(getState());
-		if (token === null || previous?.id !== account.id) {
+		if (token === null || previous?.id !== account.id || previous === account) {
 			return;
 		}
 		const hasLeft =

@@ -1,8 +1,16 @@
+import { api } from '@tallyseal/api';
 import { getAccountsState } from '@tallyseal/dev/api-stand-in/routes/accounts';
-import { createOrganiser, TEST_PASSWORD } from '@tallyseal/dev/scenarios/accounts';
+import {
+	createOrganiser,
+	createTeamMember,
+	TEST_PASSWORD,
+} from '@tallyseal/dev/scenarios/accounts';
 import { act, cleanup, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { navigationRef } from '../../../navigation/navigation-ref';
 import { auditHeadVerified, selectAuditHead } from '../../../store/audit-head-slice';
+import { selectLocalDrafts } from '../../../store/drafts-slice';
 import { createTestDevice, navigateTo, renderApp } from '../../../testing';
+import { startDraft } from '../../editor/draft-edits';
 import { readStoredSession } from '../session-keychain';
 import { getLastSocket } from './fake-web-socket';
 import { signInTestDevice } from './sign-in-test-device';
@@ -42,6 +50,18 @@ test('the session token is in the keychain and not in plain storage', async () =
 	const session = await readStoredSession(services.keychain);
 	expect(session?.token).toEqual(expect.any(String));
 	expect(await services.storage.getItem('persist:tallyseal')).not.toContain(session?.token);
+});
+
+test('a board member who signs in gets the board home, not the Console', async () => {
+	const { standIn, services } = await createTestDevice();
+	const { email } = await createTeamMember(standIn, await createOrganiser(standIn), 'board');
+	await renderApp(services);
+	navigateTo('SignIn');
+
+	await submitSignIn(email);
+
+	await screen.findByRole('button', { name: 'Account' });
+	expect(navigationRef.getCurrentRoute()?.name).toBe('BoardHome');
 });
 
 test('a wrong password is shown, and the address is kept', async () => {
@@ -88,6 +108,33 @@ test('an expired session returns to Sign in, and signing in again finds the data
 
 	await screen.findByRole('button', { name: 'Account' });
 	expect(selectAuditHead(store.getState())).toEqual(HEAD);
+});
+
+test("an account that changed organisation while expired loses the former one's data", async () => {
+	const { standIn, store, account } = await renderSignedIn();
+	act(() => void store.dispatch(auditHeadVerified(HEAD)));
+	act(() => void store.dispatch(startDraft()));
+	await expireSession(standIn);
+	const organisation = { id: 'other', name: 'Harbour Guild', locale: 'en' as const };
+	getAccountsState(standIn).accounts[0]!.details.organisation = organisation;
+
+	await submitSignIn(account.email);
+
+	await screen.findByText('Harbour Guild');
+	expect(selectAuditHead(store.getState())).toBeNull();
+	expect(selectLocalDrafts(store.getState())).toEqual([]);
+});
+
+test('a refetch that finds the account unchanged does not write to the keychain', async () => {
+	const { services, store } = await renderSignedIn();
+	await act(() => Promise.all(store.dispatch(api.util.getRunningQueriesThunk())));
+	const setSecret = jest.spyOn(services.keychain, 'setSecret').mockClear();
+	const options = { forceRefetch: true, subscribe: false };
+
+	await act(async () => void store.dispatch(api.endpoints.getAccount.initiate(undefined, options)));
+	await act(() => Promise.all(store.dispatch(api.util.getRunningQueriesThunk())));
+
+	expect(setSecret).not.toHaveBeenCalled();
 });
 
 test('another account does not inherit the data of an expired session', async () => {
