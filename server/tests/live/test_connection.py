@@ -38,6 +38,18 @@ def test_committed_event_reaches_the_socket(client, session):
         assert websocket.receive_json() == {"kind": "board_changed", "electionId": str(election_id)}
 
 
+def test_burst_of_equal_events_is_merged(client, session):
+    account, event_count = create_account(session), 200
+    with subscribe(client, account) as websocket:
+        for _ in range(event_count):
+            publish_event(session, account.organisation_id, EventKind.NOTICES_CHANGED)
+        commit_event(session, account.organisation_id, EventKind.TEAM_CHANGED)
+
+        kinds = list(iter(lambda: websocket.receive_json()["kind"], "team_changed"))
+
+    assert 0 < len(kinds) < event_count
+
+
 def test_rolled_back_event_is_not_sent(client, session):
     account = create_account(session)
     with subscribe(client, account) as websocket:

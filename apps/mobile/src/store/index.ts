@@ -1,15 +1,15 @@
 import {
 	configureStore,
-	type Middleware,
 	type Store,
 	type ThunkAction,
 	type ThunkDispatch,
 	type UnknownAction,
 } from '@reduxjs/toolkit';
-import { api, type ApiContext, invalidateServerData } from '@tallyseal/api';
+import { api, type ApiContext } from '@tallyseal/api';
 import { useDispatch, useSelector, useStore } from 'react-redux';
 import { type Persistor, persistReducer, persistStore } from 'redux-persist';
 import type { Services } from '../services';
+import { refetchAfterMutation } from './refetch-middleware';
 import { PERSISTED_SLICE_NAMES, rootReducer, type RootState } from './root-reducer';
 import { selectSessionToken } from './session-slice';
 
@@ -31,15 +31,6 @@ export type AppThunk<Result = Promise<void>> = ThunkAction<
 	UnknownAction
 >;
 export type AppStore = Store<RootState> & { dispatch: AppDispatch };
-
-/** Keeps every mounted screen current after a change, including those lower in the stack. */
-const refetchAfterMutation: Middleware = (store) => (next) => (action) => {
-	const result = next(action);
-	if ((action as UnknownAction).type === `${api.reducerPath}/executeMutation/fulfilled`) {
-		store.dispatch(invalidateServerData());
-	}
-	return result;
-};
 
 export function createAppStore(services: Services): { store: AppStore; persistor: Persistor } {
 	const context: ThunkContext = {

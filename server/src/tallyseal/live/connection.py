@@ -32,6 +32,8 @@ from tallyseal.live.events import EventKind, LiveEvent, build_channel_name
 
 GREETING_TIMEOUT_SECONDS = 10
 HEARTBEAT_INTERVAL_SECONDS = 25
+# Equal events within this time are sent once: a mailing publishes one for every recipient.
+BATCH_WINDOW_SECONDS = 0.25
 
 _BOARD_EVENT_KINDS = {
     EventKind.ELECTION_CHANGED,
@@ -109,26 +111,32 @@ async def _relay_events(websocket: WebSocket, subscriber: Subscriber) -> None:
         await subscription.get_message(timeout=None)  # Redis confirms the subscription.
         await websocket.send_json({"kind": "ready"})
         while True:
-            await _relay_next_event(websocket, subscriber, subscription)
+            await _relay_next_batch(websocket, subscriber, subscription)
     finally:
         with anyio.CancelScope(shield=True):
             await redis.aclose()
 
 
-async def _relay_next_event(
+async def _relay_next_batch(
     websocket: WebSocket, subscriber: Subscriber, subscription: PubSub
 ) -> None:
-    event = await _receive_event(subscription, EVENT_KINDS_BY_ROLE[subscriber.role])
+    events = await _receive_events(subscription, EVENT_KINDS_BY_ROLE[subscriber.role])
     if await run_in_threadpool(_authenticate, subscriber.token) != subscriber:
         raise WebSocketException(status.WS_1008_POLICY_VIOLATION)
-    await websocket.send_json(event.model_dump(mode="json") if event else {"kind": "heartbeat"})
+    for message in [event.model_dump(mode="json") for event in events] or [{"kind": "heartbeat"}]:
+        await websocket.send_json(message)
 
 
-async def _receive_event(subscription: PubSub, kinds: set[EventKind]) -> LiveEvent | None:
-    """Return the next event of one of `kinds`, or None when a heartbeat is due."""
+async def _receive_events(subscription: PubSub, kinds: set[EventKind]) -> list[LiveEvent]:
+    """Return the next batch of distinct events of `kinds`. It is empty if a heartbeat is due."""
+    events: list[LiveEvent] = []
     deadline = anyio.current_time() + HEARTBEAT_INTERVAL_SECONDS
     while (timeout := deadline - anyio.current_time()) > 0:
         message = await subscription.get_message(ignore_subscribe_messages=True, timeout=timeout)
-        if message and (event := LiveEvent.model_validate_json(message["data"])).kind in kinds:
-            return event
-    return None
+        if message is None:
+            continue
+        event = LiveEvent.model_validate_json(message["data"])
+        if event.kind in kinds and event not in events:
+            events.append(event)
+            deadline = min(deadline, anyio.current_time() + BATCH_WINDOW_SECONDS)
+    return events

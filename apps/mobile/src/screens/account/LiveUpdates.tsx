@@ -5,9 +5,8 @@ import { useIsOnline } from '../../hooks';
 import { type PushMessage, useServices } from '../../services';
 import { useAppDispatch } from '../../store';
 import { type LiveEvent, openLiveConnection } from './live-connection';
+import { createRefetchScheduler } from './refetch-scheduler';
 
-/** A burst of events, as when mail goes to a whole roll, causes one refetch per interval. */
-const REFETCH_INTERVAL_MS = 500;
 const MIN_NOTIFICATION_INTERVAL_MS = 60_000;
 
 const NOTIFIED_EVENT_KINDS = [
@@ -44,7 +43,7 @@ function usePushNotifications(token: string): void {
 	}, [push, token]);
 }
 
-/** Refetches what is on screen after each live event, and feeds the push gateway. */
+/** Refetches what is on screen after live events, and feeds the push gateway. */
 export function LiveUpdates({ token }: { token: string }): null {
 	const { t } = useTranslation('account');
 	const dispatch = useAppDispatch();
@@ -67,25 +66,19 @@ export function LiveUpdates({ token }: { token: string }): null {
 		if (!isOnline) {
 			return undefined;
 		}
-		let refetchTimer: ReturnType<typeof setTimeout> | undefined;
-		const scheduleRefetch = (): void => {
-			refetchTimer ??= setTimeout(() => {
-				refetchTimer = undefined;
-				dispatch(invalidateServerData());
-			}, REFETCH_INTERVAL_MS);
-		};
+		const scheduler = createRefetchScheduler(() => dispatch(invalidateServerData()));
 		const closeConnection = openLiveConnection({
 			serverUrl,
 			token,
-			onGap: scheduleRefetch,
+			onGap: scheduler.schedule,
 			onEvent: (event) => {
-				scheduleRefetch();
+				scheduler.schedule();
 				deliverPushMessage(event);
 			},
 		});
 		return () => {
 			closeConnection();
-			clearTimeout(refetchTimer);
+			scheduler.cancel();
 		};
 	}, [dispatch, isOnline, serverUrl, token]);
 
