@@ -1,17 +1,21 @@
 import json
 from datetime import timedelta
+from uuid import uuid4
 
 import pytest
 from sqlalchemy import select
 
 from tallyseal.audit.models import AuditEntry
 from tallyseal.elections.models import ElectionState
+from tallyseal.results.decryption import submit_partial_decryption
 from tallyseal.write_ins.models import WriteIn, WriteInStatus
 from tests.access.factories import build_auth_headers, create_account
 from tests.delivery.outbox import send_queued_mail
 from tests.elections.factories import create_draft, get_time_from_now
 from tests.registration.factories import create_voter
 from tests.results.factories import (
+    build_partial_decryption,
+    create_board_election,
     create_certified_election,
     end_voting,
     reach_close_time,
@@ -44,6 +48,28 @@ def amend(client, session, organiser):
         return reply
 
     return post_amendment
+
+
+@pytest.fixture
+def create_ceremony(session, organiser):
+    """Create a closed 2-of-3 election with `submitted_count` partial decryptions."""
+
+    def create_closed_election(submitted_count):
+        election, shares = create_board_election(
+            session,
+            [uuid4() for _ in range(3)],
+            organisation=organiser.organisation,
+            opens_at=get_time_from_now(days=-40),
+        )
+        cast_votes(session, election, {"Ann Lee": 1})
+        end_voting(session, election)
+        for account_id, share in list(shares.items())[:submitted_count]:
+            partial = build_partial_decryption(session, election, account_id, share)
+            submit_partial_decryption(session, election, partial)
+        session.commit()
+        return election
+
+    return create_closed_election
 
 
 def format_local_time(instant):
@@ -119,6 +145,12 @@ def test_candidate_who_withdraws_after_ten_ballots_is_not_elected(amend, client,
     ]
 
 
+def test_candidate_cannot_withdraw_after_the_close(amend, create_ceremony):
+    reply = amend(create_ceremony(submitted_count=0), "withdrawal")
+
+    assert reply.json()["code"] == "withdrawal_after_close"
+
+
 def test_candidate_withdraws_once(amend, election):
     amend(election, "withdrawal")
 
@@ -163,6 +195,27 @@ def test_cancelled_election_is_never_tallied(amend, session, election):
     end_voting(session, election)
 
     assert (election.state, election.results_hash) == (ElectionState.CANCELLED, None)
+
+
+def test_closed_election_can_be_cancelled_before_any_partial_decryption(amend, create_ceremony):
+    assert amend(create_ceremony(submitted_count=0), "cancellation").status_code == 204
+
+
+def test_election_cannot_be_cancelled_once_a_member_has_decrypted(amend, create_ceremony):
+    reply = amend(create_ceremony(submitted_count=1), "cancellation")
+
+    assert reply.json()["code"] == "cancellation_during_decryption"
+
+
+@pytest.mark.parametrize(("elapsed_days", "expected"), [(29, 409), (31, 204)])
+def test_unfinished_decryption_can_be_cancelled_30_days_after_the_close(
+    amend, session, create_ceremony, elapsed_days, expected
+):
+    election = create_ceremony(submitted_count=1)
+    election.closes_at = get_time_from_now(days=-elapsed_days)
+    session.commit()
+
+    assert amend(election, "cancellation").status_code == expected
 
 
 @pytest.mark.parametrize("create", [create_draft, create_certified_election])

@@ -8,3 +8,5 @@ class AmendmentError(ErrorCode):
     EXTENSION_NEEDS_OPEN_VOTING = auto()
     EXTENSION_NOT_LATER = auto()
     CANDIDATE_NOT_STANDING = auto()
+    WITHDRAWAL_AFTER_CLOSE = auto()
+    CANCELLATION_DURING_DECRYPTION = auto()

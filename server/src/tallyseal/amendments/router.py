@@ -34,7 +34,7 @@ def extend_election(
 def withdraw_candidate(
     session: DatabaseSession, actor: Organiser, election: LockedElection, body: WithdrawalRequest
 ) -> None:
-    """Keep a candidate from being elected. Ballots that select them stay valid."""
+    """Before the close, keep a candidate from being elected. Ballots for them stay valid."""
     apply_withdrawal(session, actor, election, body)
 
 

@@ -61,9 +61,10 @@ function AmendmentActions({
 	const { t } = useTranslation('console');
 	const navigation = useRootNavigation();
 	const electionId = election.id;
+	const isBeforeClose = election.state !== 'closed';
 	return (
 		<RowGroup>
-			{election.state !== 'closed' && (
+			{isBeforeClose && (
 				<ListRow
 					icon="clock"
 					title={t('amendments.extension.title')}
@@ -76,7 +77,7 @@ function AmendmentActions({
 					onPress={() => navigation.navigate('ExtendVoting', { electionId })}
 				/>
 			)}
-			{hasCandidates && (
+			{isBeforeClose && hasCandidates && (
 				<ListRow
 					icon="user-minus"
 					title={t('amendments.withdrawal.title')}

@@ -1,6 +1,6 @@
 import type { ElectionOverview } from '@tallyseal/api';
 import { createElection } from '@tallyseal/dev/scenarios/elections';
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { createTestDevice, navigateTo, renderApp } from '../../../testing';
 import { signInTestDevice } from '../../account/__tests__/sign-in-test-device';
 
@@ -14,6 +14,7 @@ async function openOverview(overrides: Partial<ElectionOverview>) {
 	await renderApp(device.services);
 	navigateTo('ElectionOverview', { electionId });
 	await screen.findByText('Drafted');
+	return device;
 }
 
 test('the countdown follows the server’s clock, not the phone’s', async () => {
@@ -55,3 +56,22 @@ test('the registration link is not offered while registration is off', async () 
 
 	expect(screen.queryByText('Share registration link')).toBeNull();
 });
+
+test.each([
+	{ state: 'open', expected: 1 },
+	{ state: 'closed', expected: 0 },
+] as const)(
+	'the state $state offers $expected rows to withdraw a candidate',
+	async ({ state, expected }) => {
+		const { standIn } = await openOverview({ state });
+		standIn.routes.getAmendments = () => ({
+			amendments: [],
+			standingCandidates: [{ officeId: '1', officeTitle: 'Chair', optionId: '2', name: 'Ann Lee' }],
+		});
+
+		fireEvent.press(screen.getByText('Amendments'));
+
+		await screen.findByText('Cancel the election');
+		expect(screen.queryAllByText('Withdraw a candidate')).toHaveLength(expected);
+	},
+);
