@@ -183,7 +183,6 @@ def build_office_with(**candidate):
             "offices.0",
             "invalid_value",
         ),
-        ({"offices": [build_office_with(photoHash="0" * 64)]}, "offices", "invalid_value"),
         (
             {"offices": [build_office_with(statement="a" * 2001)]},
             "offices.0.candidates.0.statement",
@@ -200,3 +199,12 @@ def test_invalid_input_names_its_field(client, organiser, overrides, path, expec
     reply = put_draft(client, organiser, uuid4(), build_draft_document(**overrides))
 
     assert reply.json()["params"]["fields"][f"draft.{path}"]["code"] == expected
+
+
+def test_photo_that_is_not_stored_is_refused_with_its_candidates_name(client, organiser):
+    candidate = build_candidate_document("Cy Doe", photoHash="0" * 64)
+    draft = build_draft_document(offices=[build_office_document(candidates=[candidate])])
+
+    reply = put_draft(client, organiser, uuid4(), draft).json()
+
+    assert (reply["code"], reply["params"]) == ("photo_missing", {"name": "Cy Doe"})

@@ -1,9 +1,11 @@
+from dataclasses import replace
 from hashlib import sha256
 from io import BytesIO
 
 import pytest
 from PIL import ExifTags, Image
 
+from tallyseal.photos import service
 from tests.access.factories import build_auth_headers, create_account
 
 
@@ -96,6 +98,13 @@ def test_upload_above_10_megabytes_is_refused(upload_photo):
     reply = upload_photo(bytes(10 * 1024 * 1024 + 1)).json()
 
     assert (reply["code"], reply["params"]) == ("body_too_large", {"limitMegabytes": 10})
+
+
+def test_uploads_above_the_organisations_daily_limit_are_refused(upload_photo, monkeypatch):
+    monkeypatch.setattr(service, "UPLOAD_LIMIT", replace(service.UPLOAD_LIMIT, rate="1 per day"))
+    content = encode_image(Image.new("RGB", (8, 8)))
+
+    assert [upload_photo(content).status_code for _ in range(2)] == [200, 429]
 
 
 def test_unknown_hash_is_not_found(client):

@@ -5,7 +5,7 @@ from http import HTTPStatus
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import delete, insert
+from sqlalchemy import delete, insert, select
 from sqlalchemy.dialects import postgresql
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.orm import Session
@@ -22,6 +22,7 @@ from tallyseal.elections.local_time import resolve_local_time
 from tallyseal.elections.models import Candidate, Election, Office, RegistrationField
 from tallyseal.elections.schemas import DraftUpdate, ElectionDraft, SavedDraft
 from tallyseal.live.events import EventKind, publish_event
+from tallyseal.photos.models import Photo
 
 
 def read_draft(election: Election) -> ElectionDraft:
@@ -74,6 +75,7 @@ def store_draft(session: Session, actor: Actor, election_id: UUID, update: Draft
         require_draft(election)
         require_revision(election, update.base_revision)
         election.revision += 1
+    _require_stored_photos(session, update.draft)
     _write_columns(election, update.draft)
     election.edited_at = get_database_time(session)
     _replace_rows(session, election, update.draft)
@@ -97,6 +99,25 @@ def _insert_election(session: Session, actor: Actor, election_id: UUID) -> bool:
         .returning(Election.id)
     )
     return session.scalar(statement) is not None
+
+
+def _require_stored_photos(session: Session, draft: ElectionDraft) -> None:
+    """Raise `photo_missing` with the name of the first candidate whose photo is not stored."""
+    names_by_hash = {
+        candidate.photo_hash: candidate.name
+        for office in draft.offices
+        for candidate in office.candidates
+        if candidate.photo_hash is not None
+    }
+    stored_hashes = set(session.scalars(select(Photo.hash).where(Photo.hash.in_(names_by_hash))))
+    for photo_hash, name in names_by_hash.items():
+        if photo_hash not in stored_hashes:
+            raise ApiError(
+                HTTPStatus.UNPROCESSABLE_ENTITY,
+                ElectionError.PHOTO_MISSING,
+                f"No photo has the hash {photo_hash}",
+                {"name": name},
+            )
 
 
 def _write_columns(election: Election, draft: ElectionDraft) -> None:
@@ -139,5 +160,5 @@ def _insert_rows(
     try:
         session.execute(insert(model).execution_options(render_nulls=True), rows)
     except IntegrityError as error:
-        # An id that is in use already, or the hash of a photo that was never uploaded.
+        # An id that is in use already.
         raise InvalidInputError({path: FieldError(FieldErrorCode.INVALID_VALUE)}) from error

@@ -1,3 +1,4 @@
+from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import ForeignKey
@@ -17,3 +18,5 @@ class Photo(Base):
         ForeignKey("organisation.id", ondelete="SET NULL"), index=True
     )
     content: Mapped[bytes]
+    # When the clean-up task first found that no candidate has this photo.
+    unused_since: Mapped[datetime | None]
