@@ -44,7 +44,8 @@ test('a draft made offline, with its photo, survives a restart and syncs on retu
 	await getField(page, 'Name of the office').fill('Chair');
 	await addCandidate(page, 'Ann Lee', { withPhoto: true });
 	await getButton(page, 'Done').click();
-	await expect(getButton(page, 'Reconnect to publish')).toBeDisabled();
+	await expect(page.getByText('Reconnect to cast')).toBeVisible();
+	await expect(getButton(page, 'Publish')).toBeDisabled();
 
 	// The preview itself loads over the network, so across the restart only the API is cut off.
 	await context.route(`${stack.serverUrl}/**`, (route) => route.abort());

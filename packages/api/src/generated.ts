@@ -1472,6 +1472,7 @@ export type ErrorCode =
 	| 'board_step_not_open'
 	| 'board_step_repeated'
 	| 'body_too_large'
+	| 'cancellation_during_decryption'
 	| 'candidate_name_missing'
 	| 'candidate_name_repeated'
 	| 'candidate_not_standing'
@@ -1543,6 +1544,7 @@ export type ErrorCode =
 	| 'open_time_missing'
 	| 'partial_decryption_repeated'
 	| 'pattern_mismatch'
+	| 'photo_missing'
 	| 'poll_already_answered'
 	| 'poll_close_time_passed'
 	| 'poll_closed'
@@ -1583,6 +1585,7 @@ export type ErrorCode =
 	| 'transfer_not_found'
 	| 'unknown_credential'
 	| 'unknown_verify_code'
+	| 'withdrawal_after_close'
 	| 'write_in_already_moderated'
 	| 'write_in_limit_reached'
 	| 'wrong_commitment_count'
@@ -2303,7 +2306,8 @@ export type PublicationError =
 	| 'field_pattern_invalid'
 	| 'field_choices_invalid'
 	| 'board_key_not_ready';
-export type ElectionError = 'draft_conflict' | 'election_frozen' | 'time_does_not_exist';
+export type ElectionError =
+	'draft_conflict' | 'election_frozen' | 'photo_missing' | 'time_does_not_exist';
 export type DraftProblem = {
 	subjectId: string;
 	field:

@@ -1,4 +1,5 @@
 import {
+	hasErrorCode,
 	useGetDraftQuery,
 	useGetPublicationSummaryQuery,
 	usePublishElectionMutation,
@@ -23,6 +24,7 @@ import {
 import { useIsOnline } from '../../hooks';
 import type { ScreenProps } from '../../navigation/types';
 import { describeOffice, getOfficeTitle } from './describe-draft';
+import { ReconnectBanner } from './ReconnectBanner';
 import { SettingsSection } from './SettingsSection';
 import { useDraftActions } from './use-draft-actions';
 import { VotingPeriodCard } from './VotingPeriodCard';
@@ -87,12 +89,17 @@ export function PublishElectionScreen({
 			title={t('publish.title')}
 			heading={saved?.draft.title}
 			description={t('publish.description')}
+			offlineNotice={false}
 			footer={
 				<>
-					<ErrorBanner error={publication.error ?? problem} />
+					{!isOnline || hasErrorCode(publication.error, 'network_error') ? (
+						<ReconnectBanner />
+					) : (
+						<ErrorBanner error={publication.error ?? problem} />
+					)}
 					<Button
 						icon="lock"
-						label={t(isOnline ? 'publish.confirm' : 'publish.reconnect')}
+						label={t('publish.confirm')}
 						disabled={!isOnline || !isCurrent}
 						busy={publication.isLoading}
 						onPress={publish}

@@ -1,4 +1,4 @@
-import { api } from '@tallyseal/api';
+import { api, hasErrorCode } from '@tallyseal/api';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Note, useAnnouncement, useToast } from '../../components';
@@ -8,6 +8,7 @@ import { useAppDispatch, useAppStore } from '../../store';
 import { type LocalDraft, selectLocalDraft } from '../../store/drafts-slice';
 import { updateDraft } from './draft-edits';
 import { syncDraft } from './draft-sync';
+import { ReconnectBanner } from './ReconnectBanner';
 
 /** Syncs and validates the draft, then either marks its problems or opens the summary. */
 export function PublishFooter({ draft }: { draft: LocalDraft }): ReactElement {
@@ -19,6 +20,7 @@ export function PublishFooter({ draft }: { draft: LocalDraft }): ReactElement {
 	const getErrorMessage = useErrorMessage();
 	const isOnline = useIsOnline();
 	const [isChecking, setIsChecking] = useState(false);
+	const [isUnreachable, setIsUnreachable] = useState(false);
 	const electionId = draft.id;
 	const problemNotice =
 		draft.problems.length > 0
@@ -26,7 +28,13 @@ export function PublishFooter({ draft }: { draft: LocalDraft }): ReactElement {
 			: undefined;
 	useAnnouncement(problemNotice);
 
+	const showFailure = (error: unknown): void =>
+		hasErrorCode(error, 'network_error')
+			? setIsUnreachable(true)
+			: showToast(getErrorMessage(error), 'error');
+
 	const checkDraft = async (): Promise<void> => {
+		setIsUnreachable(false);
 		dispatch(updateDraft(electionId, { problems: [] }));
 		const isSynced = await dispatch(syncDraft(electionId));
 		const local = selectLocalDraft(store.getState(), electionId);
@@ -34,7 +42,7 @@ export function PublishFooter({ draft }: { draft: LocalDraft }): ReactElement {
 			return navigation.navigate('DraftConflict', { electionId });
 		}
 		if (!isSynced) {
-			return showToast(getErrorMessage(local?.syncError), 'error');
+			return showFailure(local?.syncError);
 		}
 		const { data, error } = await dispatch(
 			api.endpoints.getPublicationSummary.initiate(
@@ -43,7 +51,7 @@ export function PublishFooter({ draft }: { draft: LocalDraft }): ReactElement {
 			),
 		);
 		if (error || !data) {
-			return showToast(getErrorMessage(error), 'error');
+			return showFailure(error);
 		}
 		// The sync may have added a problem for a refused photo.
 		const problems = [...(local?.problems ?? []), ...data.problems];
@@ -60,8 +68,9 @@ export function PublishFooter({ draft }: { draft: LocalDraft }): ReactElement {
 					{problemNotice}
 				</Note>
 			)}
+			{(!isOnline || isUnreachable) && <ReconnectBanner />}
 			<Button
-				label={t(isOnline ? 'publish.action' : 'publish.reconnect')}
+				label={t('publish.action')}
 				disabled={!isOnline}
 				busy={isChecking}
 				onPress={() => {

@@ -32,12 +32,23 @@ test('Publish sends the latest edits and ends on the overview', async () => {
 	});
 });
 
-test('Publish needs a connection', async () => {
+test('offline, Publish is disabled and says "Reconnect to cast"', async () => {
 	const { services } = await openDraft();
 
 	act(() => services.connectivity.setOnline(false));
 
-	expect(screen.getByRole('button', { name: 'Reconnect to publish' })).toBeDisabled();
+	expect(screen.getByText('Reconnect to cast')).toBeOnTheScreen();
+	expect(screen.getByRole('button', { name: 'Publish' })).toBeDisabled();
+});
+
+test('Publish says "Reconnect to cast" when the server is unreachable', async () => {
+	await openDraft();
+	const fetchSpy = jest.spyOn(globalThis, 'fetch').mockRejectedValue(new TypeError('No route'));
+
+	await pressButton('Publish');
+
+	const notice = await screen.findByText('Reconnect to cast').finally(() => fetchSpy.mockRestore());
+	expect(notice).toBeOnTheScreen();
 });
 
 test('offices can be reordered', async () => {
