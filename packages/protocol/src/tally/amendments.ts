@@ -39,14 +39,16 @@ export function isValidAmendment(
 ): boolean {
 	if (isCancelled(earlierAmendments)) return false;
 	const namesNoCandidate = officeId === null && optionId === null;
+	const previousClosesAt = getEffectiveClosesAt(configuration, earlierAmendments);
+	const isBeforeClose = amendedAt <= previousClosesAt;
 	switch (kind) {
 		case 'extension': {
-			const previousClosesAt = getEffectiveClosesAt(configuration, earlierAmendments);
 			const isLater = closesAt !== null && closesAt > previousClosesAt;
-			return namesNoCandidate && isLater && amendedAt <= previousClosesAt;
+			return namesNoCandidate && isLater && isBeforeClose;
 		}
 		case 'withdrawal':
 			return (
+				isBeforeClose &&
 				closesAt === null &&
 				optionId !== null &&
 				!getWithdrawnOptionIds(earlierAmendments, officeId).includes(optionId) &&

@@ -179,6 +179,10 @@ const TAMPERINGS: Record<CheckName, Record<string, Tampering>> = {
 			...createTestExtension(),
 			amendedAt: '2026-03-08T18:00:01Z',
 		}),
+		'a withdrawal made after close': rebuildWithAmendments({
+			...createTestWithdrawal(office, 'Ann'),
+			amendedAt: '2026-03-08T18:00:01Z',
+		}),
 		'a withdrawal of an unknown candidate': rebuildWithAmendments({
 			...createTestWithdrawal(office, 'Ann'),
 			optionId: 'other',
