@@ -1,10 +1,10 @@
 /** The three steps of dealerless key generation, on noble's FROST DKG. */
-import type { DKG_Round1, DKG_Round2, DKG_Secret } from '@noble/curves/abstract/frost.js';
-import { secp256k1, secp256k1_FROST } from '@noble/curves/secp256k1.js';
+import type { DKG_Round2, DKG_Secret } from '@noble/curves/abstract/frost.js';
 import { bytesToNumberBE } from '@noble/curves/utils.js';
 import { bytesToHex, hexToBytes } from '@noble/hashes/utils.js';
 
 import { hasDuplicates } from '../arrays';
+import { frost, keyAgreement } from '../crypto/curve';
 import { decodeCompressedPoint, decodeScalar, encodeScalar, scalarField } from '../crypto/group';
 import { type AbortFlag, runSliced, type Sliced } from '../slices';
 import { toCanonicalJson } from '../seals';
@@ -17,10 +17,9 @@ import {
 	computeFingerprint,
 	computeTranscriptHash,
 	deriveIdentifier,
-	matchesCommitments,
 } from './transcript';
 
-const { DKG } = secp256k1_FROST;
+const { DKG } = frost;
 
 export interface BoardSeat {
 	electionId: string;
@@ -44,7 +43,7 @@ export interface SetupSecrets {
 }
 
 function* generatePackage(seat: BoardSeat): Sliced<SetupSecrets> {
-	const transportKeys = secp256k1.keygen();
+	const transportKeys = keyAgreement.keygen();
 	yield;
 	const signers = { min: seat.threshold, max: seat.memberCount };
 	const round1 = DKG.round1(deriveIdentifier(seat, seat.accountId), signers);
@@ -99,14 +98,11 @@ function listPeers({ seat }: SetupSecrets, transcript: BoardTranscript): BoardPa
 	return transcript.members.filter(({ accountId }) => accountId !== seat.accountId);
 }
 
-interface Round2 {
-	dkgSecret: DKG_Secret;
-	peerPackages: DKG_Round1[];
-	subSharesByIdentifier: Record<string, DKG_Round2>;
-}
-
-/** Step 3 runs this too, because noble's `round3` needs the state that `round2` leaves in memory. */
-function* runRound2(secrets: SetupSecrets, transcript: BoardTranscript): Sliced<Round2> {
+/** Returns the sub-shares by identifier. */
+function* runRound2(
+	secrets: SetupSecrets,
+	transcript: BoardTranscript,
+): Sliced<Record<string, DKG_Round2>> {
 	const { seat } = secrets;
 	const dkgSecret: DKG_Secret = {
 		identifier: decodeScalar(deriveIdentifier(seat, seat.accountId)),
@@ -123,8 +119,11 @@ function* runRound2(secrets: SetupSecrets, transcript: BoardTranscript): Sliced<
 	}));
 	yield;
 	try {
-		for (const peer of peers) decodeCompressedPoint(peer.transportPublicKey);
-		return { dkgSecret, peerPackages, subSharesByIdentifier: DKG.round2(dkgSecret, peerPackages) };
+		for (const peer of peers) {
+			decodeCompressedPoint(peer.transportPublicKey);
+			yield;
+		}
+		return DKG.round2(dkgSecret, peerPackages);
 	} catch (error) {
 		// noble does not say whose package is invalid.
 		yield* assertValidPackages(transcript);
@@ -143,7 +142,7 @@ function* generateSubShares(
 ): Sliced<SubShareUpload> {
 	const { seat } = secrets;
 	const transcriptHash = checkTranscript(secrets, transcript);
-	const { subSharesByIdentifier } = yield* runRound2(secrets, transcript);
+	const subSharesByIdentifier = yield* runRound2(secrets, transcript);
 	const sharedSecrets: Record<string, string> = {};
 	const subShares: EncryptedSubShare[] = [];
 	for (const { accountId, transportPublicKey } of listPeers(secrets, transcript)) {
@@ -184,7 +183,7 @@ function openSubShare(
 	{ seat, transcriptHash, sharedSecrets }: SetupSecrets,
 	sender: BoardPackage,
 	subShares: readonly EncryptedSubShare[],
-): Uint8Array<ArrayBuffer> {
+): bigint {
 	const sharedSecret = sharedSecrets[sender.accountId];
 	if (transcriptHash === null || sharedSecret === undefined) {
 		throw new Error('secrets must be those that createSubShares returned');
@@ -203,9 +202,35 @@ function openSubShare(
 	const value = decryptSubShare({ ...subShare, sharedSecret, transcriptHash }, subShare.ciphertext);
 	if (!value || !scalarField.isValid(bytesToNumberBE(value)))
 		throw createInvalidSubShareError(sender);
-	return Uint8Array.from(value);
+	return bytesToNumberBE(value);
 }
 
+/** f(x) for this member's polynomial f and identifier x, by Horner's rule. */
+function computeOwnSubShare({ seat, coefficients }: SetupSecrets): bigint {
+	const identifier = decodeScalar(deriveIdentifier(seat, seat.accountId));
+	return coefficients
+		.map(decodeScalar)
+		.reduceRight((value, coefficient) => scalarField.create(value * identifier + coefficient));
+}
+
+/** vss_verify of RFC 9591, appendix C.2. */
+function assertValidSubShare(seat: BoardSeat, sender: BoardPackage, value: bigint): void {
+	const identifier = deriveIdentifier(seat, seat.accountId);
+	const signers = { min: seat.threshold, max: seat.memberCount };
+	try {
+		frost.validateSecret(
+			{ identifier, signingShare: hexToBytes(encodeScalar(value)) },
+			{ signers, commitments: sender.commitments.map(hexToBytes), verifyingShares: {} },
+		);
+	} catch {
+		throw createInvalidSubShareError(sender);
+	}
+}
+
+/**
+ * The checks and the sum of noble's `round3`, one sender at a time. `round3` itself cannot be
+ * suspended and does not name the sender of an invalid sub-share.
+ */
 function* combineSubShares(
 	secrets: SetupSecrets,
 	transcript: BoardTranscript,
@@ -213,25 +238,17 @@ function* combineSubShares(
 ): Sliced<string> {
 	const { seat } = secrets;
 	checkTranscript(secrets, transcript);
-	const received = listPeers(secrets, transcript).map((sender) => ({
-		sender,
-		identifier: deriveIdentifier(seat, sender.accountId),
-		signingShare: openSubShare(secrets, sender, subShares),
-	}));
-	const { dkgSecret, peerPackages } = yield* runRound2(secrets, transcript);
-	yield;
-	try {
-		return bytesToHex(DKG.round3(dkgSecret, peerPackages, received).secret.signingShare);
-	} catch (error) {
-		// noble does not say whose sub-share is invalid.
-		for (const { sender, signingShare } of received) {
-			const value = bytesToNumberBE(signingShare);
-			if (!(yield* matchesCommitments(seat, [sender], seat.accountId, value))) {
-				throw createInvalidSubShareError(sender);
-			}
-		}
-		throw error;
+	let share = 0n;
+	for (const sender of transcript.members) {
+		const value =
+			sender.accountId === seat.accountId
+				? computeOwnSubShare(secrets)
+				: openSubShare(secrets, sender, subShares);
+		yield;
+		assertValidSubShare(seat, sender, value);
+		share = scalarField.add(share, value);
 	}
+	return encodeScalar(share);
 }
 
 /**

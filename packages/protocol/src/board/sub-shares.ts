@@ -1,9 +1,9 @@
 /** Encrypts sub-shares between the transport keys of two members. */
-import { secp256k1 } from '@noble/curves/secp256k1.js';
 import { hkdf } from '@noble/hashes/hkdf.js';
 import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex, hexToBytes } from '@noble/hashes/utils.js';
 
+import { keyAgreement } from '../crypto/curve';
 import { decryptBytes, encryptBytes, ENCRYPTION_KEY_BYTE_LENGTH } from '../crypto/encryption';
 import { TaggedHash } from '../crypto/hash';
 import type { EncryptedSubShare } from '../types/board';
@@ -17,7 +17,7 @@ export interface SubShareChannel {
 }
 
 export function computeSharedSecret(transportSecretKey: string, peerPublicKey: string): string {
-	const point = secp256k1.getSharedSecret(
+	const point = keyAgreement.getSharedSecret(
 		hexToBytes(transportSecretKey),
 		hexToBytes(peerPublicKey),
 	);

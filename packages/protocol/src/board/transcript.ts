@@ -1,8 +1,9 @@
 /** What anyone can compute from the public packages of key generation. */
-import { secp256k1_FROST, secp256k1_hasher } from '@noble/curves/secp256k1.js';
+import { secp256k1_hasher } from '@noble/curves/secp256k1.js';
 import { hexToBytes } from '@noble/hashes/utils.js';
 
 import { sortBy } from '../arrays';
+import { frost } from '../crypto/curve';
 import {
 	COMPRESSED_POINT_HEX_LENGTH,
 	decodeCompressedPoint,
@@ -25,9 +26,7 @@ type Attempt = Pick<BoardTranscript, 'electionId' | 'attempt'>;
 
 /** x_i as hex. noble's proof of knowledge covers only this, so it carries the election and attempt. */
 export function deriveIdentifier({ electionId, attempt }: Attempt, accountId: string): string {
-	return secp256k1_FROST.Identifier.derive(
-		`${DOMAIN_PREFIX}board/${electionId}/${attempt}/${accountId}`,
-	);
+	return frost.Identifier.derive(`${DOMAIN_PREFIX}board/${electionId}/${attempt}/${accountId}`);
 }
 
 /** The key of `configuration` as a transcript. Absent fields become empty, and so invalid. */

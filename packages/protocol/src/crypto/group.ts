@@ -1,12 +1,12 @@
 /** secp256k1 with the strict encodings of docs/protocol.md. */
 import type { WeierstrassPoint } from '@noble/curves/abstract/weierstrass.js';
-import { secp256k1 } from '@noble/curves/secp256k1.js';
 import { bytesToHex } from '@noble/hashes/utils.js';
 
 import { EncodingError } from '../errors';
+import { keyAgreement, Point as CurvePoint } from './curve';
 
 export type Point = WeierstrassPoint<bigint>;
-export const Point = secp256k1.Point;
+export const Point = CurvePoint;
 export const GENERATOR = Point.BASE;
 export const IDENTITY = Point.ZERO;
 /** Arithmetic modulo the group order. */
@@ -27,7 +27,7 @@ export interface Ciphertext {
 }
 
 export function createRandomScalar(): bigint {
-	return scalarField.fromBytes(secp256k1.utils.randomSecretKey());
+	return scalarField.fromBytes(keyAgreement.utils.randomSecretKey());
 }
 
 export function encodePoint(point: Point): string {

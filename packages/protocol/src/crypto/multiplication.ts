@@ -1,9 +1,10 @@
 /**
- * Scalar multiplication in slices, built on noble's complete point addition. noble's own
- * `precompute` and `pippenger` cannot be suspended and block Hermes for 0.5 s and more.
+ * Scalar multiplication in slices. noble's own `precompute` and `pippenger` cannot be suspended and
+ * block Hermes for 0.5 s and more.
  */
 import { getItem } from '../arrays';
 import type { Sliced } from '../slices';
+import { addPoints } from './addition';
 import { GENERATOR, IDENTITY, type Point, scalarField } from './group';
 
 const TABLE_WINDOW_BITS = 6;
@@ -36,7 +37,7 @@ export function* buildFixedBaseTable(base: Point): Sliced<FixedBaseTable> {
 		const multiples = [IDENTITY, windowBase];
 		let multiple = windowBase;
 		while (multiples.length <= 1 << (TABLE_WINDOW_BITS - 1)) {
-			multiple = multiple.add(windowBase);
+			multiple = addPoints(multiple, windowBase);
 			multiples.push(multiple);
 		}
 		table.push(multiples);
@@ -63,7 +64,7 @@ export function multiplyFixedBase(table: FixedBaseTable, scalar: bigint): Point 
 			const negatedMultiple = multiple.negate();
 			return digit < 0 ? negatedMultiple : multiple;
 		})
-		.reduce((sum, term) => sum.add(term));
+		.reduce(addPoints);
 }
 
 /** Minimises the additions: one per digit, and about one more per bucket. */
@@ -80,8 +81,8 @@ function* sumBuckets(buckets: (Point | undefined)[]): Sliced<Point> {
 	let sum = IDENTITY;
 	for (let digit = buckets.length - 1; digit > 0; digit--) {
 		const bucket = buckets[digit];
-		if (bucket) runningSum = runningSum.add(bucket);
-		sum = sum.add(runningSum);
+		if (bucket) runningSum = addPoints(runningSum, bucket);
+		sum = addPoints(sum, runningSum);
 		if (digit % ADDITIONS_PER_YIELD === 1) yield;
 	}
 	return sum;
@@ -111,11 +112,12 @@ export function* multiplyAndSum(terms: ReadonlyMap<Point, bigint>): Sliced<Point
 			if (!digit) continue;
 			const signedPoint = digit > 0 ? point : negatedPoint;
 			const bucketIndex = Math.abs(digit);
-			buckets[bucketIndex] = buckets[bucketIndex]?.add(signedPoint) ?? signedPoint;
+			const bucket = buckets[bucketIndex];
+			buckets[bucketIndex] = bucket ? addPoints(bucket, signedPoint) : signedPoint;
 			if (++additionCount % ADDITIONS_PER_YIELD === 0) yield;
 		}
 		for (let bit = 0; bit < windowBits; bit++) sum = sum.double();
-		sum = sum.add(yield* sumBuckets(buckets));
+		sum = addPoints(sum, yield* sumBuckets(buckets));
 	}
 	return sum;
 }

@@ -1,5 +1,6 @@
 import { decodeCiphertexts } from '../ballot/rules';
 import { getApprovedOptionIds, OTHER_OPTION_ID, takesWriteIns } from '../configuration/options';
+import { addPoints } from '../crypto/addition';
 import {
 	type Ciphertext,
 	encodePoint,
@@ -50,8 +51,8 @@ export function* addBallotToTotals(
 		for (const { optionId, A, B } of decodeCiphertexts(office)) {
 			const total = totals?.get(optionId) ?? totals?.get(OTHER_OPTION_ID);
 			if (!total) throw new Error(`office ${office.officeId} has no total for ${optionId}`);
-			total.A = total.A.add(A);
-			total.B = total.B.add(B);
+			total.A = addPoints(total.A, A);
+			total.B = addPoints(total.B, B);
 			yield;
 		}
 	}

@@ -3,6 +3,7 @@ import fc from 'fast-check';
 
 import { EncodingError } from '../../errors';
 import { runSliced } from '../../slices';
+import { addPoints } from '../addition';
 import { findDiscreteLogs } from '../discrete-log';
 import { EquationBatch } from '../equation-batch';
 import { decodePoint, encodePoint, GENERATOR, IDENTITY, Point, scalarField } from '../group';
@@ -16,6 +17,19 @@ const scalars = fc.oneof(
 function multiplyGenerator(value: number) {
 	return GENERATOR.multiplyUnsafe(BigInt(value));
 }
+
+test("point addition agrees with noble's, for equal and opposite points and the identity too", () => {
+	fc.assert(
+		fc.property(scalars, scalars, (leftScalar, rightScalar) => {
+			const left = GENERATOR.multiplyUnsafe(leftScalar).double();
+			const right = GENERATOR.multiplyUnsafe(rightScalar).double();
+			for (const other of [right, left, left.negate(), IDENTITY]) {
+				expect(addPoints(left, other).toAffine()).toEqual(left.add(other).toAffine());
+			}
+		}),
+		{ seed: 1 },
+	);
+});
 
 test("fixed-base multiplication agrees with noble's", async () => {
 	const base = multiplyGenerator(12345);
