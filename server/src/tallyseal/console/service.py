@@ -4,6 +4,7 @@ from sqlalchemy import (
     BigInteger,
     ColumnElement,
     Label,
+    Select,
     SQLColumnExpression,
     case,
     cast,
@@ -37,11 +38,8 @@ _GROUP_ORDER = (
 )
 
 
-def _count_rows(
-    name: str, election_id: SQLColumnExpression[Any], *conditions: ColumnElement[bool]
-) -> Label[int]:
-    """Build a subquery that counts rows of the enclosing query's election."""
-    count = select(func.count()).where(election_id == Election.id, *conditions)
+def _count_offices(name: str, condition: ColumnElement[bool]) -> Label[int]:
+    count = select(func.count()).where(Office.election_id == Election.id, condition)
     return count.correlate(Election).scalar_subquery().label(name)
 
 
@@ -60,21 +58,19 @@ def _build_sort_key() -> list[SQLColumnExpression[Any]]:
 
 
 _IS_BEFORE_CLOSE = Election.state.in_([ElectionState.PUBLISHED, ElectionState.OPEN])
-_BADGE_COLUMNS = (
-    _count_rows(
-        "pending_registration_count",
+# By reply field: the column that names a row's election, and which rows count.
+_BADGE_COUNTS = {
+    "pending_registration_count": (
         Registrant.election_id,
-        Registrant.status == RegistrantStatus.PENDING,
-        _IS_BEFORE_CLOSE,
+        (Registrant.status == RegistrantStatus.PENDING) & _IS_BEFORE_CLOSE,
     ),
-    _count_rows(
-        "pending_write_in_count",
+    "pending_write_in_count": (
         WriteIn.election_id,
-        WriteIn.status == WriteInStatus.PENDING,
-        _IS_BEFORE_CLOSE,
+        (WriteIn.status == WriteInStatus.PENDING) & _IS_BEFORE_CLOSE,
     ),
-    _count_rows("undelivered_count", Notice.election_id, NEEDS_ATTENTION),
-)
+    "undelivered_count": (Notice.election_id, NEEDS_ATTENTION),
+}
+_SUMMARY_COUNTS = {"voter_count": (Registrant.election_id, IS_ON_ROLL), **_BADGE_COUNTS}
 _SELECT_SUMMARY = select(
     Election.id,
     Election.revision,
@@ -85,16 +81,35 @@ _SELECT_SUMMARY = select(
     Election.closes_at,
     Election.edited_at,
     Election.cancelled_at,
-    _count_rows("office_count", Office.election_id, Office.motion.is_(None)),
-    _count_rows("motion_count", Office.election_id, Office.motion.is_not(None)),
-    _count_rows("voter_count", Registrant.election_id, IS_ON_ROLL),
+    _count_offices("office_count", Office.motion.is_(None)),
+    _count_offices("motion_count", Office.motion.is_not(None)),
     func.coalesce(Participation.ballot_count, 0).label("ballot_count"),
-    *_BADGE_COLUMNS,
 ).outerjoin_from(Election, Participation)
 
 
+def _select_summaries(scope: ColumnElement[bool]) -> Select[*tuple[Any, ...]]:
+    """Select the elections in `scope`, reading each counted table once.
+
+    With a subquery per election, PostgreSQL scans the whole table for each of them whenever one
+    large election holds most of its rows.
+    """
+    statement: Select[*tuple[Any, ...]] = _SELECT_SUMMARY.where(scope)
+    for name, (election_id, condition) in _SUMMARY_COUNTS.items():
+        counts = (
+            select(election_id, func.count().label("row_count"))
+            .where(election_id == Election.id, scope, condition)
+            .group_by(election_id)
+            .cte()
+            .prefix_with("MATERIALIZED")
+        )
+        statement = statement.outerjoin_from(
+            Election, counts, counts.c.election_id == Election.id
+        ).add_columns(func.coalesce(counts.c.row_count, 0).label(name))
+    return statement
+
+
 def list_summaries(session: Session, actor: Actor, paging: PageRequest) -> Page[ElectionSummary]:
-    statement = _SELECT_SUMMARY.where(Election.organisation_id == actor.organisation_id)
+    statement = _select_summaries(Election.organisation_id == actor.organisation_id)
     if actor.role is Role.OBSERVER:
         statement = statement.where(Election.published_at.is_not(None))
     return fetch_page(
@@ -107,18 +122,16 @@ def list_summaries(session: Session, actor: Actor, paging: PageRequest) -> Page[
 
 
 def count_badges(session: Session, actor: Actor) -> ConsoleBadges:
-    counts = (
-        select(*_BADGE_COLUMNS)
-        .select_from(Election)
-        .filter_by(organisation_id=actor.organisation_id)
-        .subquery()
-    )
-    totals = select(*(func.coalesce(func.sum(column), 0).label(column.name) for column in counts.c))
-    return ConsoleBadges.model_validate(session.execute(totals).one())
+    scope = Election.organisation_id == actor.organisation_id
+    totals = [
+        select(func.count()).where(election_id == Election.id, scope, condition).label(name)
+        for name, (election_id, condition) in _BADGE_COUNTS.items()
+    ]
+    return ConsoleBadges.model_validate(session.execute(select(*totals)).one())
 
 
 def build_overview(session: Session, election: Election) -> ElectionOverview:
-    statement = _SELECT_SUMMARY.add_columns(
+    statement = _select_summaries(Election.id == election.id).add_columns(
         func.clock_timestamp().label("server_time"),
         Election.created_at,
         Election.published_at,
@@ -130,7 +143,7 @@ def build_overview(session: Session, election: Election) -> ElectionOverview:
         Election.board_size,
         Election.config_seal,
     )
-    row = session.execute(statement.where(Election.id == election.id)).one()
+    row = session.execute(statement).one()
     required_ballot_count = None
     if election.quorum is not None:
         quorum = SealedQuorum(**election.quorum)
