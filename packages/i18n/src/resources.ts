@@ -1,3 +1,4 @@
+import { de } from './locales/de';
 import { en } from './locales/en';
 
 type Intersect<Union> = (Union extends unknown ? (value: Union) => void : never) extends (
@@ -42,4 +43,4 @@ function buildNamespaces(features: Record<string, object>): Record<string, objec
 	};
 }
 
-export const RESOURCES = { en: buildNamespaces(en) };
+export const RESOURCES = { en: buildNamespaces(en), de: buildNamespaces(de) };
