@@ -1,5 +1,6 @@
 import { de } from './locales/de';
 import { en } from './locales/en';
+import { pl } from './locales/pl';
 
 type Intersect<Union> = (Union extends unknown ? (value: Union) => void : never) extends (
 	value: infer Result,
@@ -43,4 +44,8 @@ function buildNamespaces(features: Record<string, object>): Record<string, objec
 	};
 }
 
-export const RESOURCES = { en: buildNamespaces(en), de: buildNamespaces(de) };
+export const RESOURCES = {
+	en: buildNamespaces(en),
+	de: buildNamespaces(de),
+	pl: buildNamespaces(pl),
+};
