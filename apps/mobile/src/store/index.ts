@@ -41,18 +41,19 @@ export function createAppStore(services: Services): { store: AppStore; persistor
 			await persistor.flush();
 		},
 	};
+	const reducer = persistReducer(
+		{
+			key: 'tallyseal',
+			version: STORAGE_FORMAT_VERSION,
+			storage: services.storage,
+			whitelist: PERSISTED_SLICE_NAMES,
+			// After a timeout, redux-persist would overwrite the stored drafts with empty state.
+			timeout: 0,
+		},
+		rootReducer,
+	);
 	const store = configureStore({
-		reducer: persistReducer(
-			{
-				key: 'tallyseal',
-				version: STORAGE_FORMAT_VERSION,
-				storage: services.storage,
-				whitelist: PERSISTED_SLICE_NAMES,
-				// After a timeout, redux-persist would overwrite the stored drafts with empty state.
-				timeout: 0,
-			},
-			rootReducer,
-		),
+		reducer,
 		middleware: (getDefaultMiddleware) =>
 			getDefaultMiddleware({
 				thunk: { extraArgument: context },
