@@ -8,6 +8,7 @@ export interface KeyValueStorage {
 /** Secret storage that stays on this device: no backup and no cloud synchronisation. */
 export interface Keychain {
 	getSecret: (key: string) => Promise<string | null>;
+	/** If it fails or the app is killed meanwhile, `key` keeps its old value or has the new one. */
 	setSecret: (key: string, value: string) => Promise<void>;
 	deleteSecret: (key: string) => Promise<void>;
 }
