@@ -1,6 +1,3 @@
-import * as v from 'valibot';
-
-import { HashSchema, HexSchema, IdSchema, TimeSchema } from '../schemas';
 import { getEffectiveClosesAt, isCancelled } from '../tally/amendments';
 import type { BoardTranscript } from '../types/board';
 import type { SealedConfiguration } from '../types/configuration';
@@ -30,19 +27,6 @@ export interface KeyShare {
 	share: string;
 	state: ShareState;
 }
-
-export const KeyShareSchema: v.GenericSchema<KeyShare> = v.object({
-	share: HashSchema,
-	state: v.object({
-		electionId: IdSchema,
-		accountId: IdSchema,
-		fingerprint: HexSchema,
-		configSeal: v.nullable(HashSchema),
-		closesAt: v.nullable(TimeSchema),
-		isCancelled: v.boolean(),
-		encryptedTotalsHash: v.nullable(HashSchema),
-	}),
-});
 
 export function assertConfirmedKey(state: ShareState, transcript: BoardTranscript): void {
 	if (computeFingerprint(transcript) !== state.fingerprint) {

@@ -20,7 +20,7 @@ import type { Configuration } from '../types/configuration';
 import { BoardError } from './errors';
 
 const PROOF_OF_KNOWLEDGE_DST = 'FROST-secp256k1-SHA256-v1dkg';
-const FINGERPRINT_HEX_LENGTH = 40;
+export const FINGERPRINT_HEX_LENGTH = 40;
 
 type Attempt = Pick<BoardTranscript, 'electionId' | 'attempt'>;
 

@@ -3,14 +3,13 @@ import { hkdf } from '@noble/hashes/hkdf.js';
 import { sha256 } from '@noble/hashes/sha2.js';
 import { concatBytes, randomBytes, utf8ToBytes } from '@noble/hashes/utils.js';
 import { base64urlnopad } from '@scure/base';
-import * as v from 'valibot';
 
 import { createRandomCode, normalizeCode, TRANSFER_CODE_LENGTH } from '../codes';
-import { decryptJson, encryptJson } from '../crypto/encrypted-json';
-import { ENCRYPTION_KEY_BYTE_LENGTH } from '../crypto/encryption';
+import { decryptBytes, encryptBytes, ENCRYPTION_KEY_BYTE_LENGTH } from '../crypto/encryption';
 import { DOMAIN_PREFIX } from '../crypto/hash';
 import { BoardError } from './errors';
-import { type KeyShare, KeyShareSchema } from './share-state';
+import { decodeKeyShare, encodeKeyShare, KEY_SHARE_BYTE_LENGTH } from './share-encoding';
+import type { KeyShare } from './share-state';
 
 const SALT_BYTE_LENGTH = 16;
 
@@ -27,10 +26,10 @@ function deriveTransferKey(transferCode: string, salt: Uint8Array): Uint8Array {
 	return hkdf(sha256, code, salt, info, ENCRYPTION_KEY_BYTE_LENGTH);
 }
 
-export function createShareTransfer({ share, state }: KeyShare): ShareTransfer {
+export function createShareTransfer(keyShare: KeyShare): ShareTransfer {
 	const transferCode = createRandomCode(TRANSFER_CODE_LENGTH);
 	const salt = randomBytes(SALT_BYTE_LENGTH);
-	const ciphertext = encryptJson(deriveTransferKey(transferCode, salt), { share, state });
+	const ciphertext = encryptBytes(deriveTransferKey(transferCode, salt), encodeKeyShare(keyShare));
 	return { transferCode, blob: base64urlnopad.encode(concatBytes(salt, ciphertext)) };
 }
 
@@ -49,12 +48,12 @@ function decodeBlob(blob: string): Uint8Array {
 export function openShareTransfer({ transferCode, blob }: ShareTransfer): KeyShare {
 	const bytes = decodeBlob(blob);
 	const key = deriveTransferKey(transferCode, bytes.subarray(0, SALT_BYTE_LENGTH));
-	const content = decryptJson(key, bytes.subarray(SALT_BYTE_LENGTH));
-	if (content === undefined) {
+	const plaintext = decryptBytes(key, bytes.subarray(SALT_BYTE_LENGTH));
+	if (plaintext === null) {
 		throw new BoardError('wrong_transfer_code', 'transferCode does not decrypt blob');
 	}
-	if (!v.is(KeyShareSchema, content)) {
+	if (plaintext.length !== KEY_SHARE_BYTE_LENGTH) {
 		throw new BoardError('invalid_transfer_blob', 'blob does not hold a key share');
 	}
-	return content;
+	return decodeKeyShare(plaintext);
 }

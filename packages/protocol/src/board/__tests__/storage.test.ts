@@ -75,10 +75,27 @@ describe('a share transfer', () => {
 		expect(openShareTransfer(received)).toEqual(keyShare);
 	});
 
+	test.each([
+		{ configSeal: null, closesAt: null, encryptedTotalsHash: null },
+		{ isCancelled: true },
+		{ closesAt: '9999-12-31T23:59:59Z' },
+	])('carries a state with %j', (changes) => {
+		const expected = { ...keyShare, state: { ...keyShare.state, ...changes } };
+
+		expect(openShareTransfer(createShareTransfer(expected))).toEqual(expected);
+	});
+
+	test('fits the 321 bytes of a version 11 QR code at level L', () => {
+		const { blob } = createShareTransfer(keyShare);
+
+		expect(buildQrText('share', blob).length).toBeLessThanOrEqual(321);
+	});
+
 	test('shows neither the share nor the code in its blob', () => {
 		const { transferCode, blob } = createShareTransfer(keyShare);
 
-		expect(Buffer.from(blob, 'base64url').toString('latin1') + blob).not.toMatch(
+		const bytes = Buffer.from(blob, 'base64url');
+		expect(bytes.toString('latin1') + bytes.toString('hex') + blob).not.toMatch(
 			new RegExp(`${keyShare.share}|${transferCode}`),
 		);
 	});
@@ -90,7 +107,7 @@ describe('a share transfer', () => {
 	});
 
 	test('refuses a blob that holds something else', () => {
-		const transfer = createShareTransfer({ ...keyShare, share: 'not a share' });
+		const transfer = createShareTransfer({ ...keyShare, share: '5e' });
 
 		expect(() => openShareTransfer(transfer)).toThrow('invalid_transfer_blob');
 	});
