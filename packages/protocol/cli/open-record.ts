@@ -40,7 +40,7 @@ async function resolveLink(url: URL): Promise<{ downloadUrl: URL; expectations: 
 	}
 	if (kind === undefined) return { downloadUrl: url, expectations };
 
-	expectations.electionId = key;
+	expectations.electionId = key.toLowerCase();
 	if (kind === 'v') {
 		const verifyCode = parseVerifyCode(key);
 		if (!verifyCode) throw new UnreadableError('malformed', `${key} is not a certificate code`);

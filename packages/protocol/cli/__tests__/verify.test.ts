@@ -160,6 +160,7 @@ describe('a URL', () => {
 	test.each([
 		['of an archived download', '/archive/2026.ndjson', 0],
 		['of an election, with another hash in its fragment', `/e/${electionId}#${'ab'.repeat(32)}`, 1],
+		['of an election, in upper case', `/e/${electionId.toUpperCase()}`, 0],
 		['with a cut-off fragment', `/e/${electionId}#abab`, 2],
 		['with an unknown code', '/v/0000000000', 2],
 		['whose download is interrupted', '/interrupted', 2],
