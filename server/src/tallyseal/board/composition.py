@@ -6,10 +6,11 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from tallyseal.access.dependencies import Actor
-from tallyseal.access.models import Account, Role
+from tallyseal.access.models import Account
 from tallyseal.board.audit_actions import BoardAction
 from tallyseal.board.changes import record_board_change
 from tallyseal.board.errors import BoardError
+from tallyseal.board.invitations import invite_member, revoke_unused_invitations
 from tallyseal.board.lookup import find_board, get_board
 from tallyseal.board.models import MEMBER_ROLES, Board, BoardMember
 from tallyseal.board.reminders import queue_member_notices
@@ -17,7 +18,6 @@ from tallyseal.board.schemas import BoardSettings
 from tallyseal.core.errors import ApiError, FieldError, FieldErrorCode, InvalidInputError
 from tallyseal.elections.drafts import require_draft
 from tallyseal.elections.models import Election
-from tallyseal.invitations.service import send_invitation
 
 
 def configure_board(
@@ -47,12 +47,13 @@ def configure_board(
     election.board_size = len(settings.emails)
     session.flush()
     session.expire_all()
+    revoke_unused_invitations(session, actor, [email for email in previous_emails if email])
 
     added = [member for member in board.members if member.email not in previous_emails]
     queue_member_notices(session, board.members if is_restart else added)
     for member in added:
         if member.email and member.account is None and not member.has_pending_invitation:
-            send_invitation(session, actor, member.email, Role.BOARD)
+            invite_member(session, actor, member.email)
     session.expire_all()
     record_board_change(
         session,
@@ -76,11 +77,15 @@ def restart_board(session: Session, actor: Actor, election: Election) -> None:
 def remove_board(session: Session, actor: Actor, election: Election) -> None:
     require_draft(election)
     board = find_board(session, election)
-    if board is not None:
-        record_board_change(session, actor, board, BoardAction.REMOVED)
-        start_next_attempt(board)
-        board.members = []
-        election.board_threshold = election.board_size = None
+    if board is None:
+        return
+    emails = [member.email for member in board.members if member.email]
+    board.members = []
+    election.board_threshold = election.board_size = None
+    session.flush()
+    revoke_unused_invitations(session, actor, emails)
+    record_board_change(session, actor, board, BoardAction.REMOVED)
+    start_next_attempt(board)
 
 
 def start_next_attempt(board: Board) -> None:

@@ -14,12 +14,12 @@ from tallyseal.access.models import Account, Role
 from tallyseal.board.audit_actions import BoardAction
 from tallyseal.board.changes import record_board_change
 from tallyseal.board.errors import BoardError
+from tallyseal.board.invitations import invite_member
 from tallyseal.board.models import Board, BoardMember
 from tallyseal.board.progress import get_member_status, get_stage
 from tallyseal.board.schemas import BoardMemberStatus, BoardStage
 from tallyseal.core.errors import ApiError, NotFoundError
 from tallyseal.core.rate_limits import RateLimit
-from tallyseal.invitations.service import send_invitation
 from tallyseal.notices.models import NoticeKind
 from tallyseal.notices.queue import queue_notice
 
@@ -61,7 +61,7 @@ def remind_member(session: Session, actor: Actor, board: Board, member_id: UUID)
     stage = get_stage(board)
     status = get_member_status(member, stage)
     if member.email is not None and member.account is None:
-        send_invitation(session, actor, member.email, Role.BOARD)
+        invite_member(session, actor, member.email)
     elif status is BoardMemberStatus.DUE or (
         status is BoardMemberStatus.HOLDS_SHARE and stage is BoardStage.READY
     ):
