@@ -1,9 +1,11 @@
 import type { Page } from '@playwright/test';
-import { buildOffice } from '@tallyseal/dev/scenarios/elections';
+import { createOrganiser } from '@tallyseal/dev/scenarios/accounts';
+import { buildOffice, uploadPhoto } from '@tallyseal/dev/scenarios/elections';
 import { type FinishedElection, runElection } from '@tallyseal/dev/scenarios/results';
 import { getRunningStack } from '@tallyseal/dev/stack/running-stack';
 import { formatVerifyCode } from '@tallyseal/protocol';
 import { COLORS } from '@tallyseal/theme';
+import { PNG } from 'pngjs';
 import { getButton, getField } from '../support/accounts';
 import { expect, openInApp, test } from '../support/fixtures';
 import {
@@ -109,6 +111,40 @@ test('the web page downloads the record as one file', async ({ page, stack }) =>
 	await page.getByRole('link', { name: 'Download the public record' }).click();
 
 	expect((await download).suggestedFilename()).toBe(`record-${election.electionId}.ndjson`);
+});
+
+test('the web page shows only the photos that match their sealed hashes', async ({
+	page,
+	stack,
+}) => {
+	const organiser = await createOrganiser(stack);
+	const uploadSquare = (size: number) =>
+		uploadPhoto(
+			organiser.client,
+			Uint8Array.from(PNG.sync.write(new PNG({ width: size, height: size }))),
+		);
+	const [annHash, bobHash] = [await uploadSquare(200), await uploadSquare(300)];
+	const candidates = [
+		{ name: 'Ann Lee', photoHash: annHash },
+		{ name: 'Bob Ray', photoHash: bobHash },
+	];
+	const { electionId } = await runElection(stack, {
+		organiser,
+		offices: [buildOffice('Chair', 1, candidates)],
+		votes: [{ Chair: ['Ann Lee'] }],
+	});
+	await page.route(`**/photos/${bobHash}`, async (route) =>
+		route.fulfill({ response: await route.fetch({ url: `${stack.serverUrl}/photos/${annHash}` }) }),
+	);
+	const substitution = page.waitForEvent('console', (message) => message.text().includes(bobHash));
+	const getPhoto = (name: string) =>
+		page.getByRole('listitem').filter({ hasText: name }).locator('img');
+
+	await page.goto(`${stack.serverUrl}/e/${electionId}`);
+
+	expect((await substitution).text()).toContain('integrity');
+	await expect(getPhoto('Ann Lee')).toHaveJSProperty('naturalWidth', 200);
+	await expect(getPhoto('Bob Ray')).toHaveCount(0);
 });
 
 for (const [surface, openLink] of Object.entries(SURFACES)) {

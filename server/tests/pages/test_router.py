@@ -46,6 +46,7 @@ def test_the_policy_allows_only_this_origin(client, path):
 
     directives = dict(directive.split(" ", 1) for directive in policy.split("; "))
     assert directives["default-src"] == directives["frame-ancestors"] == "'none'"
+    assert directives.pop("img-src") == "'self' blob:"
     assert set(directives.values()) == {"'self'", "'none'"}
 
 

@@ -155,7 +155,7 @@
 	font: var(--font-label);
 }
 
-.avatar img:not([hidden]) {
+.avatar img {
 	position: absolute;
 	width: 100%;
 	height: 100%;

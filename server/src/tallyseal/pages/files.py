@@ -12,7 +12,8 @@ CONTENT_SECURITY_POLICY = "; ".join(
         "default-src 'none'",
         "script-src 'self'",
         "style-src 'self'",
-        "img-src 'self'",
+        # The page checks a photo against its sealed hash, then shows it from memory.
+        "img-src 'self' blob:",
         "connect-src 'self'",
         "worker-src 'self'",
         "base-uri 'none'",
