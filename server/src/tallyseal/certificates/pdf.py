@@ -8,6 +8,7 @@ from tallyseal.certificates.schemas import CertificateItem
 from tallyseal.certificates.seals_block import draw_seals
 from tallyseal.core.inputs import Locale
 from tallyseal.core.links import build_certificate_url
+from tallyseal.core.settings import get_settings
 from tallyseal.core.translation import get_babel_locale, translate
 from tallyseal.documents.document import Document
 from tallyseal.documents.styles import PALE_BLUE, PRIMARY, TEXT_SECONDARY, Box, TextStyle
@@ -30,7 +31,8 @@ def render_certificate(
 ) -> bytes:
     """`tie_statement` is the organiser's statement, if the holder was elected through one."""
     title = translate(locale, "certificates.title")
-    document = Document("L", f"{title}: {certificate.holder_name}", locale)
+    font_files = get_settings().pdf_fallback_font_files
+    document = Document("L", f"{title}: {certificate.holder_name}", locale, font_files)
     document.set_auto_page_break(False)
     document.add_page()
     _draw_frame(document)

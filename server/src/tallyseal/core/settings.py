@@ -4,7 +4,7 @@ from functools import cache
 from pathlib import Path
 from typing import Annotated, Literal
 
-from pydantic import AfterValidator, Field, PositiveFloat, PositiveInt, SecretStr
+from pydantic import AfterValidator, Field, FilePath, PositiveFloat, PositiveInt, SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 Secret = Annotated[SecretStr, Field(min_length=32)]
@@ -34,6 +34,7 @@ class Settings(BaseSettings):
     apple_team_id: str | None = None
     android_certificate_fingerprints: list[str] = []
     cors_origins: list[str] = []
+    pdf_fallback_font_files: list[FilePath] = []
 
     smtp_host: str
     smtp_port: int = 587

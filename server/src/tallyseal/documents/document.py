@@ -2,6 +2,7 @@
 
 import io
 import unicodedata
+from collections.abc import Sequence
 from pathlib import Path
 from typing import Literal, cast
 
@@ -14,14 +15,19 @@ from tallyseal.documents.styles import NAVY, Box, TextStyle
 
 _ASSETS_DIRECTORY = Path(__file__).parent / "assets"
 _FONT_NAMES = {"sans": "Roboto", "serif-text": "SourceSerif4", "mono": "RobotoMono"}
-# DejaVu Sans adds Arabic, Armenian, Georgian, Hebrew and many symbols.
-_FALLBACK_FAMILY = "fallback"
 _MIN_FONT_SIZE = 4
 _SHRINK_FACTOR = 0.95
 
 
 class Document(FPDF):
-    def __init__(self, orientation: Literal["P", "L"], title: str, language: str) -> None:
+    def __init__(
+        self,
+        orientation: Literal["P", "L"],
+        title: str,
+        language: str,
+        fallback_font_files: Sequence[Path],
+    ) -> None:
+        """`fallback_font_files` are tried in order for a character that no bundled font has."""
         super().__init__(orientation, unit="pt", format="A4")
         self.set_title(title)
         self.set_lang(language)
@@ -34,8 +40,12 @@ class Document(FPDF):
         for family, name in _FONT_NAMES.items():
             self.add_font(family, "", fonts_directory / f"{name}-Regular.ttf")
             self.add_font(family, "B", fonts_directory / f"{name}-SemiBold.ttf")
-        self.add_font(_FALLBACK_FAMILY, "", fonts_directory / "DejaVuSans.ttf")
-        self.set_fallback_fonts(["sans", _FALLBACK_FAMILY], exact_match=False)
+        self._fallback_families = ["sans"]
+        # DejaVu Sans adds Arabic, Armenian, Georgian, Hebrew and many symbols.
+        for index, path in enumerate([fonts_directory / "DejaVuSans.ttf", *fallback_font_files]):
+            self.add_font(f"fallback-{index}", "", path)
+            self._fallback_families.append(f"fallback-{index}")
+        self.set_fallback_fonts(self._fallback_families, exact_match=False)
         # Kerning, combining marks and right-to-left scripts.
         self.set_text_shaping(True)
 
@@ -83,7 +93,7 @@ class Document(FPDF):
         return bytes(self.output())
 
     def _substitute_character(self, character: str) -> str:
-        fonts = (self.current_font, self.fonts["sans"], self.fonts[_FALLBACK_FAMILY])
+        fonts = (self.current_font, *(self.fonts[family] for family in self._fallback_families))
         if character == "\n" or any(
             isinstance(font, TTFFont) and ord(character) in font.cmap for font in fonts
         ):

@@ -8,6 +8,7 @@ from fpdf.enums import XPos, YPos
 from tallyseal.certificates.seals_block import draw_seals
 from tallyseal.core.inputs import Locale
 from tallyseal.core.links import build_result_url
+from tallyseal.core.settings import get_settings
 from tallyseal.core.translation import format_number, translate
 from tallyseal.documents.document import Document
 from tallyseal.documents.styles import (
@@ -54,7 +55,8 @@ class _Report(Document):
         self, locale: Locale, result: SealedResult, settlements: Sequence[RecordTieSettlement]
     ) -> None:
         title = translate(locale, "reports.title")
-        super().__init__("P", f"{title}: {result.configuration.title}", locale)
+        font_files = get_settings().pdf_fallback_font_files
+        super().__init__("P", f"{title}: {result.configuration.title}", locale, font_files)
         self._locale = locale
         self._result = result
         self._settlements = settlements
