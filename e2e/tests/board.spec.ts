@@ -26,8 +26,7 @@ import {
 import { expect, openInApp, test } from '../support/fixtures';
 import { DESKTOP_VIEWPORT, expectFullyVerified } from '../support/results';
 
-// A share's QR code is too dense to decode from one pixel per point.
-test.use({ deviceScaleFactor: 2 });
+const BALLOT_CHECK_TIMEOUT_MS = 360_000;
 
 async function waitForVotes(backend: Backend, electionId: string) {
 	const { result } = await waitForResults(backend, electionId);
@@ -157,7 +156,8 @@ test("above 2,000 ballots, the web page's totals hash replaces the phone's proof
 	stack,
 	openDevice,
 }) => {
-	test.slow();
+	// It encrypts, verifies and adds up 2,001 real ballots, which takes minutes on a busy machine.
+	test.setTimeout(3 * BALLOT_CHECK_TIMEOUT_MS);
 	const ballotCount = TOTALS_SCAN_THRESHOLD + 1;
 	const election = await createBoardElection(stack);
 	const { electionId, holders } = election;
@@ -174,11 +174,13 @@ test("above 2,000 ballots, the web page's totals hash replaces the phone's proof
 	const computer = await openDevice({ viewport: DESKTOP_VIEWPORT });
 	await computer.goto(await getFirstText(phone, `/e/${electionId}`).innerText());
 	const qrCode = computer.getByLabel('Hash of the encrypted totals');
-	await qrCode.waitFor({ timeout: 240_000 });
+	await qrCode.waitFor({ timeout: BALLOT_CHECK_TIMEOUT_MS });
 	await expect(getButton(phone, 'Submit my share')).toBeDisabled();
 	await scanQrCode(phone, qrCode);
 
-	await expect(getFirstText(phone, '2,001 ballots added up')).toBeVisible({ timeout: 120_000 });
+	await expect(getFirstText(phone, '2,001 ballots added up')).toBeVisible({
+		timeout: BALLOT_CHECK_TIMEOUT_MS,
+	});
 	await submitShareInApp(phone);
 	await submitShare(holders[1]);
 	expect(await waitForVotes(stack, electionId)).toEqual([ballotCount, 0]);

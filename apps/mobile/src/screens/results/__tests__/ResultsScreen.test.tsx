@@ -9,7 +9,8 @@ import {
 } from '@tallyseal/protocol/testing';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createTestDevice, navigateTo, renderApp } from '../../../testing';
-import { signInTestDevice } from '../../account/__tests__/sign-in-test-device';
+import { signInTestDevice, storeTestSession } from '../../account/__tests__/sign-in-test-device';
+import { createShareHolderDevice } from '../../board/__tests__/board-test-device';
 
 /** Ann Lee is elected Chair, and Cat Moss and Dan Fox tie for Treasurer. */
 async function buildRecord(options: TestRecordOptions = {}) {
@@ -63,6 +64,18 @@ test('shows no totals while the board has not opened them', async () => {
 
 	expect(await screen.findByText('No result yet')).toBeOnTheScreen();
 	expect(screen.queryByText('Ann Lee')).toBeNull();
+});
+
+test("leads an organiser to the board's progress while the totals are closed", async () => {
+	const { services, organiser, electionId, closeVoting } = await createShareHolderDevice();
+	await closeVoting();
+	await storeTestSession(services, organiser);
+	await renderApp(services);
+	navigateTo('Results', { electionId });
+
+	await pressButton(/0 of 2 shares submitted/);
+
+	expect(await screen.findByText('Helen Marsh')).toBeOnTheScreen();
 });
 
 test('an unreadable stored tally leads to a check that shows Mismatch', async () => {
