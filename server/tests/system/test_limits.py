@@ -3,6 +3,7 @@
 import json
 import resource
 from concurrent.futures import ThreadPoolExecutor
+from contextlib import contextmanager
 from io import BytesIO
 from uuid import uuid4
 
@@ -30,11 +31,17 @@ MEMORY_CAP = 500 * MEGABYTE
 JSON_HEADERS = {"Content-Type": "application/json"}
 
 
-@pytest.fixture(scope="module")
-def capped_client(engine, tmp_path_factory):
-    with run_api_process(tmp_path_factory.mktemp("api")) as process:
+@contextmanager
+def run_capped_api(log_directory):
+    with run_api_process(log_directory) as process:
         resource.prlimit(process.pid, resource.RLIMIT_DATA, (MEMORY_CAP, MEMORY_CAP))
         yield process.client
+
+
+@pytest.fixture(scope="module")
+def capped_client(engine, tmp_path_factory):
+    with run_capped_api(tmp_path_factory.mktemp("api")) as client:
+        yield client
 
 
 @pytest.fixture
@@ -150,14 +157,13 @@ def test_photo_past_50_megapixels_is_refused(capped_client, organiser):
     ],
 )
 def test_concurrent_photos_at_the_pixel_limit_are_stored(
-    capped_client, organiser, image_format, mode, size
+    tmp_path, organiser, image_format, mode, size
 ):
     content = encode_image(image_format, mode, size)
 
-    with ThreadPoolExecutor(3) as executor:
-        responses = executor.map(
-            lambda _: upload_photo(capped_client, organiser, content), range(3)
-        )
+    # A process of its own, because the cap also counts address space that malloc has freed.
+    with run_capped_api(tmp_path) as client, ThreadPoolExecutor(3) as executor:
+        responses = list(executor.map(lambda _: upload_photo(client, organiser, content), range(3)))
 
     assert [response.status_code for response in responses] == [200] * 3
 

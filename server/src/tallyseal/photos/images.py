@@ -1,8 +1,8 @@
 """Checks an uploaded image and re-encodes it as a square JPEG without metadata."""
 
+from concurrent.futures import ThreadPoolExecutor
 from http import HTTPStatus
 from io import BytesIO
-from threading import Lock
 from typing import BinaryIO
 
 from PIL import Image, ImageOps
@@ -17,14 +17,18 @@ MAX_SIDE_PX = 1024
 ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP")
 JPEG_QUALITY = 85
 
-# The largest image takes 200 MB when decoded, so a process decodes one at a time.
-_decoding_lock = Lock()
+# The largest image takes 200 MB when decoded, so a process decodes one at a time. A lock would
+# not be enough: malloc keeps freed memory per thread.
+_executor = ThreadPoolExecutor(max_workers=1)
 
 
 def normalise_photo(upload: BinaryIO) -> bytes:
     """Return `upload` upright, centre-cropped to a square of at most MAX_SIDE_PX, as JPEG."""
-    with _decoding_lock:
-        square = _decode_square(upload).convert("RGBA")
+    return _executor.submit(_convert_photo, upload).result()
+
+
+def _convert_photo(upload: BinaryIO) -> bytes:
+    square = _decode_square(upload).convert("RGBA")
     square.thumbnail((MAX_SIDE_PX, MAX_SIDE_PX), Image.Resampling.LANCZOS)
     # A new image carries no EXIF, XMP or comment, and gives transparent pixels a background.
     flattened = Image.new("RGB", square.size, "white")
