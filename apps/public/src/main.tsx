@@ -1,4 +1,4 @@
-import { createI18n } from '@tallyseal/i18n';
+import { loadI18n } from '@tallyseal/i18n/load-i18n';
 import { StrictMode } from 'react';
 import { createRoot } from 'react-dom/client';
 import { I18nextProvider } from 'react-i18next';
@@ -12,12 +12,14 @@ import './styles/components.css';
 import './styles/layout.css';
 import './styles/results.css';
 
-createRoot(document.getElementById('root')!).render(
-	<StrictMode>
-		<Provider store={store}>
-			<I18nextProvider i18n={createI18n(getInitialLanguage())}>
-				<App />
-			</I18nextProvider>
-		</Provider>
-	</StrictMode>,
-);
+void loadI18n(getInitialLanguage()).then((i18n) => {
+	createRoot(document.getElementById('root')!).render(
+		<StrictMode>
+			<Provider store={store}>
+				<I18nextProvider i18n={i18n}>
+					<App />
+				</I18nextProvider>
+			</Provider>
+		</StrictMode>,
+	);
+});

@@ -1,24 +1,11 @@
 import { createInstance, type i18n } from 'i18next';
 import type { Language } from './languages';
-import { type Namespaces, RESOURCES } from './resources';
+import { I18N_OPTIONS } from './options';
+import { RESOURCES } from './resources';
 
-declare module 'i18next' {
-	interface CustomTypeOptions {
-		defaultNS: 'common';
-		resources: Namespaces;
-	}
-}
-
+/** Creates an instance with every language bundled. The web pages use `loadI18n` instead. */
 export function createI18n(language: Language): i18n {
 	const instance = createInstance();
-	void instance.init({
-		lng: language,
-		fallbackLng: 'en',
-		defaultNS: 'common',
-		resources: RESOURCES,
-		initAsync: false,
-		// React escapes text itself.
-		interpolation: { escapeValue: false },
-	});
+	void instance.init({ ...I18N_OPTIONS, lng: language, resources: RESOURCES });
 	return instance;
 }

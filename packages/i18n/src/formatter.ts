@@ -13,7 +13,7 @@ import { pl } from 'date-fns/locale/pl';
 import { pt } from 'date-fns/locale/pt';
 import type { i18n } from 'i18next';
 import type { Language } from './languages';
-import type { Namespaces } from './resources';
+import type { Namespaces } from './namespaces';
 
 const DATE_LOCALES: Record<Language, Locale> = { en: enGB, fr, es, de, it, pt, nl, pl };
 const MINUTES_PER_HOUR = 60;

@@ -8,4 +8,4 @@ export {
 	type Instant,
 } from './formatter';
 export { type Language, LANGUAGE_NAMES, LANGUAGES, selectLanguage } from './languages';
-export type { Namespaces } from './resources';
+export type { Namespaces } from './namespaces';
