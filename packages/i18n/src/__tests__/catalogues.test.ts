@@ -6,7 +6,8 @@ const CATALOGUE_DIRECTORIES = {
 	app: path.join(__dirname, '../locales'),
 	server: path.join(__dirname, '../../../../server/src/tallyseal/locales'),
 };
-const PLURAL_SUFFIX = /_(one|few|many|other)$/;
+// Excludes `_few` and `_many`, which in English end error codes such as `too_many`.
+const ENGLISH_PLURAL_SUFFIX = /_(one|other)$/;
 const MARKUP = /\{\{.*?\}\}|<\/?\w+\/?>|\$t\(.*?\)/g;
 
 function flattenStrings(tree: object, prefix: string): [string, string][] {
@@ -35,8 +36,8 @@ function listExpectedKeys(englishKeys: string[], language: string): Set<string> 
 	const { pluralCategories } = new Intl.PluralRules(language).resolvedOptions();
 	return new Set(
 		englishKeys.flatMap((key) =>
-			PLURAL_SUFFIX.test(key)
-				? pluralCategories.map((category) => key.replace(PLURAL_SUFFIX, `_${category}`))
+			ENGLISH_PLURAL_SUFFIX.test(key)
+				? pluralCategories.map((category) => key.replace(ENGLISH_PLURAL_SUFFIX, `_${category}`))
 				: [key],
 		),
 	);
@@ -68,7 +69,8 @@ describe.each(Object.entries(CATALOGUE_DIRECTORIES))('%s strings', (_name, direc
 		(language) => {
 			const differingKeys = [...loadStrings(directory, language)]
 				.filter(([key, text]) => {
-					const englishText = english.get(key.replace(/_(few|many)$/, '_other'));
+					const englishText =
+						english.get(key) ?? english.get(key.replace(/_(few|many)$/, '_other'));
 					return listMarkup(key, text) !== listMarkup(key, englishText);
 				})
 				.map(([key]) => key);
