@@ -74,7 +74,7 @@ function DraftLoader({ electionId }: { electionId: string }): ReactElement {
 }
 
 function ElectionForm({ editor }: { editor: DraftEditor }): ReactElement {
-	const { t } = useTranslation(['editor', 'common']);
+	const { t } = useTranslation(['editor', 'common', 'voting']);
 	const dispatch = useAppDispatch();
 	const navigation = useRootNavigation();
 	const confirm = useConfirm();
@@ -101,7 +101,15 @@ function ElectionForm({ editor }: { editor: DraftEditor }): ReactElement {
 	};
 
 	return (
-		<DraftScreen draft={editor} title={t('title')} footer={<PublishFooter draft={editor} />}>
+		<DraftScreen
+			draft={editor}
+			title={t('title')}
+			offlineNotice={{
+				title: t('voting:offline.title'),
+				message: `${t('publish.needsConnection')} ${t('status.offline')}`,
+			}}
+			footer={<PublishFooter draft={editor} />}
+		>
 			<ScheduleCard editor={editor} />
 			<OfficesSection editor={editor} />
 			<OptionsSection editor={editor} />

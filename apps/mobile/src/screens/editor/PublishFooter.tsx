@@ -68,7 +68,7 @@ export function PublishFooter({ draft }: { draft: LocalDraft }): ReactElement {
 					{problemNotice}
 				</Note>
 			)}
-			{(!isOnline || isUnreachable) && <ReconnectBanner />}
+			{isOnline && isUnreachable && <ReconnectBanner />}
 			<Button
 				label={t('publish.action')}
 				disabled={!isOnline}

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components';
 
-/** Shown above Publish while the phone is offline or the server is unreachable. */
+/** Shown above Publish when there is no connection to the server. */
 export function ReconnectBanner(): ReactElement {
 	const { t } = useTranslation(['editor', 'voting']);
 	return (
