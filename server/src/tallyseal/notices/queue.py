@@ -8,6 +8,7 @@ from pydantic_core import to_jsonable_python
 from sqlalchemy import Select, func, insert, literal, select
 from sqlalchemy.orm import Session
 
+from tallyseal.core.database import discard_cached_plans
 from tallyseal.core.inputs import Locale
 from tallyseal.core.jobs import dispatch_task_after_commit
 from tallyseal.notices.models import Notice, NoticeKind
@@ -80,6 +81,7 @@ def queue_notices(
     )
     statement = insert(Notice).from_select(list(rows.selected_columns.keys()), rows)
     session.flush()
+    discard_cached_plans(session)
     result = session.connection().execute(statement.execution_options(preserve_rowcount=True))
     wake_sender(session)
     return result.rowcount

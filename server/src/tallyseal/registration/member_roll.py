@@ -6,6 +6,7 @@ from sqlalchemy import ColumnElement, Select, exists, func, insert, literal, sel
 from sqlalchemy.orm import Session
 
 from tallyseal.access.dependencies import Actor
+from tallyseal.core.database import discard_cached_plans
 from tallyseal.directory.models import Member
 from tallyseal.elections.models import Election
 from tallyseal.registration.audit_actions import RegistrationAction
@@ -36,6 +37,7 @@ def add_voters(
     removed, or are already on the roll, also under another address.
     """
     election = lock_roll(session, election_id)
+    discard_cached_plans(session)
     is_selected = (Member.organisation_id == actor.organisation_id) & Member.id.in_(member_ids)
     selected_count = session.execute(select(func.count()).where(is_selected)).scalar_one()
     is_eligible = is_selected & build_eligibility_condition(election.id)
