@@ -64,6 +64,7 @@ def test_arbitrary_bytes_are_refused(content):
         ("5.1.1", FailureReason.ADDRESS_NOT_FOUND),
         ("5.1.10 (null MX)", FailureReason.ADDRESS_NOT_FOUND),
         ("4.2.2", FailureReason.MAILBOX_FULL),
+        ("5.1.8 (sender domain not found)", FailureReason.REFUSED),
         ("5.7.1", FailureReason.REFUSED),
         ("nonsense", FailureReason.REFUSED),
     ],

@@ -8,6 +8,9 @@ STATUS_CODE_PATTERN = re.compile(r"\s*[245]\.(\d{1,3})\.(\d{1,3})\b", re.ASCII)
 
 ADDRESSING_SUBJECT = 1
 FAILURE_REASONS = {
+    # These two concern the sender's address, although servers give them in reply to RCPT.
+    (1, 7): FailureReason.REFUSED,
+    (1, 8): FailureReason.REFUSED,
     (2, 1): FailureReason.ADDRESS_NOT_FOUND,
     (2, 2): FailureReason.MAILBOX_FULL,
     (4, 4): FailureReason.ADDRESS_NOT_FOUND,
@@ -23,6 +26,6 @@ def classify_failure(status_text: str) -> FailureReason:
     if match is None:
         return FailureReason.REFUSED
     subject, detail = int(match[1]), int(match[2])
-    if subject == ADDRESSING_SUBJECT:
-        return FailureReason.ADDRESS_NOT_FOUND
-    return FAILURE_REASONS.get((subject, detail), FailureReason.REFUSED)
+    is_address_error = subject == ADDRESSING_SUBJECT
+    default_reason = FailureReason.ADDRESS_NOT_FOUND if is_address_error else FailureReason.REFUSED
+    return FAILURE_REASONS.get((subject, detail), default_reason)
