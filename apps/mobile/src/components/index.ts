@@ -39,6 +39,7 @@ export {
 } from './feedback/OverlayProvider';
 export { QueryState } from './feedback/QueryState';
 export { Sheet } from './feedback/Sheet';
+export { useOutcomeToast } from './feedback/use-outcome-toast';
 export { Skeleton, Spinner } from './feedback/Skeleton';
 
 export { sanitiseCodeInput } from './forms/code-input';

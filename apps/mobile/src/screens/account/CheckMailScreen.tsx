@@ -1,7 +1,6 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, EmptyState, Screen } from '../../components';
-import { useOutcomeToast } from './use-outcome-toast';
+import { Button, EmptyState, Screen, useOutcomeToast } from '../../components';
 
 interface CheckMailScreenProps {
 	title: string;
@@ -23,7 +22,7 @@ export function CheckMailScreen({
 
 	const resend = async (): Promise<void> => {
 		setIsResending(true);
-		await showOutcome(onResend(), t('checkMail.resent'));
+		await showOutcome(onResend(), () => t('checkMail.resent'));
 		setIsResending(false);
 	};
 

@@ -6,10 +6,9 @@ import {
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Button, ButtonRow, ListRow, Stack, useConfirm } from '../../components';
+import { Button, ButtonRow, ListRow, Stack, useConfirm, useOutcomeToast } from '../../components';
 import { useFormat } from '../../hooks';
 import { SPACING } from '../../theme';
-import { useOutcomeToast } from './use-outcome-toast';
 
 export function InvitationRow({ invitation }: { invitation: SentInvitation }): ReactElement {
 	const { t } = useTranslation('account');
@@ -22,8 +21,7 @@ export function InvitationRow({ invitation }: { invitation: SentInvitation }): R
 	const isExpired = status === 'expired';
 
 	const resend = (): Promise<void> =>
-		showOutcome(
-			sendInvitation({ invitationRequest: { email, role } }).unwrap(),
+		showOutcome(sendInvitation({ invitationRequest: { email, role } }).unwrap(), () =>
 			t('team.invitationSent', { email }),
 		);
 
@@ -35,7 +33,7 @@ export function InvitationRow({ invitation }: { invitation: SentInvitation }): R
 			destructive: true,
 		});
 		if (isConfirmed) {
-			await showOutcome(revokeInvitation({ invitationId: id }).unwrap(), t('team.revoked'));
+			await showOutcome(revokeInvitation({ invitationId: id }).unwrap(), () => t('team.revoked'));
 		}
 	};
 

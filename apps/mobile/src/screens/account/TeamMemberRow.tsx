@@ -1,10 +1,9 @@
 import { type TeamMember, useRemoveTeamMemberMutation } from '@tallyseal/api';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Avatar, Badge, IconButton, ListRow, useConfirm } from '../../components';
+import { Avatar, Badge, IconButton, ListRow, useConfirm, useOutcomeToast } from '../../components';
 import { useAppSelector } from '../../store';
 import { selectAccount } from '../../store/session-slice';
-import { useOutcomeToast } from './use-outcome-toast';
 
 export function TeamMemberRow({ member }: { member: TeamMember }): ReactElement {
 	const { t } = useTranslation(['account', 'common']);
@@ -22,7 +21,9 @@ export function TeamMemberRow({ member }: { member: TeamMember }): ReactElement 
 			destructive: true,
 		});
 		if (isConfirmed) {
-			await showOutcome(removeTeamMember({ accountId: id }).unwrap(), t('team.removed', { name }));
+			await showOutcome(removeTeamMember({ accountId: id }).unwrap(), () =>
+				t('team.removed', { name }),
+			);
 		}
 	};
 

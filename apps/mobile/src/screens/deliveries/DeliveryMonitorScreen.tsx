@@ -12,10 +12,10 @@ import {
 	PagedList,
 	Screen,
 	SearchField,
+	useOutcomeToast,
 } from '../../components';
 import { useDebouncedValue, usePagedQuery } from '../../hooks';
 import type { ScreenProps } from '../../navigation/types';
-import { useRequestFeedback } from '../registration/use-request-feedback';
 import { NoticeRow } from './NoticeRow';
 import { ResendPanel } from './ResendPanel';
 
@@ -23,10 +23,10 @@ type Filter = 'all' | 'bounced' | 'failed';
 
 function RetryBanner({ electionId, count }: { electionId: string; count: number }): ReactElement {
 	const { t } = useTranslation('deliveries');
-	const reportRequest = useRequestFeedback();
+	const showOutcome = useOutcomeToast();
 	const [retryFailedNotices] = useRetryFailedNoticesMutation();
 	const retryAll = (): Promise<void> =>
-		reportRequest(retryFailedNotices({ electionId }), (result) =>
+		showOutcome(retryFailedNotices({ electionId }).unwrap(), (result) =>
 			t('monitor.retried', { count: result.count }),
 		);
 	return (

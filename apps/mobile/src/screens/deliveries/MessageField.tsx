@@ -3,8 +3,7 @@ import type { ReactElement } from 'react';
 import { type Control, type FieldPath, type FieldValues, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Button, FormTextField } from '../../components';
-import { useRequestFeedback } from '../registration/use-request-feedback';
+import { Button, FormTextField, useOutcomeToast } from '../../components';
 
 interface MessageFieldProps<Values extends FieldValues> {
 	electionId: string;
@@ -21,7 +20,7 @@ export function MessageField<Values extends FieldValues>({
 	name,
 }: MessageFieldProps<Values>): ReactElement {
 	const { t } = useTranslation('deliveries');
-	const reportRequest = useRequestFeedback();
+	const showOutcome = useOutcomeToast();
 	const [sendTestNotice, { isLoading }] = useSendTestNoticeMutation();
 	const message: string = useWatch({ control, name });
 	return (
@@ -40,8 +39,8 @@ export function MessageField<Values extends FieldValues>({
 				label={t('message.sendTest')}
 				busy={isLoading}
 				onPress={() =>
-					reportRequest(
-						sendTestNotice({ electionId, testNoticeRequest: { kind, message } }),
+					showOutcome(
+						sendTestNotice({ electionId, testNoticeRequest: { kind, message } }).unwrap(),
 						({ email }) => t('message.testSent', { email }),
 					)
 				}

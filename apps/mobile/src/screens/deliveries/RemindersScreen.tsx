@@ -19,11 +19,11 @@ import {
 	Screen,
 	Text,
 	useConfirm,
+	useOutcomeToast,
 } from '../../components';
 import { useFormat } from '../../hooks';
 import type { ScreenProps } from '../../navigation/types';
 import { isRegistrationPeriod } from '../registration/roll-state';
-import { useRequestFeedback } from '../registration/use-request-feedback';
 
 interface ReminderCardProps {
 	electionId: string;
@@ -34,7 +34,7 @@ interface ReminderCardProps {
 function ReminderCard({ electionId, reminder, timeZone }: ReminderCardProps): ReactElement {
 	const { t } = useTranslation('deliveries');
 	const confirm = useConfirm();
-	const reportRequest = useRequestFeedback();
+	const showOutcome = useOutcomeToast();
 	const [cancelReminder, { isLoading }] = useCancelReminderMutation();
 	const time = useFormat().formatZonedTime(reminder.sendAt, timeZone);
 	const count = reminder.recipientCount;
@@ -48,7 +48,7 @@ function ReminderCard({ electionId, reminder, timeZone }: ReminderCardProps): Re
 			destructive: true,
 		});
 		if (isConfirmed) {
-			await reportRequest(cancelReminder({ electionId, reminderId: reminder.id }), () =>
+			await showOutcome(cancelReminder({ electionId, reminderId: reminder.id }).unwrap(), () =>
 				t('reminders.cancel.done'),
 			);
 		}

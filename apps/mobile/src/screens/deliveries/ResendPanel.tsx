@@ -19,11 +19,11 @@ import {
 	Spinner,
 	Stack,
 	Text,
+	useOutcomeToast,
 	useServerErrors,
 	useToast,
 } from '../../components';
 import { SPACING } from '../../theme';
-import { useRequestFeedback } from '../registration/use-request-feedback';
 
 interface ResendPanelProps {
 	electionId: string;
@@ -91,7 +91,7 @@ function ResendForm({
 export function ResendPanel(props: ResendPanelProps): ReactElement {
 	const { electionId, notice, onDone } = props;
 	const { t } = useTranslation('deliveries');
-	const reportRequest = useRequestFeedback();
+	const showOutcome = useOutcomeToast();
 	const query = useGetResendOptionsQuery({ electionId, noticeId: notice.id });
 	const [dismissNotice, dismissal] = useDismissNoticeMutation();
 
@@ -106,7 +106,7 @@ export function ResendPanel(props: ResendPanelProps): ReactElement {
 	}
 
 	async function submitDismissal(): Promise<void> {
-		await reportRequest(dismissNotice({ electionId, noticeId: notice.id }), () =>
+		await showOutcome(dismissNotice({ electionId, noticeId: notice.id }).unwrap(), () =>
 			t('resend.dismissed'),
 		);
 		onDone();

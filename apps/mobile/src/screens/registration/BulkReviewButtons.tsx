@@ -7,8 +7,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Button, Row, useConfirm } from '../../components';
-import { useRequestFeedback } from './use-request-feedback';
+import { Button, Row, useConfirm, useOutcomeToast } from '../../components';
 
 interface BulkReviewButtonsProps {
 	electionId: string;
@@ -18,7 +17,7 @@ interface BulkReviewButtonsProps {
 export function BulkReviewButtons({ electionId, summary }: BulkReviewButtonsProps): ReactElement {
 	const { t } = useTranslation('registration');
 	const confirm = useConfirm();
-	const reportRequest = useRequestFeedback();
+	const showOutcome = useOutcomeToast();
 	const [approveAll, approval] = useApproveAllRegistrantsMutation();
 	const [rejectAll, rejection] = useRejectAllRegistrantsMutation();
 	const { pendingCount: count, registrantCount } = summary;
@@ -33,8 +32,8 @@ export function BulkReviewButtons({ electionId, summary }: BulkReviewButtonsProp
 		});
 		if (isConfirmed) {
 			const sendDecision = decision === 'approveAll' ? approveAll : rejectAll;
-			await reportRequest(
-				sendDecision({ electionId, bulkReviewRequest: { registrantCount } }),
+			await showOutcome(
+				sendDecision({ electionId, bulkReviewRequest: { registrantCount } }).unwrap(),
 				(result) => t(`review.${decision}.done`, { count: result.count }),
 			);
 		}

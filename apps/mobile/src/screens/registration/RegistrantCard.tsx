@@ -6,9 +6,8 @@ import {
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, ButtonRow, Card, useConfirm } from '../../components';
+import { Button, ButtonRow, Card, useConfirm, useOutcomeToast } from '../../components';
 import { RegistrantDetails } from './RegistrantDetails';
-import { useRequestFeedback } from './use-request-feedback';
 
 interface RegistrantCardProps {
 	electionId: string;
@@ -23,7 +22,7 @@ export function RegistrantCard({
 }: RegistrantCardProps): ReactElement {
 	const { t } = useTranslation('registration');
 	const confirm = useConfirm();
-	const reportRequest = useRequestFeedback();
+	const showOutcome = useOutcomeToast();
 	const [approve, approval] = useApproveRegistrantMutation();
 	const [reject, rejection] = useRejectRegistrantMutation();
 	const { id: registrantId, name } = registrant;
@@ -38,7 +37,7 @@ export function RegistrantCard({
 		});
 		if (isConfirmed) {
 			const sendDecision = decision === 'approve' ? approve : reject;
-			await reportRequest(sendDecision({ electionId, registrantId }), () =>
+			await showOutcome(sendDecision({ electionId, registrantId }).unwrap(), () =>
 				t(`review.${decision}.done`, { name }),
 			);
 		}

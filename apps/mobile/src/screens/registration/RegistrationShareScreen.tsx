@@ -18,12 +18,12 @@ import {
 	Screen,
 	SwitchRow,
 	Text,
+	useOutcomeToast,
 	useToast,
 } from '../../components';
 import type { ScreenProps } from '../../navigation/types';
 import { useServices } from '../../services';
 import { isRegistrationPeriod } from './roll-state';
-import { useRequestFeedback } from './use-request-feedback';
 
 function RegistrationLink({ url }: { url: string }): ReactElement {
 	const { t } = useTranslation(['registration', 'common']);
@@ -59,7 +59,7 @@ function RegistrationSwitch({
 	summary: RollSummary;
 }): ReactElement {
 	const { t } = useTranslation('registration');
-	const reportRequest = useRequestFeedback();
+	const showOutcome = useOutcomeToast();
 	const [updateSelfRegistration, { isLoading }] = useUpdateSelfRegistrationMutation();
 	return (
 		<RowGroup>
@@ -69,8 +69,8 @@ function RegistrationSwitch({
 				value={summary.allowSelfRegistration}
 				disabled={isLoading}
 				onChange={(isAllowed) =>
-					void reportRequest(
-						updateSelfRegistration({ electionId, selfRegistrationUpdate: { isAllowed } }),
+					void showOutcome(
+						updateSelfRegistration({ electionId, selfRegistrationUpdate: { isAllowed } }).unwrap(),
 						() => t(isAllowed ? 'share.turnedOn' : 'share.turnedOff'),
 					)
 				}

@@ -1,17 +1,17 @@
-import { useToast } from '../../components';
 import { useErrorMessage } from '../../hooks';
+import { useToast } from './OverlayProvider';
 
-type ReportRequest = <Result>(
-	request: { unwrap: () => Promise<Result> },
+type ShowOutcome = <Result>(
+	request: Promise<Result>,
 	getSuccessMessage: (result: Result) => string,
 ) => Promise<void>;
 
-/** Returns a function that awaits a mutation and shows its success or error as a toast. */
-export function useRequestFeedback(): ReportRequest {
+/** Returns a function that awaits `request`, and shows its success or error in a toast. */
+export function useOutcomeToast(): ShowOutcome {
 	const showToast = useToast();
 	const getErrorMessage = useErrorMessage();
 	return (request, getSuccessMessage) =>
-		request.unwrap().then(
+		request.then(
 			(result) => showToast(getSuccessMessage(result)),
 			(error: unknown) => showToast(getErrorMessage(error), 'error'),
 		);
