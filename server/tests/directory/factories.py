@@ -5,6 +5,7 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from tallyseal.access.models import Account
+from tallyseal.core.inputs import Locale
 from tallyseal.directory.imports.columns import build_columns
 from tallyseal.directory.imports.decoding import detect_encoding
 from tallyseal.directory.imports.rows import read_member_rows
@@ -17,10 +18,10 @@ def encode_content(content):
     return content.encode() if isinstance(content, str) else content
 
 
-def parse_file(content):
+def parse_file(content, locale=Locale.EN):
     """Return the columns and rows of `content`, with everything detected."""
     content = encode_content(content)
-    table = open_table(content, detect_encoding(content))
+    table = open_table(content, detect_encoding(content, locale))
     columns = build_columns(table, None)
     return columns, list(read_member_rows(table, columns))
 
@@ -45,9 +46,9 @@ class DirectoryApi:
         page = self.request("GET", "/members", params=params).json()
         return [member["name"] for member in page["items"]]
 
-    def upload(self, content):
+    def upload(self, content, **params):
         files = {"file": ("members.csv", encode_content(content))}
-        return self.request("POST", "/directory/imports", files=files)
+        return self.request("POST", "/directory/imports", files=files, params=params)
 
     def preview(self, import_id, **options):
         return self.request("POST", f"/directory/imports/{import_id}/preview", json=options)

@@ -5,10 +5,13 @@ from datetime import timedelta
 import pytest
 from sqlalchemy import func, select, update
 
+from tallyseal.core.inputs import Locale
 from tallyseal.directory import changes
 from tallyseal.directory.imports import service, table
 from tallyseal.directory.models import MemberImport
 from tallyseal.directory.tasks import delete_expired_imports
+from tests.access.factories import create_account, create_organisation
+from tests.directory.factories import DirectoryApi
 
 HEADER = "Name,Email,Membership number\n"
 ANN_AND_BO = HEADER + "Ann,ann@x.org,1\nBo,bo@x.org,2\n"
@@ -134,6 +137,24 @@ def test_chosen_encoding_replaces_the_detected_one(api):
     assert preview["sampleMembers"][0]["name"] == "Dvořák"
 
 
+def test_code_page_follows_the_language_of_the_organisation(session, client):
+    account = create_account(session, create_organisation(session, locale=Locale.PL))
+
+    preview = DirectoryApi(client, session, account).upload("Wąsik,w@x.org".encode("cp1250")).json()
+
+    assert preview["sampleMembers"][0]["name"] == "Wąsik"
+
+
+@pytest.mark.parametrize("encoding", ["macintosh", "ibm850"])
+def test_file_of_unknown_encoding_imports_once_the_encoding_is_given(api, encoding):
+    content = "Name,Email\nInês Müßig,ines@x.org\nAnn Lee,ann@x.org".encode(encoding)
+    assert api.upload(content).json()["code"] == "file_encoding_unknown"
+
+    api.confirm(api.upload(content, encoding=encoding).json()["id"], encoding=encoding)
+
+    assert read_keys(api)[1] == ("Inês Müßig", "ines@x.org", None)
+
+
 @pytest.mark.parametrize(
     ("roles", "expected_code"),
     [
@@ -196,7 +217,7 @@ def test_unconfirmed_upload_expires_after_two_hours(api, session, age_minutes, e
         (b"\x89PNG\r\n", "file_is_image"),
         (b"\xff\xd8\xff\xe0", "file_is_image"),
         (gzip.compress(b"Email", mtime=0), "file_not_csv"),
-        (bytes(range(256)), "file_not_csv"),
+        (bytes(range(256)), "file_encoding_unknown"),
         ("<html><table>", "file_not_csv"),
         ('[{"email": "a@x.org"}]', "file_not_csv"),
         ("", "file_empty"),

@@ -6,7 +6,7 @@ from hypothesis import given
 from hypothesis import strategies as st
 
 from tallyseal.core.errors import ApiError, FieldError
-from tallyseal.core.inputs import normalise_email
+from tallyseal.core.inputs import Locale, normalise_email
 from tallyseal.directory.imports.rows import MemberRow
 from tallyseal.directory.imports.values import parse_email
 from tests.directory.factories import parse_file
@@ -41,8 +41,8 @@ VARIANTS = {
     .encode("cp1252"),
     "Unicode text": TABS.encode("utf-16"),
     "UTF-16 big endian without BOM": TABS.encode("utf-16be"),
-    "Macintosh": CLEAN.replace("\r\n", "\r").encode("mac_roman"),
-    "MS-DOS": (CLEAN + "\x1a").encode("cp850"),
+    "carriage returns": CLEAN.replace("\r\n", "\r"),
+    "DOS end of file": CLEAN + "\x1a",
     "sep line": "sep=;\n" + SEMICOLONS,
     "decomposed": CLEAN.replace("é", "e\u0301"),
     "all quoted": format_csv([HEADER, *ROWS], quoting=csv.QUOTE_ALL),
@@ -61,11 +61,22 @@ def test_spreadsheet_variants_give_the_same_members(content):
     assert parse_values(content) == ROWS
 
 
-@pytest.mark.parametrize("encoding", ["cp1250", "iso8859_2"])
-def test_polish_code_pages_are_detected(encoding):
-    content = "Imię;Nazwisko;E-mail\nŁukasz;Wąsik-Żółć;l@example.org".encode(encoding)
+NAMES_BY_CODE_PAGE = {
+    "cp1252": ["Chloé Müßig", "João Conceição", "ÉLODIE LEFÈVRE", "Œuvray O’Neil", "Ann Lee"],
+    "cp1250": ["Łukasz Wąsik-Żółć", "Józef Bąk", "ŻANETA ŁĘCKA", "Śliwa", "Jan Nowak"],
+}
 
-    assert parse_values(content) == [["Łukasz Wąsik-Żółć", "l@example.org", ""]]
+
+@pytest.mark.parametrize(("locale", "code_page"), [(Locale.FR, "cp1252"), (Locale.PL, "cp1250")])
+@given(data=st.data())
+def test_names_survive_unicode_and_the_code_page_of_the_language(locale, code_page, data):
+    names = data.draw(st.lists(st.sampled_from(NAMES_BY_CODE_PAGE[code_page]), min_size=1))
+    encoding = data.draw(st.sampled_from(["utf-8", "utf-8-sig", "utf-16", code_page]))
+    rows = [[name, f"m{index}@x.org", f"AW-{index:04}", ""] for index, name in enumerate(names)]
+
+    _, members = parse_file(format_csv([HEADER, *rows]).encode(encoding), locale)
+
+    assert [member.name for member in members] == names
 
 
 @pytest.mark.parametrize(
@@ -125,7 +136,7 @@ def test_repeated_and_empty_headers_get_unique_labels():
         (b"Bo,bo@x.org; b@x.org", "invalid_email"),
         (b"Bo,bo@x.org,extra", "too_many_cells"),
         (b"B\x00o,bo@x.org", "invalid_characters"),
-        (b"B\xe9,bo@x.org", "invalid_characters"),
+        ("B\ufffd,bo@x.org".encode(), "invalid_characters"),
         (b"B" * 121 + b",bo@x.org", "value_too_long"),
     ],
 )

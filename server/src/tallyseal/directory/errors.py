@@ -13,6 +13,7 @@ class DirectoryError(ErrorCode):
     FILE_IS_PDF = auto()
     FILE_IS_IMAGE = auto()
     FILE_NOT_CSV = auto()
+    FILE_ENCODING_UNKNOWN = auto()
     FILE_HAS_NO_ADDRESSES = auto()
     FILE_HAS_UNCLOSED_QUOTE = auto()
     FILE_ROW_TOO_LONG = auto()

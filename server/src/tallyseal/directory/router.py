@@ -10,7 +10,12 @@ from tallyseal.core.database import DatabaseSession
 from tallyseal.core.paging import Paging, Search
 from tallyseal.directory import export, filters, listing, service
 from tallyseal.directory.imports import service as imports
-from tallyseal.directory.imports.schemas import ImportCounts, ImportOptions, ImportPreview
+from tallyseal.directory.imports.schemas import (
+    ImportCounts,
+    ImportOptions,
+    ImportPreview,
+    TextEncoding,
+)
 from tallyseal.directory.models import Member
 from tallyseal.directory.schemas import (
     ColumnValue,
@@ -74,10 +79,13 @@ def export_members(session: DatabaseSession, actor: Organiser) -> CsvResponse:
 
 @router.post("/directory/imports", status_code=HTTPStatus.CREATED, max_body_size=MAX_UPLOAD_SIZE)
 def upload_member_file(
-    session: DatabaseSession, actor: Organiser, file: UploadFile
+    session: DatabaseSession,
+    actor: Organiser,
+    file: UploadFile,
+    encoding: TextEncoding | None = None,
 ) -> ImportPreview:
-    """Store a CSV file and preview it with the detected encoding and columns."""
-    return imports.create_import(session, actor, file.file.read())
+    """Store a CSV file and preview it with the detected columns. `encoding` is detected if unset."""
+    return imports.create_import(session, actor, file.file.read(), encoding)
 
 
 @router.post("/directory/imports/{import_id}/preview")

@@ -16,6 +16,7 @@ import {
 } from '../../components';
 import { useFormat } from '../../hooks';
 import { useRootNavigation } from '../../navigation/use-root-navigation';
+import { EncodingCard } from './EncodingCard';
 import { ImportSettings } from './ImportSettings';
 import { SkippedRowList } from './SkippedRowList';
 import { type MemberImport, type Upload, useMemberImport } from './use-member-import';
@@ -23,8 +24,9 @@ import { type MemberImport, type Upload, useMemberImport } from './use-member-im
 const STEPS = ['save', 'columns', 'repeat'] as const;
 const OUTCOMES = ['added', 'updated', 'skipped'] as const;
 
-function FileStep({ errorMessage, isBusy, pickFile }: MemberImport): ReactElement {
+function FileStep(memberImport: MemberImport): ReactElement {
 	const { t } = useTranslation('directory');
+	const { errorMessage, isBusy, undecodedFile, pickFile, chooseEncoding } = memberImport;
 	return (
 		<Screen
 			title={t('import.title')}
@@ -40,6 +42,13 @@ function FileStep({ errorMessage, isBusy, pickFile }: MemberImport): ReactElemen
 			}
 		>
 			{errorMessage && <Banner tone="error" message={errorMessage} />}
+			{undecodedFile && (
+				<EncodingCard
+					value={null}
+					disabled={isBusy}
+					onChange={(encoding) => void chooseEncoding(undecodedFile, encoding)}
+				/>
+			)}
 			<RowGroup>
 				{STEPS.map((step, index) => (
 					<ListRow

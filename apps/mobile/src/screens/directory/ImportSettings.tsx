@@ -1,30 +1,10 @@
-import type { ImportOptions, ImportPreview, TextEncoding } from '@tallyseal/api';
+import type { ImportOptions, ImportPreview } from '@tallyseal/api';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-	Avatar,
-	Badge,
-	Banner,
-	Card,
-	ListRow,
-	RowGroup,
-	Section,
-	SelectField,
-	SelectSheet,
-} from '../../components';
+import { Avatar, Badge, Banner, ListRow, RowGroup, Section, SelectSheet } from '../../components';
 import { assignRole, COLUMN_ROLES, isNameRole } from './column-roles';
 import { describeMember } from './describe-member';
-
-const ENCODINGS = [
-	'utf-8',
-	'windows-1252',
-	'windows-1250',
-	'iso-8859-2',
-	'macintosh',
-	'ibm850',
-	'utf-16le',
-	'utf-16be',
-] as const satisfies TextEncoding[];
+import { EncodingCard } from './EncodingCard';
 
 interface ImportSettingsProps {
 	preview: ImportPreview;
@@ -80,16 +60,12 @@ export function ImportSettings({ preview, disabled, onChange }: ImportSettingsPr
 						))}
 					</RowGroup>
 				)}
-				<Card>
-					<SelectField
-						label={t('import.encoding')}
-						hint={t('import.encodingHint')}
-						disabled={disabled}
-						options={ENCODINGS.map((value) => ({ value, label: t(`import.encodings.${value}`) }))}
-						value={preview.encoding}
-						onChange={(encoding) => onChange({ encoding })}
-					/>
-				</Card>
+				<EncodingCard
+					hint={t('import.encodingHint')}
+					disabled={disabled}
+					value={preview.encoding}
+					onChange={(encoding) => onChange({ encoding })}
+				/>
 			</Section>
 			<SelectSheet
 				visible={isSheetOpen}

@@ -5,6 +5,7 @@ import {
 	type ImportOptions,
 	type ImportPreview,
 	isRequestError,
+	type TextEncoding,
 	useConfirmMemberImportMutation,
 	usePreviewMemberImportMutation,
 	useUploadMemberFileMutation,
@@ -12,7 +13,7 @@ import {
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useErrorMessage } from '../../hooks';
-import { useServices } from '../../services';
+import { type LocalFile, useServices } from '../../services';
 
 export interface Upload {
 	fileName: string;
@@ -27,7 +28,10 @@ export interface MemberImport {
 	upload: Upload | null;
 	errorMessage: string | null;
 	isBusy: boolean;
+	/** The last file, if the server could not detect its encoding. */
+	undecodedFile: LocalFile | null;
 	pickFile: () => Promise<void>;
+	chooseEncoding: (file: LocalFile, encoding: TextEncoding) => Promise<void>;
 	changeOptions: (upload: Upload, changes: ImportOptions) => Promise<void>;
 	confirmImport: (upload: Upload) => Promise<void>;
 }
@@ -43,6 +47,7 @@ export function useMemberImport(): MemberImport {
 	const [upload, setUpload] = useState<Upload | null>(null);
 	const [errorMessage, setErrorMessage] = useState<string | null>(null);
 	const [isBusy, setIsBusy] = useState(false);
+	const [undecodedFile, setUndecodedFile] = useState<LocalFile | null>(null);
 
 	const runStep = async (step: () => Promise<Upload | null>): Promise<void> => {
 		setErrorMessage(null);
@@ -61,21 +66,29 @@ export function useMemberImport(): MemberImport {
 		}
 	};
 
+	const sendFile = async (file: LocalFile, encoding?: TextEncoding): Promise<Upload> => {
+		const body = new FormData();
+		await files.appendToFormData(body, 'file', file);
+		const request = uploadFile({ encoding, bodyUploadMemberFile: body as never });
+		if (hasErrorCode((await request).error, 'file_encoding_unknown')) {
+			setUpload(null);
+			setUndecodedFile(file);
+		}
+		return { fileName: file.name, preview: await request.unwrap() };
+	};
+
 	return {
 		upload,
 		errorMessage,
 		isBusy,
+		undecodedFile,
 		pickFile: () =>
 			runStep(async () => {
 				const file = await files.pickCsvFile();
-				if (file === null) {
-					return upload;
-				}
-				const body = new FormData();
-				await files.appendToFormData(body, 'file', file);
-				const preview = await uploadFile({ bodyUploadMemberFile: body as never }).unwrap();
-				return { fileName: file.name, preview };
+				setUndecodedFile(null);
+				return file === null ? upload : sendFile(file);
 			}),
+		chooseEncoding: (file, encoding) => runStep(() => sendFile(file, encoding)),
 		changeOptions: ({ fileName, preview: { id, encoding }, chosenRoles }, changes) =>
 			runStep(async () => {
 				const importOptions = { encoding, roles: chosenRoles, ...changes };

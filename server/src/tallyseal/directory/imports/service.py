@@ -30,6 +30,7 @@ from tallyseal.directory.imports.schemas import (
     ImportOptions,
     ImportPreview,
     SampleMember,
+    TextEncoding,
 )
 from tallyseal.directory.imports.storage import store_rows
 from tallyseal.directory.imports.table import Table, open_table
@@ -41,11 +42,13 @@ _SAMPLED_ROW_COUNT = 2000
 _BATCH_SIZE = 5000
 
 
-def create_import(session: Session, actor: Actor, content: bytes) -> ImportPreview:
+def create_import(
+    session: Session, actor: Actor, content: bytes, encoding: TextEncoding | None
+) -> ImportPreview:
     """Store `content` in place of the account's previous upload."""
     require_text_file(content)
     import_id = uuid4()
-    preview = _build_preview(session, actor, import_id, content, ImportOptions())
+    preview = _build_preview(session, actor, import_id, content, ImportOptions(encoding=encoding))
     if not _has_email_column(preview.columns):
         raise UnreadableFileError(
             DirectoryError.FILE_HAS_NO_ADDRESSES, "No column holds email addresses"
@@ -79,7 +82,7 @@ def confirm_import(
     if member_import.content is None:
         return ImportCounts.model_validate(member_import)
 
-    table, columns = _open_file(member_import.content, options)
+    table, columns = _open_file(actor, member_import.content, options)
     if not _has_email_column(columns):
         raise UnreadableFileError(
             DirectoryError.IMPORT_NEEDS_EMAIL_COLUMN, "`roles` has no email column"
@@ -101,8 +104,11 @@ def confirm_import(
     return counts
 
 
-def _open_file(content: bytes, options: ImportOptions) -> tuple[Table, list[ImportColumn]]:
-    table = open_table(content, options.encoding or detect_encoding(content))
+def _open_file(
+    actor: Actor, content: bytes, options: ImportOptions
+) -> tuple[Table, list[ImportColumn]]:
+    encoding = options.encoding or detect_encoding(content, actor.organisation.locale)
+    table = open_table(content, encoding)
     return table, build_columns(table, options.roles)
 
 
@@ -133,7 +139,7 @@ def _read_planned_rows(
 def _build_preview(
     session: Session, actor: Actor, import_id: UUID, content: bytes, options: ImportOptions
 ) -> ImportPreview:
-    table, columns = _open_file(content, options)
+    table, columns = _open_file(actor, content, options)
     plan = _build_plan(session, actor, table, columns)
     first_rows = islice(_read_planned_rows(table, columns, plan), _SAMPLED_ROW_COUNT)
     # Names with accents come first, since they show whether the encoding is right.

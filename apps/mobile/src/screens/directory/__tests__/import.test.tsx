@@ -1,5 +1,5 @@
 import type { ImportPreview } from '@tallyseal/api';
-import { StandInError } from '@tallyseal/dev/api-stand-in/route';
+import { StandInError, type StandInRoutes } from '@tallyseal/dev/api-stand-in/route';
 import { createFakeFile } from '@tallyseal/dev/fakes/files';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createTestDevice, navigateTo, renderApp } from '../../../testing';
@@ -18,17 +18,37 @@ const PREVIEW: ImportPreview = {
 	skippedRows: [{ rowNumber: 9, reason: 'repeated_email', value: 'a@x.org', firstRowNumber: 2 }],
 };
 
-async function openPreview() {
+async function pickFile(uploadMemberFile: StandInRoutes['uploadMemberFile']) {
 	const device = await createTestDevice();
 	await signInTestDevice(device);
 	device.services.files.pickCsvFile.mockResolvedValue(createFakeFile('list.csv', 'text/csv'));
-	device.standIn.routes.uploadMemberFile = () => PREVIEW;
+	device.standIn.routes.uploadMemberFile = uploadMemberFile;
 	await renderApp(device.services);
 	navigateTo('ImportMembers');
 	fireEvent.press(await screen.findByText('Choose a file'));
-	await screen.findByText('Import 104 members');
 	return device.standIn.routes;
 }
+
+async function openPreview() {
+	const routes = await pickFile(() => PREVIEW);
+	await screen.findByText('Import 104 members');
+	return routes;
+}
+
+test('a file of unknown encoding is previewed once the organiser chooses one', async () => {
+	await pickFile(({ encoding }) => {
+		if (encoding !== 'ibm850') {
+			throw new StandInError(422, 'file_encoding_unknown');
+		}
+		return { ...PREVIEW, encoding };
+	});
+	await screen.findByText(/text encoding was not recognised/);
+
+	fireEvent.press(screen.getByLabelText(/Text encoding/));
+	fireEvent.press(await screen.findByRole('radio', { name: 'Western European (DOS)' }));
+
+	expect(await screen.findByText('Import 104 members')).toBeOnTheScreen();
+});
 
 test('the preview gives the reason for a listed row and counts the unlisted ones', async () => {
 	await openPreview();
