@@ -53,6 +53,17 @@ def test_voter_takes_the_members_language_or_else_the_organisations(session, api
     assert locales == [Locale.FR, Locale.EN]
 
 
+@pytest.mark.parametrize("path", ["registrants/approve", "registrants/{id}/approve"])
+def test_self_registered_voter_is_not_added_again_under_a_new_address(session, api, path):
+    member = create_member(session, api.actor.organisation)
+    registrant = create_registrant(session, api.election, email=member.email)
+    api.post(path.format(id=registrant.id), registrantCount=1).raise_for_status()
+    member.email = "moved@example.org"
+    session.commit()
+
+    assert add_members(session, api) == (0, 1)
+
+
 def test_member_whose_address_changed_is_not_added_twice(session, api):
     member = create_member(session, api.actor.organisation)
     add_members(session, api)

@@ -9,7 +9,10 @@ from sqlalchemy.orm import Session
 
 from tallyseal.access.dependencies import Actor
 from tallyseal.audit.chain import append_audit_entry
+from tallyseal.core.database import disable_nested_loops, discard_cached_plans
 from tallyseal.core.errors import ApiError, NotFoundError
+from tallyseal.directory.changes import lock_directory
+from tallyseal.directory.models import Member
 from tallyseal.elections.models import Election, ElectionState
 from tallyseal.live.events import EventKind, publish_event
 from tallyseal.notices.models import NoticeKind
@@ -32,6 +35,7 @@ def approve_registrant(
     session: Session, actor: Actor, election_id: UUID, registrant_id: UUID
 ) -> None:
     """Approve one registrant. This also reverses a rejection or a removal."""
+    lock_directory(session, actor.organisation_id)
     election = lock_roll(session, election_id)
     registrant = get_registrant(session, election, registrant_id)
     if registrant.status is RegistrantStatus.APPROVED:
@@ -55,6 +59,7 @@ def reject_registrant(
 
 def approve_pending(session: Session, actor: Actor, election_id: UUID, shown_count: int) -> int:
     """Approve whoever is pending among the first `shown_count` registrants."""
+    lock_directory(session, actor.organisation_id)
     election = lock_roll(session, election_id)
     count = approve_matching(session, election, IS_PENDING & (Registrant.position < shown_count))
     action = RegistrationAction.REGISTRANTS_APPROVED
@@ -92,7 +97,7 @@ def remove_voter(
 
 
 def approve_matching(session: Session, election: Election, condition: ColumnElement[bool]) -> int:
-    """Approve the registrants that meet `condition`. The caller holds the roll lock."""
+    """Approve the registrants that meet `condition`. The caller locks directory and roll."""
     first_index = get_next_roll_index(session, election.id)
     ranks = (
         select(Registrant.id, func.row_number().over(order_by=Registrant.position).label("rank"))
@@ -109,7 +114,28 @@ def approve_matching(session: Session, election: Election, condition: ColumnElem
         )
     )
     queue_new_credentials(session, election, first_index)
+    link_new_voters(session, election, first_index)
     return result.rowcount
+
+
+def link_new_voters(session: Session, election: Election, first_index: int) -> None:
+    """Record which member has the address of each voter from `first_index` on.
+
+    Without the link, a member whose address later changes could be added as a second voter.
+    """
+    disable_nested_loops(session)
+    discard_cached_plans(session)
+    session.connection().execute(
+        update(Registrant)
+        .where(
+            Registrant.election_id == election.id,
+            Registrant.roll_index >= first_index,
+            Registrant.member_id.is_(None),
+            Member.organisation_id == election.organisation_id,
+            Member.email == Registrant.email,
+        )
+        .values(member_id=Member.id)
+    )
 
 
 def queue_new_credentials(session: Session, election: Election, first_index: int) -> None:
