@@ -483,6 +483,9 @@ const injectedRtkApi = api.injectEndpoints({
 				url: `/directory/imports`,
 				method: 'POST',
 				body: queryArg.bodyUploadMemberFile,
+				params: {
+					encoding: queryArg.encoding,
+				},
 			}),
 		}),
 		previewMemberImport: build.mutation<PreviewMemberImportApiResponse, PreviewMemberImportApiArg>({
@@ -1189,6 +1192,7 @@ export type ExportMembersApiResponse = unknown;
 export type ExportMembersApiArg = void;
 export type UploadMemberFileApiResponse = /** status 201 Successful Response */ ImportPreview;
 export type UploadMemberFileApiArg = {
+	encoding?: TextEncoding | null;
 	bodyUploadMemberFile: BodyUploadMemberFile;
 };
 export type PreviewMemberImportApiResponse = /** status 200 Successful Response */ ImportPreview;
@@ -1498,6 +1502,7 @@ export type ErrorCode =
 	| 'field_label_missing'
 	| 'field_pattern_invalid'
 	| 'file_empty'
+	| 'file_encoding_unknown'
 	| 'file_has_no_addresses'
 	| 'file_has_too_many_columns'
 	| 'file_has_too_many_rows'

@@ -84,7 +84,7 @@ def upload_member_file(
     file: UploadFile,
     encoding: TextEncoding | None = None,
 ) -> ImportPreview:
-    """Store a CSV file and preview it with the detected columns. `encoding` is detected if unset."""
+    """Store a CSV file and preview it. The columns are detected, and `encoding` if unset."""
     return imports.create_import(session, actor, file.file.read(), encoding)
 
 

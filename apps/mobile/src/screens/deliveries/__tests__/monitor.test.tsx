@@ -22,7 +22,7 @@ async function openMonitor() {
 test('the bounced filter shows only bounces, with their reason', async () => {
 	await openMonitor();
 	fireEvent.press(screen.getAllByText('Bounced')[0]!);
-	await waitFor(() => expect(screen.queryByText('bob@example.org')).toBeNull());
+	await waitFor(() => expect(screen.queryByText('bob@example.org')).not.toBeOnTheScreen());
 	expect(await screen.findByText('Voting code · Address not found')).toBeOnTheScreen();
 });
 
@@ -39,7 +39,7 @@ test('a dismissed bounce no longer needs attention', async () => {
 	await openMonitor();
 	fireEvent.press(screen.getByText(BOUNCING_ADDRESS));
 	await pressButton('Mark as dealt with');
-	await waitFor(() => expect(screen.queryByText('Needs attention')).toBeNull());
+	await waitFor(() => expect(screen.queryByText('Needs attention')).not.toBeOnTheScreen());
 });
 
 test('no resend is offered past the daily limit', async () => {

@@ -67,7 +67,7 @@ test('confirming sends the encoding and the roles on screen', async () => {
 	});
 	fireEvent.press(screen.getByText('Card'));
 	fireEvent.press(await screen.findByRole('radio', { name: 'Leave out' }));
-	await waitFor(() => expect(screen.queryByText('Other detail')).toBeNull());
+	await waitFor(() => expect(screen.queryByText('Other detail')).not.toBeOnTheScreen());
 
 	fireEvent.press(screen.getByText('Import 104 members'));
 

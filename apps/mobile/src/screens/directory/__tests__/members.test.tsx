@@ -74,5 +74,5 @@ test('a member is deleted after a confirmation', async () => {
 	fireEvent.press(await screen.findByText('Delete'));
 
 	await screen.findByText('1 member');
-	await waitFor(() => expect(screen.queryByText('Ann Lee')).toBeNull());
+	await waitFor(() => expect(screen.queryByText('Ann Lee')).not.toBeOnTheScreen());
 });
