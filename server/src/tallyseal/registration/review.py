@@ -99,43 +99,32 @@ def remove_voter(
 def approve_matching(session: Session, election: Election, condition: ColumnElement[bool]) -> int:
     """Approve the registrants that meet `condition`. The caller locks directory and roll."""
     first_index = get_next_roll_index(session, election.id)
+    disable_nested_loops(session)
+    discard_cached_plans(session)
+    is_selected = (Registrant.election_id == election.id) & condition
+    is_same_person = (Member.organisation_id == election.organisation_id) & (
+        Member.email == Registrant.email
+    )
+    rank = func.row_number().over(order_by=Registrant.position)
     ranks = (
-        select(Registrant.id, func.row_number().over(order_by=Registrant.position).label("rank"))
-        .where(Registrant.election_id == election.id, condition)
+        select(Registrant.id, rank.label("rank"), Member.id.label("member_id"))
+        .outerjoin(Member, is_same_person)
+        .where(is_selected)
         .subquery()
     )
     result = session.connection().execute(
         update(Registrant)
-        .where(Registrant.id == ranks.c.id)
+        .where(is_selected, Registrant.id == ranks.c.id)
         .values(
             status=RegistrantStatus.APPROVED,
             roll_index=ranks.c.rank + (first_index - 1),
             credential_hash=build_placeholder_hash(),
+            # Otherwise a member whose address later changes could be added as a second voter.
+            member_id=func.coalesce(Registrant.member_id, ranks.c.member_id),
         )
     )
     queue_new_credentials(session, election, first_index)
-    link_new_voters(session, election, first_index)
     return result.rowcount
-
-
-def link_new_voters(session: Session, election: Election, first_index: int) -> None:
-    """Record which member has the address of each voter from `first_index` on.
-
-    Without the link, a member whose address later changes could be added as a second voter.
-    """
-    disable_nested_loops(session)
-    discard_cached_plans(session)
-    session.connection().execute(
-        update(Registrant)
-        .where(
-            Registrant.election_id == election.id,
-            Registrant.roll_index >= first_index,
-            Registrant.member_id.is_(None),
-            Member.organisation_id == election.organisation_id,
-            Member.email == Registrant.email,
-        )
-        .values(member_id=Member.id)
-    )
 
 
 def queue_new_credentials(session: Session, election: Election, first_index: int) -> None:
