@@ -2,7 +2,6 @@
 import { faAddressBook } from '@fortawesome/free-solid-svg-icons/faAddressBook';
 import { faArrowDown } from '@fortawesome/free-solid-svg-icons/faArrowDown';
 import { faArrowLeft } from '@fortawesome/free-solid-svg-icons/faArrowLeft';
-import { faArrowRight } from '@fortawesome/free-solid-svg-icons/faArrowRight';
 import { faArrowRightFromBracket } from '@fortawesome/free-solid-svg-icons/faArrowRightFromBracket';
 import { faArrowRightToBracket } from '@fortawesome/free-solid-svg-icons/faArrowRightToBracket';
 import { faArrowUp } from '@fortawesome/free-solid-svg-icons/faArrowUp';
@@ -28,7 +27,6 @@ import { faClock } from '@fortawesome/free-solid-svg-icons/faClock';
 import { faClone } from '@fortawesome/free-solid-svg-icons/faClone';
 import { faCopy } from '@fortawesome/free-solid-svg-icons/faCopy';
 import { faDownload } from '@fortawesome/free-solid-svg-icons/faDownload';
-import { faEllipsisVertical } from '@fortawesome/free-solid-svg-icons/faEllipsisVertical';
 import { faEnvelope } from '@fortawesome/free-solid-svg-icons/faEnvelope';
 import { faEnvelopeOpenText } from '@fortawesome/free-solid-svg-icons/faEnvelopeOpenText';
 import { faEye } from '@fortawesome/free-solid-svg-icons/faEye';
@@ -40,7 +38,6 @@ import { faFileLines } from '@fortawesome/free-solid-svg-icons/faFileLines';
 import { faFilePdf } from '@fortawesome/free-solid-svg-icons/faFilePdf';
 import { faFilter } from '@fortawesome/free-solid-svg-icons/faFilter';
 import { faFingerprint } from '@fortawesome/free-solid-svg-icons/faFingerprint';
-import { faFlag } from '@fortawesome/free-solid-svg-icons/faFlag';
 import { faGavel } from '@fortawesome/free-solid-svg-icons/faGavel';
 import { faGear } from '@fortawesome/free-solid-svg-icons/faGear';
 import { faGlobe } from '@fortawesome/free-solid-svg-icons/faGlobe';
@@ -66,7 +63,6 @@ import { faReply } from '@fortawesome/free-solid-svg-icons/faReply';
 import { faRotateRight } from '@fortawesome/free-solid-svg-icons/faRotateRight';
 import { faScaleBalanced } from '@fortawesome/free-solid-svg-icons/faScaleBalanced';
 import { faShieldHalved } from '@fortawesome/free-solid-svg-icons/faShieldHalved';
-import { faShuffle } from '@fortawesome/free-solid-svg-icons/faShuffle';
 import { faSquarePollVertical } from '@fortawesome/free-solid-svg-icons/faSquarePollVertical';
 import { faTag } from '@fortawesome/free-solid-svg-icons/faTag';
 import { faTrash } from '@fortawesome/free-solid-svg-icons/faTrash';
@@ -75,7 +71,6 @@ import { faUser } from '@fortawesome/free-solid-svg-icons/faUser';
 import { faUserCheck } from '@fortawesome/free-solid-svg-icons/faUserCheck';
 import { faUserMinus } from '@fortawesome/free-solid-svg-icons/faUserMinus';
 import { faUserPlus } from '@fortawesome/free-solid-svg-icons/faUserPlus';
-import { faUserShield } from '@fortawesome/free-solid-svg-icons/faUserShield';
 import { faUsers } from '@fortawesome/free-solid-svg-icons/faUsers';
 import { faXmark } from '@fortawesome/free-solid-svg-icons/faXmark';
 
@@ -83,7 +78,6 @@ export const ICONS = {
 	'address-book': faAddressBook,
 	'arrow-down': faArrowDown,
 	'arrow-left': faArrowLeft,
-	'arrow-right': faArrowRight,
 	'arrow-right-from-bracket': faArrowRightFromBracket,
 	'arrow-right-to-bracket': faArrowRightToBracket,
 	'arrow-up': faArrowUp,
@@ -109,7 +103,6 @@ export const ICONS = {
 	clone: faClone,
 	copy: faCopy,
 	download: faDownload,
-	'ellipsis-vertical': faEllipsisVertical,
 	envelope: faEnvelope,
 	'envelope-open-text': faEnvelopeOpenText,
 	eye: faEye,
@@ -121,7 +114,6 @@ export const ICONS = {
 	'file-pdf': faFilePdf,
 	filter: faFilter,
 	fingerprint: faFingerprint,
-	flag: faFlag,
 	gavel: faGavel,
 	gear: faGear,
 	globe: faGlobe,
@@ -147,7 +139,6 @@ export const ICONS = {
 	'rotate-right': faRotateRight,
 	'scale-balanced': faScaleBalanced,
 	'shield-halved': faShieldHalved,
-	shuffle: faShuffle,
 	'square-poll-vertical': faSquarePollVertical,
 	tag: faTag,
 	trash: faTrash,
@@ -156,7 +147,6 @@ export const ICONS = {
 	'user-check': faUserCheck,
 	'user-minus': faUserMinus,
 	'user-plus': faUserPlus,
-	'user-shield': faUserShield,
 	users: faUsers,
 	xmark: faXmark,
 };
