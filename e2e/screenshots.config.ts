@@ -3,5 +3,15 @@ import baseConfig from './playwright.config';
 
 export default defineConfig({
 	...baseConfig,
-	projects: [{ name: 'screenshots', testDir: 'screenshots' }],
+	workers: 2,
+	timeout: 900_000,
+	projects: [
+		{ name: 'screenshots', testDir: 'screenshots' },
+		{
+			name: 'coverage',
+			testDir: 'screenshots',
+			testMatch: 'coverage.ts',
+			dependencies: ['screenshots'],
+		},
+	],
 });

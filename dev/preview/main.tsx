@@ -7,7 +7,9 @@ import './preview.css';
 import { createRoot } from 'react-dom/client';
 import { Linking } from 'react-native';
 
-import { App } from '../../apps/mobile/src/App';
+import { AppRoot } from '../../apps/mobile/src/AppRoot';
+import { createAppStore } from '../../apps/mobile/src/store';
+import { installScreenshotHook } from './screenshot-hook';
 import { createPreviewServices } from './services';
 import { grantCameraPermission } from './settings';
 
@@ -19,6 +21,10 @@ if (!serverUrl) {
 // react-native-web has no `openSettings`; act as if the user allowed the camera there.
 Linking.openSettings = () => Promise.resolve(grantCameraPermission());
 
+const services = createPreviewServices(serverUrl);
+const { store, persistor } = createAppStore(services);
+installScreenshotHook(store);
+
 createRoot(document.getElementById('root')!).render(
-	<App services={createPreviewServices(serverUrl)} />,
+	<AppRoot services={services} store={store} persistor={persistor} />,
 );

@@ -10,7 +10,7 @@ import {
 import { getButton, getField, signIn } from '../support/accounts';
 import { test } from '../support/fixtures';
 import { openElectionScreen } from '../support/registration';
-import { captureScreen } from '../support/screenshot';
+import { captureScreen, getScreenshotPath } from '../support/screenshot';
 
 const TITLE = 'Annual Election 2027';
 const HOUR_MS = 3_600_000;
@@ -73,5 +73,5 @@ test('credential mail', async ({ page, stack }) => {
 	});
 	const voter = await createVoter(stack, client, electionId);
 	await page.setContent((await listMessages(stack, voter.email))[0]?.html ?? '');
-	await captureScreen(page, 'mail-credential', { fullPage: true });
+	await page.screenshot({ path: getScreenshotPath('mail-credential.png'), fullPage: true });
 });

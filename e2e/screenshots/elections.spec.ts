@@ -155,6 +155,9 @@ test('editor', async ({ page, context, stack }) => {
 	await captureScreen(page, 'editor');
 	await getButton(page, 'Delete draft').scrollIntoViewIfNeeded();
 	await captureScreen(page, 'editor-end');
+	await getButton(page, 'Preview the ballot').click();
+	await captureScreen(page, 'editor-ballot-preview');
+	await getButton(page, 'Back').click();
 	await captureRow(page, 'Time zone', 'editor-time-zone');
 	await page.getByRole('radio', { name: /^London/ }).click();
 	await captureRow(page, 'Convenor', 'editor-office');

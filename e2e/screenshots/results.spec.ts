@@ -60,6 +60,10 @@ test('results, certificates and verification', async ({ page, stack }) => {
 	await getRow(page, 'Certificates of Election').click();
 	await getRow(page, 'View the certificate of Noor Haddad').waitFor();
 	await captureScreen(page, 'certificates');
+	await getRow(page, 'View the certificate of Noor Haddad').click();
+	await page.locator('.pdf-view').waitFor();
+	await captureScreen(page, 'certificate-pdf');
+	await page.getByRole('button', { name: /^(Back|Close)$/ }).click();
 	await getButton(page, 'Settle the tie').click();
 	await page.getByRole('radio', { name: /Tom Halloran/ }).click();
 	await getButton(page, 'Record the outcome').click();

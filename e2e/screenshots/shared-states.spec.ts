@@ -1,0 +1,70 @@
+import { createOrganiser } from '@tallyseal/dev/scenarios/accounts';
+import { buildMotion, buildOffice } from '@tallyseal/dev/scenarios/elections';
+import { createElectionWithVoters } from '@tallyseal/dev/scenarios/voter-election';
+import type { Page } from '@playwright/test';
+import { getButton, signIn } from '../support/accounts';
+import { getText } from '../support/elections';
+import { openInApp, test } from '../support/fixtures';
+import { captureScreen } from '../support/screenshot';
+import { castReviewedBallot, getBallotOption, goToNextPage } from '../support/voting';
+
+/** Doubles every text, also those that `maxFontSizeMultiplier` limits further on a phone. */
+async function doubleTextSize(page: Page): Promise<void> {
+	await page.addStyleTag({ content: `[dir='auto']:not(input) { zoom: 2 }` });
+}
+
+test('a list while loading, after a server error and offline', async ({ page, context, stack }) => {
+	await signIn(page, stack, await createOrganiser(stack));
+	await getText(page, 'Create your first election').waitFor();
+	const isPollsRequest = (url: URL) =>
+		url.origin === stack.serverUrl && /polls$/.test(url.pathname);
+	let releaseRequest = (): void => undefined;
+	const released = new Promise<void>((resolve) => (releaseRequest = resolve));
+	await page.route(isPollsRequest, async (route) => {
+		await released;
+		await route.fulfill({ status: 500, headers: { 'access-control-allow-origin': '*' } });
+	});
+
+	await page.getByRole('tab', { name: 'Polls' }).click();
+	await captureScreen(page, 'state-loading');
+	releaseRequest();
+	await getButton(page, 'Retry').waitFor();
+	await captureScreen(page, 'state-error');
+	await context.setOffline(true);
+	await captureScreen(page, 'state-offline');
+});
+
+test('the voter’s path with 200% text', async ({ page, stack }) => {
+	const { voter } = await createElectionWithVoters(stack, {
+		title: 'Annual Election 2027',
+		allowWriteIns: true,
+		offices: [
+			buildOffice('Repairs Committee', 2, [
+				{ name: 'Miriam Adeyemi', statement: 'I will listen.' },
+				'Callum Reid',
+				'Ewa Sobczak',
+			]),
+			buildMotion('Allow pets', 'A member may keep one cat or one dog.'),
+		],
+	});
+	// The browser's font scale stays 1. A short viewport makes the header scroll, as large text does.
+	await page.setViewportSize({ width: 390, height: 690 });
+	await page.goto('/');
+	await doubleTextSize(page);
+	await getButton(page, 'I have voting credentials').waitFor();
+	await captureScreen(page, 'large-text-welcome');
+	await openInApp(page, `/c#${voter.code}`);
+	await doubleTextSize(page);
+	await getText(page, 'We found your election').waitFor();
+	await captureScreen(page, 'large-text-code');
+	await getButton(page, 'Start voting').click();
+	await getBallotOption(page, 'Miriam Adeyemi').click();
+	await captureScreen(page, 'large-text-office');
+	await goToNextPage(page);
+	await getBallotOption(page, 'Yes').click();
+	await captureScreen(page, 'large-text-motion');
+	await goToNextPage(page);
+	await captureScreen(page, 'large-text-review');
+	await castReviewedBallot(page);
+	await captureScreen(page, 'large-text-receipt');
+});
