@@ -1,4 +1,4 @@
-export { useAnnouncement, useReducedMotion } from './basics/accessibility';
+export { useAnnouncement } from './basics/accessibility';
 export { Avatar } from './basics/Avatar';
 export { Badge, CountBadge } from './basics/Badge';
 export { Icon } from './basics/Icon';
@@ -17,26 +17,20 @@ export { SwitchRow } from './controls/SwitchRow';
 export { Touchable } from './controls/Touchable';
 
 export { Countdown } from './data/Countdown';
-export { CodeTiles, HashBlock, HashRow, HashText } from './data/HashText';
+export { CodeTiles, HashBlock, HashRow } from './data/HashText';
 export { ProgressBar, StepBar } from './data/ProgressBar';
 export { QrCode } from './data/QrCode';
 export { StatTiles } from './data/StatTiles';
-export { Timeline, TimelineItem, type TimelineStatus, type TimelineStep } from './data/Timeline';
+export { Timeline, TimelineItem, type TimelineStep } from './data/Timeline';
 export { useNow } from './data/use-now';
 export { VerdictCard } from './data/VerdictCard';
 
 export { BallotBoxIllustration } from './feedback/BallotBoxIllustration';
 export { Banner } from './feedback/Banner';
-export { Dialog } from './feedback/Dialog';
 export { EmptyState } from './feedback/EmptyState';
 export { ErrorBoundary } from './feedback/ErrorBoundary';
 export { ErrorBanner, ErrorState } from './feedback/ErrorState';
-export {
-	type Confirmation,
-	OverlayProvider,
-	useConfirm,
-	useToast,
-} from './feedback/OverlayProvider';
+export { OverlayProvider, useConfirm, useToast } from './feedback/OverlayProvider';
 export { QueryState } from './feedback/QueryState';
 export { Sheet } from './feedback/Sheet';
 export { useOutcomeToast } from './feedback/use-outcome-toast';
@@ -44,7 +38,6 @@ export { Skeleton, Spinner } from './feedback/Skeleton';
 
 export { sanitiseCodeInput } from './forms/code-input';
 export { CodeField } from './forms/CodeField';
-export { Field } from './forms/Field';
 export { FormTextField } from './forms/FormTextField';
 export { PickerField } from './forms/PickerField';
 export { SelectField, type SelectOption, SelectSheet } from './forms/SelectSheet';

@@ -16,7 +16,7 @@ interface HashTextProps {
 	color?: ColorName;
 }
 
-export function HashText({ value, groupCount, color }: HashTextProps): ReactElement {
+function HashText({ value, groupCount, color }: HashTextProps): ReactElement {
 	const groups = splitIntoGroups(value);
 	const isTruncated = groupCount !== undefined && groups.length > groupCount;
 	return (

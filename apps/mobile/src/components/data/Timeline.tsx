@@ -9,7 +9,7 @@ import { Row } from '../layout/Stack';
 
 const MARKER_SIZE = 20;
 
-export type TimelineStatus = 'done' | 'current' | 'upcoming' | 'failed';
+type TimelineStatus = 'done' | 'current' | 'upcoming' | 'failed';
 
 export interface TimelineStep {
 	title: string;
