@@ -163,6 +163,8 @@ test('the ceremony of a large election', async ({ page, stack }) => {
 	const election = await createBoardElection(stack, { title: TITLE });
 	await insertBallots(stack, election, TOTALS_SCAN_THRESHOLD + 1);
 	await closeVoting(stack, election.electionId, [page]);
+	// The request stays pending, so that the check cannot finish before it is paused.
+	await page.route(/record\/proofs/, () => undefined);
 	await signInWithShare(page, stack, election.holders[1]);
 	await getFirstText(page, 'Checking every ballot').waitFor({ timeout: 120_000 });
 	await getButton(page, 'Pause').click();

@@ -28,6 +28,9 @@ test('directory', async ({ page, stack }) => {
 	await openDirectory(page);
 	await page.getByText('Bring in your members').waitFor();
 	await captureScreen(page, 'directory-empty');
+	await getButton(page, 'Add a member').click();
+	await captureScreen(page, 'directory-new-member');
+	await page.getByRole('button', { name: /^(Back|Close)$/ }).click();
 
 	await getButton(page, 'Import members').click();
 	await chooseMemberFile(page, 'members.pdf', Buffer.from('%PDF-1.7'));

@@ -118,3 +118,13 @@ test('long names on a small phone', async ({ page, stack }) => {
 	await castReviewedBallot(page);
 	await captureScreen(page, 'voting-small-receipt');
 });
+
+test('an office with 100 candidates', async ({ page, stack }) => {
+	const names = Array.from({ length: 100 }, (_, index) => `Delegate number ${index + 1}`);
+	const { voter } = await createElectionWithVoters(stack, {
+		offices: [buildOffice('Conference delegates', 12, names)],
+	});
+	await openBallot(page, voter.code);
+	await page.getByRole('checkbox').first().click();
+	await captureScreen(page, 'voting-100-candidates');
+});
