@@ -268,4 +268,15 @@
 	.seal-card .icon-tile {
 		display: none;
 	}
+
+	/* The name takes a line of its own, because the column headings leave it no room. */
+	.differences tr {
+		display: grid;
+		grid-template-columns: 1fr 1fr;
+	}
+
+	.differences tr > :first-child {
+		grid-column: 1 / -1;
+		padding-block: var(--space-xs) 0;
+	}
 }

@@ -26,7 +26,7 @@ export function Field({
 	useAnnouncement(error);
 	return (
 		<Stack style={styles.field}>
-			<Row spread>
+			<Row spread wrap>
 				<Text variant="label" style={styles.label}>
 					{label}
 				</Text>

@@ -110,7 +110,7 @@ const styles = StyleSheet.create({
 		gap: SPACING.md,
 		paddingVertical: 10,
 	},
-	// A trailing element wraps under the texts when it would leave them less than half of the row.
+	// A trailing element wraps under the texts when it would leave them less than their minimum width.
 	content: {
 		flex: 1,
 		flexDirection: 'row',
@@ -119,7 +119,7 @@ const styles = StyleSheet.create({
 		columnGap: SPACING.sm,
 		rowGap: SPACING.xs,
 	},
-	texts: { flexGrow: 1, flexShrink: 1, flexBasis: '45%' },
+	texts: { flexGrow: 1, flexShrink: 1, flexBasis: '45%', minWidth: 120 },
 	value: { flexShrink: 1 },
 	disabled: { opacity: 0.5 },
 });

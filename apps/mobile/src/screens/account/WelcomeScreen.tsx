@@ -44,7 +44,7 @@ export function WelcomeScreen(): ReactElement {
 			hero={
 				<Stack align="center" gap="sm" style={styles.hero}>
 					<SealMark halo size={height < MIN_HEIGHT_FOR_LARGE_SEAL ? 96 : 190} />
-					<Text role="heading" variant="display" align="center">
+					<Text role="heading" variant="display" align="center" maxFontSizeMultiplier={1.5}>
 						{t('welcome.appName')}
 					</Text>
 					<Text color="textSecondary" align="center" style={styles.tagline}>

@@ -40,7 +40,7 @@ export function BulkReviewButtons({ electionId, summary }: BulkReviewButtonsProp
 	}
 
 	return (
-		<Row wrap gap="sm">
+		<Row wrap gap="sm" style={styles.row}>
 			<Button
 				variant="text"
 				label={t('review.rejectAll.button')}
@@ -59,4 +59,7 @@ export function BulkReviewButtons({ electionId, summary }: BulkReviewButtonsProp
 	);
 }
 
-const styles = StyleSheet.create({ mainButton: { flexGrow: 1 } });
+const styles = StyleSheet.create({
+	row: { justifyContent: 'center' },
+	mainButton: { flexGrow: 1 },
+});
