@@ -20,6 +20,7 @@ from tallyseal.core.migration import build_alembic_config
 from tallyseal.core.models import Base
 from tallyseal.core.redis import build_redis_key, get_redis
 from tallyseal.core.settings import get_settings
+from tests.access.factories import create_account
 
 DATABASE_NAME = f"tallyseal_test_{secrets.token_hex(4)}"
 DATABASE_SERVER_URL = make_url(os.environ.get("DATABASE_URL", "postgresql://postgres@127.0.0.1"))
@@ -89,6 +90,12 @@ def app():
 def client(app, session):
     with TestClient(app) as client:
         yield client
+
+
+@pytest.fixture
+def organiser(session):
+    """A verified organiser account in a new organisation."""
+    return create_account(session)
 
 
 @pytest.fixture

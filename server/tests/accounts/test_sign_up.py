@@ -19,7 +19,7 @@ from tests.accounts.factories import (
 )
 from tests.delivery.outbox import send_queued_mail
 
-STRANGER_PASSWORD = "a stranger's password"
+ATTACKER_PASSWORD = "an attacker's password"
 
 
 def verify_email(client, token, **proof):
@@ -81,29 +81,29 @@ def test_opening_the_mailed_link_changes_nothing(client, session):
     assert verify_email(client, token, **pending).status_code == 200
 
 
-def test_link_alone_does_not_activate_a_strangers_sign_up(client, session):
-    sign_up(client, password=STRANGER_PASSWORD)
+def test_link_alone_does_not_activate_an_attackers_sign_up(client, session):
+    sign_up(client, password=ATTACKER_PASSWORD)
 
     response = verify_email(client, read_mailed_token(session, "verify-email"))
 
     assert response.json()["code"] == "wrong_password"
-    assert sign_in(client, password=STRANGER_PASSWORD).status_code == 403
+    assert sign_in(client, password=ATTACKER_PASSWORD).status_code == 403
 
 
-def test_stranger_who_signed_up_first_gets_no_access(client, session):
-    stranger_token = sign_up(client, password=STRANGER_PASSWORD).json()["signUpToken"]
-    strangers_link_token = read_mailed_token(session, "verify-email")
+def test_attacker_who_signed_up_first_gets_no_access(client, session):
+    attacker_token = sign_up(client, password=ATTACKER_PASSWORD).json()["signUpToken"]
+    attacker_link_token = read_mailed_token(session, "verify-email")
     sign_up(client)
 
-    assert verify_email(client, strangers_link_token, password=PASSWORD).status_code == 200
+    assert verify_email(client, attacker_link_token, password=PASSWORD).status_code == 200
 
-    assert claim_session(client, stranger_token) is None
-    assert sign_in(client, password=STRANGER_PASSWORD).json()["code"] == "sign_in_failed"
+    assert claim_session(client, attacker_token) is None
+    assert sign_in(client, password=ATTACKER_PASSWORD).json()["code"] == "sign_in_failed"
 
 
-def test_stranger_who_signs_up_last_is_not_activated_by_the_owners_tap(client, session):
+def test_attacker_who_signs_up_last_is_not_activated_by_the_owners_link(client, session):
     pending = sign_up(client).json()
-    sign_up(client, password=STRANGER_PASSWORD)
+    sign_up(client, password=ATTACKER_PASSWORD)
 
     response = verify_email(client, read_mailed_token(session, "verify-email"), **pending)
 
@@ -114,12 +114,12 @@ def test_replies_are_the_same_for_a_taken_and_a_free_address(client, session):
     create_account_with_password(session, email="taken@example.org")
 
     def collect_replies(email):
-        response = sign_up(client, email=email, password=STRANGER_PASSWORD)
+        response = sign_up(client, email=email, password=ATTACKER_PASSWORD)
         sign_up_token = response.json()["signUpToken"]
         return [
             (response.status_code, len(sign_up_token)),
             claim_session(client, sign_up_token),
-            sign_in(client, email, STRANGER_PASSWORD).json(),
+            sign_in(client, email, ATTACKER_PASSWORD).json(),
             sign_in(client, email, "some other password").json(),
             client.post("/sign-ups/resend", json={"email": email}).status_code,
             client.post("/password-resets", json={"email": email}).status_code,
@@ -131,7 +131,7 @@ def test_replies_are_the_same_for_a_taken_and_a_free_address(client, session):
 def test_sign_up_with_a_taken_address_only_tells_its_owner(client, session):
     create_account_with_password(session, name="Olive Hart")
 
-    sign_up(client, name="Mallory", password=STRANGER_PASSWORD)
+    sign_up(client, name="Mallory", password=ATTACKER_PASSWORD)
 
     [mail] = send_queued_mail(session)
     assert mail.subject == "You already have a Tallyseal account"
@@ -142,9 +142,9 @@ def test_used_link_cannot_apply_a_later_sign_up(client, session):
     pending = sign_up(client).json()
     token = read_mailed_token(session, "verify-email")
     verify_email(client, token, **pending)
-    sign_up(client, password=STRANGER_PASSWORD)
+    sign_up(client, password=ATTACKER_PASSWORD)
 
-    response = verify_email(client, token, password=STRANGER_PASSWORD)
+    response = verify_email(client, token, password=ATTACKER_PASSWORD)
 
     assert response.json()["code"] == "email_already_verified"
 

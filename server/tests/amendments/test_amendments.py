@@ -9,7 +9,7 @@ from tallyseal.audit.models import AuditEntry
 from tallyseal.elections.models import ElectionState
 from tallyseal.results.decryption import submit_partial_decryption
 from tallyseal.write_ins.models import WriteIn, WriteInStatus
-from tests.access.factories import build_auth_headers, create_account
+from tests.access.factories import build_auth_headers
 from tests.delivery.outbox import send_queued_mail
 from tests.elections.factories import create_draft, get_time_from_now
 from tests.registration.factories import create_voter
@@ -24,11 +24,6 @@ from tests.results.factories import (
 from tests.voting.factories import build_cast_body, cast_votes, create_open_election, post_ballot
 
 REASON = "Resolved by the committee"
-
-
-@pytest.fixture
-def organiser(session):
-    return create_account(session)
 
 
 @pytest.fixture

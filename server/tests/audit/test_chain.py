@@ -34,7 +34,7 @@ def verify_chain(client, actor, head=None):
     return client.get("/audit/verify", params=params, headers=headers).json()
 
 
-def tamper(session, statement):
+def commit_statement(session, statement):
     session.execute(statement)
     session.commit()
 
@@ -73,14 +73,14 @@ def test_empty_chain_is_sound(client, session):
     ids=lambda change: next(iter(change)),
 )
 def test_edited_column_is_reported(client, session, actor, change):
-    tamper(session, update(AuditEntry).filter_by(seq=3).values(change))
+    commit_statement(session, update(AuditEntry).filter_by(seq=3).values(change))
 
     assert verify_chain(client, actor)["fault"] == {"seq": 3, "kind": "entry_altered"}
 
 
 @pytest.mark.parametrize("seq", [1, 3])
 def test_deleted_entry_is_reported(client, session, actor, seq):
-    tamper(session, delete(AuditEntry).filter_by(seq=seq))
+    commit_statement(session, delete(AuditEntry).filter_by(seq=seq))
 
     assert verify_chain(client, actor)["fault"] == {"seq": seq, "kind": "entry_missing"}
 
@@ -94,7 +94,7 @@ def test_rehashed_entry_breaks_the_next_link(client, session, actor):
 def test_cut_off_tail_is_reported_against_the_known_head(client, session, actor):
     head = verify_chain(client, actor)["head"]
 
-    tamper(session, delete(AuditEntry).where(AuditEntry.seq > 3))
+    commit_statement(session, delete(AuditEntry).where(AuditEntry.seq > 3))
 
     assert verify_chain(client, actor, head)["fault"] == {"seq": 4, "kind": "tail_removed"}
 
@@ -153,7 +153,7 @@ def test_only_organisers_see_the_actors_name(client, session, actor, role, expec
 
 
 def test_entry_with_a_destroyed_payload_is_still_listed(client, session, actor):
-    tamper(session, update(AuditEntry).values(payload="[1"))
+    commit_statement(session, update(AuditEntry).values(payload="[1"))
 
     assert len(client.get("/audit", headers=build_auth_headers(actor.account)).json()["items"]) == 5
 

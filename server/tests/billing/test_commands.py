@@ -2,18 +2,13 @@ import pytest
 from typer.testing import CliRunner
 
 from tallyseal.cli import cli
-from tests.access.factories import build_auth_headers, create_account
+from tests.access.factories import build_auth_headers
 from tests.billing.factories import INVOICE_PDF
 
 
-@pytest.fixture
-def account(session):
-    return create_account(session)
-
-
-def run_prepare_offer(account, **overrides):
+def run_prepare_offer(organiser, **overrides):
     options = {
-        "email": account.email,
+        "email": organiser.email,
         "plan": "Community",
         "terms": "Twelve months.",
         "amount": "240",
@@ -24,19 +19,19 @@ def run_prepare_offer(account, **overrides):
     return CliRunner(env={"COLUMNS": "200"}).invoke(cli, ["prepare-offer", *arguments])
 
 
-def test_prepared_offer_has_the_exact_amount(client, account):
-    run_prepare_offer(account, amount="1234567.1")
+def test_prepared_offer_has_the_exact_amount(client, organiser):
+    run_prepare_offer(organiser, amount="1234567.1")
 
-    [offer] = client.get("/offers", headers=build_auth_headers(account)).json()["items"]
+    [offer] = client.get("/offers", headers=build_auth_headers(organiser)).json()["items"]
     assert (offer["amount"], offer["currency"]) == ("1234567.10", "GBP")
 
 
-def test_invoice_file_is_stored(client, account, tmp_path):
+def test_invoice_file_is_stored(client, organiser, tmp_path):
     (tmp_path / "invoice.pdf").write_bytes(INVOICE_PDF)
 
-    offer_id = run_prepare_offer(account, invoice=tmp_path / "invoice.pdf").stdout.strip()
+    offer_id = run_prepare_offer(organiser, invoice=tmp_path / "invoice.pdf").stdout.strip()
 
-    response = client.get(f"/offers/{offer_id}/invoice", headers=build_auth_headers(account))
+    response = client.get(f"/offers/{offer_id}/invoice", headers=build_auth_headers(organiser))
     assert response.content == INVOICE_PDF
 
 
@@ -50,8 +45,8 @@ def test_invoice_file_is_stored(client, account, tmp_path):
         ({"invoice": __file__}, "not a PDF"),
     ],
 )
-def test_invalid_option_is_refused_with_its_cause(account, overrides, expected_message):
-    result = run_prepare_offer(account, **overrides)
+def test_invalid_option_is_refused_with_its_cause(organiser, overrides, expected_message):
+    result = run_prepare_offer(organiser, **overrides)
 
     assert result.exit_code == 2
     assert expected_message in result.output

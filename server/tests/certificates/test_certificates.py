@@ -2,18 +2,13 @@ import pytest
 from sqlalchemy import select
 
 from tallyseal.certificates.models import Certificate
-from tests.access.factories import build_auth_headers, create_account
+from tests.access.factories import build_auth_headers
 from tests.certificates.factories import settle_tie
 from tests.elections.factories import build_office
 from tests.results.factories import create_certified_election, run_scheduled_steps
 from tests.voting.factories import create_open_election
 
 TIED_VOTES = {"Eve": 3, "Cy": 5, "Ann": 10, "Dee": 5, "Bob": 8}
-
-
-@pytest.fixture
-def organiser(session):
-    return create_account(session)
 
 
 @pytest.fixture

@@ -12,11 +12,6 @@ LONG_NAME = "Grzegorz Łukasz Brzęczyszczykiewicz-Żółć z Chrząszczyżewosz
 
 
 @pytest.fixture
-def organiser(session):
-    return create_account(session)
-
-
-@pytest.fixture
 def election(session, organiser):
     """LONG_NAME is elected; Ann and Bob tie for the second seat."""
     votes = {LONG_NAME: 2, "Ann": 1, "Bob": 1}

@@ -19,11 +19,6 @@ from tests.voting.factories import cast_votes, create_open_election
 
 
 @pytest.fixture
-def organiser(session):
-    return create_account(session)
-
-
-@pytest.fixture
 def get_json(client, organiser):
     def send_request(path, account=organiser, **params):
         return client.get(path, params=params, headers=build_auth_headers(account)).json()

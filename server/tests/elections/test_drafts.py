@@ -21,11 +21,6 @@ from tests.elections.factories import TWO_THIRDS_MOTION, create_draft, create_el
 
 
 @pytest.fixture
-def organiser(session):
-    return create_account(session)
-
-
-@pytest.fixture
 def election_id():
     return uuid4()
 

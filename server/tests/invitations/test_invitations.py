@@ -19,11 +19,11 @@ def invitee_headers(session):
     return build_auth_headers(create_account(session, role=None, email=EMAIL))
 
 
-def invite(client, headers, email=EMAIL, role="board"):
+def send_invitation(client, headers, email=EMAIL, role="board"):
     return client.post("/team/invitations", json={"email": email, "role": role}, headers=headers)
 
 
-def accept(client, headers, invitation):
+def accept_invitation(client, headers, invitation):
     return client.post(f"/invitations/{invitation['id']}/accept", headers=headers)
 
 
@@ -41,14 +41,14 @@ def expire_invitations(session):
 
 
 def test_invitation_is_mailed(client, session, organiser_headers):
-    invite(client, organiser_headers)
+    send_invitation(client, organiser_headers)
 
     [mail] = send_queued_mail(session)
     assert (mail.to, mail.subject) == (EMAIL, "Invitation to join Guild on Tallyseal")
 
 
 def test_invited_address_gets_no_organisation_at_verification(client, session, organiser_headers):
-    invite(client, organiser_headers)
+    send_invitation(client, organiser_headers)
     pending = sign_up(client).json()
 
     body = {"token": read_mailed_token(session, "verify-email"), **pending}
@@ -57,7 +57,7 @@ def test_invited_address_gets_no_organisation_at_verification(client, session, o
 
 
 def test_invitee_sees_who_invited_them(client, organiser_headers, invitee_headers):
-    invite(client, organiser_headers, email=" ANN@example.org")
+    send_invitation(client, organiser_headers, email=" ANN@example.org")
 
     [invitation] = list_received(client, invitee_headers)
     assert (invitation["organisationName"], invitation["role"]) == ("Guild", "board")
@@ -71,7 +71,9 @@ def test_invitations_of_another_address_are_forbidden(client, organiser_headers)
 
 @pytest.mark.parametrize("role", ["organiser", "board", "observer"])
 def test_accepting_joins_with_the_invited_role(client, organiser_headers, invitee_headers, role):
-    accept(client, invitee_headers, invite(client, organiser_headers, role=role).json())
+    accept_invitation(
+        client, invitee_headers, send_invitation(client, organiser_headers, role=role).json()
+    )
 
     account = client.get("/account", headers=invitee_headers).json()
     assert (account["organisation"]["name"], account["role"]) == ("Guild", role)
@@ -79,9 +81,11 @@ def test_accepting_joins_with_the_invited_role(client, organiser_headers, invite
 
 
 def test_another_account_cannot_accept(client, session, organiser_headers):
-    stranger_headers = build_auth_headers(create_account(session, role=None))
+    other_account_headers = build_auth_headers(create_account(session, role=None))
 
-    response = accept(client, stranger_headers, invite(client, organiser_headers).json())
+    response = accept_invitation(
+        client, other_account_headers, send_invitation(client, organiser_headers).json()
+    )
 
     assert response.status_code == 404
 
@@ -89,7 +93,9 @@ def test_another_account_cannot_accept(client, session, organiser_headers):
 def test_member_of_another_organisation_cannot_accept(client, session, organiser_headers):
     member_headers = build_auth_headers(create_account(session, email=EMAIL))
 
-    response = accept(client, member_headers, invite(client, organiser_headers).json())
+    response = accept_invitation(
+        client, member_headers, send_invitation(client, organiser_headers).json()
+    )
 
     assert response.json()["code"] == "already_in_organisation"
 
@@ -97,46 +103,49 @@ def test_member_of_another_organisation_cannot_accept(client, session, organiser
 def test_revoked_invitation_is_neither_mailed_nor_accepted(
     client, session, organiser_headers, invitee_headers
 ):
-    invitation = invite(client, organiser_headers).json()
+    invitation = send_invitation(client, organiser_headers).json()
 
     client.delete(f"/team/invitations/{invitation['id']}", headers=organiser_headers)
 
     assert send_queued_mail(session) == []
-    assert accept(client, invitee_headers, invitation).status_code == 404
+    assert accept_invitation(client, invitee_headers, invitation).status_code == 404
 
 
 def test_expired_invitation_cannot_be_accepted(client, session, organiser_headers, invitee_headers):
-    invitation = invite(client, organiser_headers).json()
+    invitation = send_invitation(client, organiser_headers).json()
 
     expire_invitations(session)
 
     assert list_sent(client, organiser_headers)[0]["status"] == "expired"
     assert list_received(client, invitee_headers) == []
-    assert accept(client, invitee_headers, invitation).json()["code"] == "invitation_not_pending"
+    assert (
+        accept_invitation(client, invitee_headers, invitation).json()["code"]
+        == "invitation_not_pending"
+    )
 
 
 def test_inviting_again_renews_the_invitation(client, session, organiser_headers):
-    invite(client, organiser_headers)
+    send_invitation(client, organiser_headers)
     expire_invitations(session)
 
-    invite(client, organiser_headers, role="observer")
+    send_invitation(client, organiser_headers, role="observer")
 
     [invitation] = list_sent(client, organiser_headers)
     assert (invitation["status"], invitation["role"]) == ("pending", "observer")
 
 
 def test_team_member_cannot_be_invited(client, organiser_headers, invitee_headers):
-    accept(client, invitee_headers, invite(client, organiser_headers).json())
+    accept_invitation(client, invitee_headers, send_invitation(client, organiser_headers).json())
 
-    assert invite(client, organiser_headers).json()["code"] == "already_on_team"
+    assert send_invitation(client, organiser_headers).json()["code"] == "already_on_team"
 
 
 def test_bounced_invitation_is_marked_until_it_is_sent_again(client, session, organiser_headers):
-    invite(client, organiser_headers)
-    invite(client, organiser_headers, email="bo@example.org")
+    send_invitation(client, organiser_headers)
+    send_invitation(client, organiser_headers, email="bo@example.org")
 
     send_queued_mail(session, {EMAIL: "550 No such user"})
 
     assert [item["isUndelivered"] for item in list_sent(client, organiser_headers)] == [True, False]
-    invite(client, organiser_headers)
+    send_invitation(client, organiser_headers)
     assert not list_sent(client, organiser_headers)[0]["isUndelivered"]

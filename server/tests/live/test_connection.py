@@ -12,7 +12,7 @@ from tests.access.factories import create_account, create_organisation
 
 
 @contextmanager
-def subscribe(client, account):
+def open_live_socket(client, account):
     with client.websocket_connect("/live") as websocket:
         websocket.send_json({"token": create_session_token(account)})
         assert websocket.receive_json() == {"kind": "ready"}
@@ -32,7 +32,7 @@ def receive_close_code(websocket):
 
 def test_committed_event_reaches_the_socket(client, session):
     account, election_id = create_account(session), uuid4()
-    with subscribe(client, account) as websocket:
+    with open_live_socket(client, account) as websocket:
         commit_event(session, account.organisation_id, EventKind.BOARD_CHANGED, election_id)
 
         assert websocket.receive_json() == {"kind": "board_changed", "electionId": str(election_id)}
@@ -40,7 +40,7 @@ def test_committed_event_reaches_the_socket(client, session):
 
 def test_burst_of_equal_events_is_merged(client, session):
     account, event_count = create_account(session), 200
-    with subscribe(client, account) as websocket:
+    with open_live_socket(client, account) as websocket:
         for _ in range(event_count):
             publish_event(session, account.organisation_id, EventKind.NOTICES_CHANGED)
         commit_event(session, account.organisation_id, EventKind.TEAM_CHANGED)
@@ -52,7 +52,7 @@ def test_burst_of_equal_events_is_merged(client, session):
 
 def test_rolled_back_event_is_not_sent(client, session):
     account = create_account(session)
-    with subscribe(client, account) as websocket:
+    with open_live_socket(client, account) as websocket:
         publish_event(session, account.organisation_id, EventKind.POLL_CHANGED)
         session.rollback()
         commit_event(session, account.organisation_id, EventKind.TEAM_CHANGED)
@@ -62,7 +62,7 @@ def test_rolled_back_event_is_not_sent(client, session):
 
 def test_event_of_another_organisation_is_not_sent(client, session):
     account = create_account(session)
-    with subscribe(client, account) as websocket:
+    with open_live_socket(client, account) as websocket:
         commit_event(session, create_organisation(session).id, EventKind.POLL_CHANGED)
         commit_event(session, account.organisation_id, EventKind.TEAM_CHANGED)
 
@@ -72,7 +72,7 @@ def test_event_of_another_organisation_is_not_sent(client, session):
 @pytest.mark.parametrize("role", [Role.BOARD, Role.OBSERVER])
 def test_only_organisers_hear_of_offers(client, session, role):
     account = create_account(session, role=role)
-    with subscribe(client, account) as websocket:
+    with open_live_socket(client, account) as websocket:
         commit_event(session, account.organisation_id, EventKind.OFFER_PREPARED)
         commit_event(session, account.organisation_id, EventKind.BOARD_CHANGED)
 
@@ -81,13 +81,13 @@ def test_only_organisers_hear_of_offers(client, session, role):
 
 def test_idle_socket_gets_heartbeats(client, session, monkeypatch):
     monkeypatch.setattr(connection, "HEARTBEAT_INTERVAL_SECONDS", 0.01)
-    with subscribe(client, create_account(session)) as websocket:
+    with open_live_socket(client, create_account(session)) as websocket:
         assert websocket.receive_json() == {"kind": "heartbeat"}
 
 
 def test_socket_closes_when_its_session_ends(client, session):
     account = create_account(session)
-    with subscribe(client, account) as websocket:
+    with open_live_socket(client, account) as websocket:
         account.session_version += 1
         commit_event(session, account.organisation_id, EventKind.TEAM_CHANGED)
 

@@ -1,17 +1,9 @@
 """Waits for database states, so that tests of races need no sleep."""
 
-import time
-
 from sqlalchemy import text
 
 from tallyseal.core.database import open_session
-
-
-def wait_until(condition, timeout_seconds=60):
-    deadline = time.monotonic() + timeout_seconds
-    while not condition():
-        assert time.monotonic() < deadline, f"Timed out after {timeout_seconds} s"
-        time.sleep(0.01)
+from tests.polling import wait_until
 
 
 def count_blocked_sessions():

@@ -9,19 +9,14 @@ from tests.polls.factories import create_poll
 
 
 @pytest.fixture
-def account(session):
-    return create_account(session)
+def poll(session, organiser):
+    return create_poll(session, organiser.organisation)
 
 
-@pytest.fixture
-def poll(session, account):
-    return create_poll(session, account.organisation)
-
-
-def post_poll(client, account, **overrides):
+def post_poll(client, organiser, **overrides):
     closes_at = (datetime.now(UTC) + timedelta(days=1)).isoformat()
     body = {"question": "Tea?", "options": ["Yes", "No"], "closesAt": closes_at, **overrides}
-    return client.post("/polls", json=body, headers=build_auth_headers(account))
+    return client.post("/polls", json=body, headers=build_auth_headers(organiser))
 
 
 def post_vote(client, poll, option_index=0, device_token=None):
@@ -33,8 +28,8 @@ def get_vote_counts(client, poll):
     return [option["voteCount"] for option in client.get(f"/polls/{poll.slug}").json()["options"]]
 
 
-def test_created_poll_is_public_at_its_slug(client, account):
-    slug = post_poll(client, account).json()["slug"]
+def test_created_poll_is_public_at_its_slug(client, organiser):
+    slug = post_poll(client, organiser).json()["slug"]
 
     view = client.get(f"/polls/{slug}").json()
 
@@ -50,8 +45,8 @@ def test_created_poll_is_public_at_its_slug(client, account):
         ({"closesAt": "9999-12-31T23:59:59-10:00"}, "closesAt", "invalid_value"),
     ],
 )
-def test_invalid_poll_names_the_field(client, account, overrides, expected_field, expected_code):
-    fields = post_poll(client, account, **overrides).json()["params"]["fields"]
+def test_invalid_poll_names_the_field(client, organiser, overrides, expected_field, expected_code):
+    fields = post_poll(client, organiser, **overrides).json()["params"]["fields"]
 
     assert fields[expected_field]["code"] == expected_code
 
@@ -77,30 +72,30 @@ def test_option_index_past_the_last_option_is_refused(client, poll):
     )
 
 
-def test_vote_after_the_close_time_is_refused(client, session, account):
-    poll = create_poll(session, account.organisation, closes_at=datetime.now(UTC))
+def test_vote_after_the_close_time_is_refused(client, session, organiser):
+    poll = create_poll(session, organiser.organisation, closes_at=datetime.now(UTC))
 
     assert post_vote(client, poll).json()["code"] == "poll_closed"
 
 
-def test_closing_early_stops_voting(client, account, poll):
-    client.post(f"/polls/{poll.slug}/close", headers=build_auth_headers(account))
+def test_closing_early_stops_voting(client, organiser, poll):
+    client.post(f"/polls/{poll.slug}/close", headers=build_auth_headers(organiser))
 
     assert post_vote(client, poll).json()["code"] == "poll_closed"
 
 
-def test_deleted_poll_is_not_found(client, account, poll):
+def test_deleted_poll_is_not_found(client, organiser, poll):
     post_vote(client, poll)
 
-    client.delete(f"/polls/{poll.slug}", headers=build_auth_headers(account))
+    client.delete(f"/polls/{poll.slug}", headers=build_auth_headers(organiser))
 
     assert client.get(f"/polls/{poll.slug}").status_code == 404
 
 
-def test_list_holds_the_own_polls_newest_first(client, session, account, poll):
-    newer_poll = create_poll(session, account.organisation)
+def test_list_holds_the_own_polls_newest_first(client, session, organiser, poll):
+    newer_poll = create_poll(session, organiser.organisation)
     create_poll(session, create_account(session).organisation)
 
-    items = client.get("/polls", headers=build_auth_headers(account)).json()["items"]
+    items = client.get("/polls", headers=build_auth_headers(organiser)).json()["items"]
 
     assert [item["slug"] for item in items] == [newer_poll.slug, poll.slug]

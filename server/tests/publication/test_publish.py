@@ -3,12 +3,11 @@ from concurrent.futures import ThreadPoolExecutor
 from hashlib import sha256
 from uuid import uuid4
 
-import pytest
 from sqlalchemy import select
 
 from tallyseal.audit.models import AuditEntry
 from tallyseal.elections.models import Election, ElectionState
-from tests.access.factories import build_auth_headers, create_account
+from tests.access.factories import build_auth_headers
 from tests.delivery.outbox import send_queued_mail
 from tests.elections.documents import (
     build_draft_document,
@@ -18,11 +17,6 @@ from tests.elections.documents import (
 )
 from tests.elections.factories import TWO_THIRDS_MOTION, build_office, create_draft
 from tests.registration.factories import create_voter
-
-
-@pytest.fixture
-def organiser(session):
-    return create_account(session)
 
 
 def test_publish_seals_what_the_draft_says(client, session, organiser):

@@ -5,7 +5,7 @@ from uuid import uuid4
 import pytest
 
 from tallyseal.results.decryption import submit_partial_decryption
-from tests.access.factories import build_auth_headers, create_account
+from tests.access.factories import build_auth_headers
 from tests.certificates.factories import settle_tie
 from tests.elections.factories import build_motion, build_office, get_time_from_now
 from tests.protocol.encryption import OfficeChoice, select_candidates
@@ -20,11 +20,6 @@ from tests.results.factories import (
 )
 from tests.voting.factories import cast_choices
 from tests.write_ins.factories import moderate, propose_name
-
-
-@pytest.fixture
-def organiser(session):
-    return create_account(session)
 
 
 @pytest.fixture

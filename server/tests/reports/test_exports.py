@@ -13,11 +13,6 @@ from tests.voting.factories import cast_choices, create_open_election
 
 
 @pytest.fixture
-def organiser(session):
-    return create_account(session)
-
-
-@pytest.fixture
 def election(session, organiser):
     election = create_open_election(session, organiser.organisation)
     cast_choices(session, election, name="Zoë", email="zoe@example.org")

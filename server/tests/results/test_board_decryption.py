@@ -32,7 +32,7 @@ def ceremony(session):
     return election, [build_partial_decryption(session, election, *item) for item in shares.items()]
 
 
-def submit(election, partial):
+def try_submit_partial(election, partial):
     """Return the code of the refusal, if any."""
     try:
         with open_session() as session:
@@ -53,7 +53,7 @@ def test_close_notifies_each_board_member_and_no_other_account(session, ceremony
 def test_record_holds_no_result_or_factor_before_the_threshold(client, ceremony):
     election, partials = ceremony
 
-    submit(election, partials[0])
+    try_submit_partial(election, partials[0])
 
     response = client.get(f"/elections/{election.id}/record")
     assert (response.json()["state"], response.json()["result"]) == ("closed", None)
@@ -65,7 +65,7 @@ def test_any_two_of_three_members_open_the_result(session, ceremony, absent_inde
     election, partials = ceremony
     del partials[absent_index]
 
-    assert [submit(election, partial) for partial in partials] == [None, None]
+    assert [try_submit_partial(election, partial) for partial in partials] == [None, None]
 
     session.expire_all()
     assert read_votes(session, election) == VOTES
@@ -73,24 +73,24 @@ def test_any_two_of_three_members_open_the_result(session, ceremony, absent_inde
 
 def test_member_counts_once(ceremony):
     election, partials = ceremony
-    submit(election, partials[0])
+    try_submit_partial(election, partials[0])
 
-    assert submit(election, partials[0]) == "partial_decryption_repeated"
+    assert try_submit_partial(election, partials[0]) == "partial_decryption_repeated"
 
 
 def test_member_can_submit_after_a_forged_attempt(session, ceremony):
     election, partials = ceremony
     forged = build_partial_decryption(session, election, partials[0].account_id, share=7)
 
-    assert submit(election, forged) == "invalid_partial_decryption"
-    assert submit(election, partials[0]) is None
+    assert try_submit_partial(election, forged) == "invalid_partial_decryption"
+    assert try_submit_partial(election, partials[0]) is None
 
 
 def test_concurrent_submissions_store_exactly_the_threshold(session, ceremony):
     election, partials = ceremony
 
     with ThreadPoolExecutor(3) as executor:
-        codes = list(executor.map(submit, [election] * 3, partials))
+        codes = list(executor.map(try_submit_partial, [election] * 3, partials))
 
     assert list(filter(None, codes)) == ["results_already_opened"]
     assert len(list_submitted_account_ids(session, election.id)) == 2
@@ -98,8 +98,8 @@ def test_concurrent_submissions_store_exactly_the_threshold(session, ceremony):
 
 def test_election_cancelled_during_the_ceremony_is_not_decrypted(session, ceremony):
     election, partials = ceremony
-    submit(election, partials[0])
+    try_submit_partial(election, partials[0])
 
     cancel_election(session, election)
 
-    assert submit(election, partials[1]) == "record_not_published"
+    assert try_submit_partial(election, partials[1]) == "record_not_published"

@@ -17,7 +17,8 @@ from tallyseal.results.models import ElectionRecord, ServerKey
 from tallyseal.results.server_key import read_private_key
 from tallyseal.results.stored_record import SealedResult
 from tests.elections.factories import build_motion, build_office
-from tests.participation.locks import wait_until, wait_until_blocked
+from tests.participation.locks import wait_until_blocked
+from tests.polling import wait_until
 from tests.protocol.encryption import OfficeChoice, select_candidates
 from tests.registration.factories import create_registrant, create_voter
 from tests.results.factories import (

@@ -13,7 +13,7 @@ from tallyseal.protocol.ballot import compute_receipt_hash
 from tests.accounts.factories import EMAIL, PASSWORD, build_token_headers, sign_up
 from tests.elections.documents import build_draft_document
 from tests.elections.factories import get_time_from_now
-from tests.participation.locks import wait_until
+from tests.polling import wait_until
 from tests.protocol.encryption import encrypt_ballot, select_candidates
 from tests.records.verifier import assert_record_verifies
 

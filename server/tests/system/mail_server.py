@@ -6,7 +6,7 @@ import re
 from aiosmtpd.controller import Controller
 
 from tests.delivery.outbox import Outbox, find_free_port
-from tests.participation.locks import wait_until
+from tests.polling import wait_until
 
 
 class MailServer(Outbox):

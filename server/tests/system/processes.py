@@ -5,7 +5,7 @@ import signal
 import subprocess
 from contextlib import contextmanager, suppress
 
-from tests.participation.locks import wait_until
+from tests.polling import wait_until
 
 
 class Process:

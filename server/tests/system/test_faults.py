@@ -6,7 +6,7 @@ from contextlib import contextmanager, suppress
 import httpx2
 from sqlalchemy import text
 
-from tests.participation.locks import wait_until
+from tests.polling import wait_until
 from tests.system.deployment import SMTP_CONNECTION_COUNT
 from tests.system.election_driver import VOTER_COUNT, ElectionDriver
 

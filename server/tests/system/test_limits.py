@@ -12,7 +12,7 @@ from PIL import Image
 from sqlalchemy import text
 
 from tallyseal.core.body_limit import MEGABYTE
-from tests.access.factories import build_auth_headers, create_account
+from tests.access.factories import build_auth_headers
 from tests.elections.documents import (
     build_draft_document,
     build_field_document,
@@ -44,16 +44,11 @@ def capped_client(engine, tmp_path_factory):
         yield client
 
 
-@pytest.fixture
-def organiser(session):
-    return create_account(session)
-
-
-def build_office(candidate_count):
+def build_office_of_size(candidate_count):
     return build_office_document([f"Candidate {index}" for index in range(candidate_count)])
 
 
-def encode_image(image_format, mode, size):
+def encode_blank_image(image_format, mode, size):
     content = BytesIO()
     Image.new(mode, size).save(content, image_format)
     return content.getvalue()
@@ -80,8 +75,8 @@ def read_error(response):
 @pytest.mark.parametrize(
     ("limit", "build_overrides", "expected_path"),
     [
-        (50, lambda count: {"offices": [build_office(2) for _ in range(count)]}, "offices"),
-        (100, lambda count: {"offices": [build_office(count)]}, "offices.0.candidates"),
+        (50, lambda count: {"offices": [build_office_of_size(2) for _ in range(count)]}, "offices"),
+        (100, lambda count: {"offices": [build_office_of_size(count)]}, "offices.0.candidates"),
         (
             200,
             lambda length: {"registrationFields": [build_field_document(pattern="a" * length)]},
@@ -107,7 +102,7 @@ def test_draft_is_saved_at_a_limit_and_refused_past_it(
 def test_ballot_of_500_options_is_published_and_one_of_501_is_not(capped_client, organiser):
     def publish_offices(candidate_counts):
         election_id = uuid4()
-        draft = build_draft_document(offices=list(map(build_office, candidate_counts)))
+        draft = build_draft_document(offices=list(map(build_office_of_size, candidate_counts)))
         put_draft(capped_client, organiser, election_id, draft).raise_for_status()
         return post_publish(capped_client, organiser, election_id)
 
@@ -143,7 +138,9 @@ def test_photo_past_10_megabytes_is_refused(capped_client, organiser):
 
 
 def test_photo_past_50_megapixels_is_refused(capped_client, organiser):
-    response = upload_photo(capped_client, organiser, encode_image("PNG", "1", (10_000, 5_001)))
+    response = upload_photo(
+        capped_client, organiser, encode_blank_image("PNG", "1", (10_000, 5_001))
+    )
 
     assert read_error(response) == ("image_too_large", {"limit": 50})
 
@@ -159,7 +156,7 @@ def test_photo_past_50_megapixels_is_refused(capped_client, organiser):
 def test_concurrent_photos_at_the_pixel_limit_are_stored(
     tmp_path, organiser, image_format, mode, size
 ):
-    content = encode_image(image_format, mode, size)
+    content = encode_blank_image(image_format, mode, size)
 
     # A process of its own, because the cap also counts address space that malloc has freed.
     with run_capped_api(tmp_path) as client, ThreadPoolExecutor(3) as executor:

@@ -9,7 +9,7 @@ from pathlib import Path
 from poetry.core.masonry.api import build_wheel
 
 from tests.accounts.factories import EMAIL, PASSWORD, sign_in
-from tests.participation.locks import wait_until
+from tests.polling import wait_until
 from tests.system.deployment import create_deployment
 from tests.system.election_driver import CODE_PATTERN, ElectionDriver
 from tests.system.engines import get_postgres_program
@@ -38,7 +38,7 @@ def test_probes_follow_the_state_of_postgres_and_redis(deployment):
     assert read_probes(deployment) == (200, 200, True)
 
 
-def provoke_log_entries(deployment, election):
+def generate_log_entries(deployment, election):
     """Request each kind of mailed link, and make Redis, PostgreSQL and one statement fail."""
     client = deployment.api.client
     voter_email = election.emails[0]
@@ -71,7 +71,7 @@ def provoke_log_entries(deployment, election):
 def test_logs_are_json_and_hold_no_secret_link_address_or_receipt(deployment):
     election = ElectionDriver(deployment, voter_count=3)
 
-    provoke_log_entries(deployment, election)
+    generate_log_entries(deployment, election)
 
     processes = (deployment.api, deployment.worker, deployment.beat)
     log = "".join(process.read_log() for process in processes)

@@ -1,4 +1,4 @@
-"""Rate limits with their default values, in real API processes. The test plays the proxy."""
+"""Default rate limits in real API processes. The test sends a proxy's headers."""
 
 from itertools import cycle, islice
 

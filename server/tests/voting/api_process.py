@@ -1,3 +1,5 @@
+"""An API process with a keep-alive client and no readiness polling, which the benchmarks need."""
+
 import socket
 import subprocess
 import sys

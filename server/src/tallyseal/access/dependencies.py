@@ -90,7 +90,6 @@ def _require_role(*roles: Role) -> Callable[[Account], Awaitable[Actor]]:
 Organiser = Annotated[Actor, Depends(_require_role(Role.ORGANISER))]
 OrganiserOrBoard = Annotated[Actor, Depends(_require_role(Role.ORGANISER, Role.BOARD))]
 OrganiserOrObserver = Annotated[Actor, Depends(_require_role(Role.ORGANISER, Role.OBSERVER))]
-AnyTeamMember = Annotated[Actor, Depends(_require_role(*Role))]
 
 
 def get_scoped(

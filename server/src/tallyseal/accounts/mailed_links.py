@@ -63,7 +63,7 @@ def queue_account_notice(
         kind,
         recipient=account.email,
         locale=locale or account.locale,
-        # Until verification, the name may be a stranger's text.
+        # Until verification, the name may be an attacker's text.
         name=account.name if account.email_verified else "",
         account_id=account.id,
     )

@@ -11,7 +11,7 @@ from tallyseal.accounts.passwords import is_password_correct
 from tallyseal.core.errors import ApiError
 from tallyseal.core.rate_limits import RateLimit
 
-# The tightest limit is per address and IP, so that one stranger cannot lock the owner out.
+# The tightest limit is per address and IP, so that one attacker cannot lock the owner out.
 ADDRESS_AND_IP_LIMIT = RateLimit("sign_in_per_address_and_ip", "10 per 15 minutes")
 ADDRESS_LIMIT = RateLimit("sign_in_per_address", "100 per hour")
 IP_LIMIT = RateLimit("sign_in_per_ip", "100 per 15 minutes", is_per_ip=True)

@@ -1,7 +1,7 @@
 """Signing up and verifying the address.
 
 Anyone can sign up with any address, so the mailed link alone activates nothing: if it did, the
-owner of the address could activate a stranger's password by tapping it. Verification also needs
+owner of the address could activate an attacker's password by opening it. Verification also needs
 the sign-up's token, which the device that signed up holds, or its password.
 """
 

@@ -63,7 +63,9 @@ class Subscriber:
 async def serve_connection(websocket: WebSocket) -> None:
     await websocket.accept()
     try:
-        subscriber = await run_in_threadpool(_authenticate, await _receive_token(websocket))
+        subscriber = await run_in_threadpool(
+            _authenticate_subscriber, await _receive_token(websocket)
+        )
         async with anyio.create_task_group() as task_group:
             task_group.start_soon(_relay_events, websocket, subscriber)
             # The client sends nothing more, so this waits for it to disconnect.
@@ -90,7 +92,7 @@ async def _receive_token(websocket: WebSocket) -> str:
     return Greeting.model_validate_json(message.get("text") or "").token
 
 
-def _authenticate(token: str) -> Subscriber:
+def _authenticate_subscriber(token: str) -> Subscriber:
     with open_session() as session:
         account = find_session_account(session, token)
     if account is None or account.organisation_id is None or account.role is None:
@@ -121,7 +123,7 @@ async def _relay_next_batch(
     websocket: WebSocket, subscriber: Subscriber, subscription: PubSub
 ) -> None:
     events = await _receive_events(subscription, EVENT_KINDS_BY_ROLE[subscriber.role])
-    if await run_in_threadpool(_authenticate, subscriber.token) != subscriber:
+    if await run_in_threadpool(_authenticate_subscriber, subscriber.token) != subscriber:
         raise WebSocketException(status.WS_1008_POLICY_VIOLATION)
     for message in [event.model_dump(mode="json") for event in events] or [{"kind": "heartbeat"}]:
         await websocket.send_json(message)
