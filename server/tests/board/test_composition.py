@@ -5,10 +5,7 @@ from tallyseal.access.models import Role
 from tallyseal.audit.models import AuditEntry
 from tests.access.factories import build_auth_headers, create_account
 from tests.board.factories import get_error_code
-
-
-def get_field_codes(response):
-    return {path: error["code"] for path, error in response.json()["params"]["fields"].items()}
+from tests.core.replies import get_field_codes
 
 
 def test_configuring_stores_k_and_n_on_the_election(session, board):

@@ -18,14 +18,14 @@ def notice(session, api):
     return create_credential_notice(session, api.election, email="typo@example.org")
 
 
-def resend(api, notice, **body):
+def post_resend(api, notice, **body):
     return api.post(f"notices/{notice.id}/resend", **body)
 
 
 def test_resend_voids_the_old_code_and_mails_a_new_one(session, api, notice):
     old_code = extract_code(send_queued_mail(session)[0])
 
-    resend(api, notice)
+    post_resend(api, notice)
 
     assert not is_code_valid(session, old_code)
     assert is_code_valid(session, extract_code(send_queued_mail(session)[0]))
@@ -34,7 +34,7 @@ def test_resend_voids_the_old_code_and_mails_a_new_one(session, api, notice):
 def test_new_address_gets_the_code_and_the_old_one_is_told(session, api, notice):
     send_queued_mail(session)
 
-    resend(api, notice, email=" Ann@Example.org ")
+    post_resend(api, notice, email=" Ann@Example.org ")
 
     mails = {mail.to: mail for mail in send_queued_mail(session)}
     assert is_code_valid(session, extract_code(mails["ann@example.org"]))
@@ -43,7 +43,7 @@ def test_new_address_gets_the_code_and_the_old_one_is_told(session, api, notice)
 
 
 def test_address_change_is_audited_without_addresses_and_counted(session, api, notice):
-    resend(api, notice, email="ann@example.org")
+    post_resend(api, notice, email="ann@example.org")
 
     entry = session.query(AuditEntry).filter_by(action="voter.address_changed").one()
     assert "@" not in entry.payload
@@ -52,7 +52,7 @@ def test_address_change_is_audited_without_addresses_and_counted(session, api, n
 
 def test_deferred_code_never_reaches_the_old_address_after_a_change(session, api, notice):
     send_queued_mail(session, {"typo@example.org": "451 Later"})
-    resend(api, notice, email="ann@example.org")
+    post_resend(api, notice, email="ann@example.org")
     make_retries_due(session)
 
     mails = send_queued_mail(session)
@@ -65,7 +65,7 @@ def test_correcting_a_bounced_address_leaves_nothing_that_needs_attention(sessio
     send_queued_mail(session, replies)
     assert notice.needs_attention
 
-    resend(api, notice, email="ann@example.org")
+    post_resend(api, notice, email="ann@example.org")
     send_queued_mail(session, replies)
 
     assert not any(item["needsAttention"] for item in api.get("notices").json()["items"])
@@ -74,13 +74,13 @@ def test_correcting_a_bounced_address_leaves_nothing_that_needs_attention(sessio
 def test_address_of_another_registrant_is_refused(session, api, notice):
     create_voter(session, api.election, email="ann@example.org")
 
-    error = resend(api, notice, email="ann@example.org").json()
+    error = post_resend(api, notice, email="ann@example.org").json()
 
     assert error["params"]["fields"]["email"]["code"] == "address_in_use"
 
 
 def test_fourth_resend_of_a_day_is_refused_even_at_new_addresses(api, notice):
-    responses = [resend(api, notice, email=f"ann{index}@example.org") for index in range(4)]
+    responses = [post_resend(api, notice, email=f"ann{index}@example.org") for index in range(4)]
 
     assert [response.status_code for response in responses] == [204, 204, 204, 429]
     assert responses[-1].json()["code"] == "resend_limit_reached"
@@ -88,18 +88,18 @@ def test_fourth_resend_of_a_day_is_refused_even_at_new_addresses(api, notice):
 
 def test_limit_holds_under_concurrent_resends(api, notice):
     with ThreadPoolExecutor(6) as executor:
-        responses = list(executor.map(lambda _: resend(api, notice), range(6)))
+        responses = list(executor.map(lambda _: post_resend(api, notice), range(6)))
 
     assert sorted(response.status_code for response in responses) == [204] * 3 + [429] * 3
 
 
 def test_limit_starts_again_the_next_day(session, api, notice):
     for _ in range(3):
-        resend(api, notice)
+        post_resend(api, notice)
     session.execute(update(Notice).values(created_at=Notice.created_at - timedelta(hours=24)))
     session.commit()
 
-    assert resend(api, notice).status_code == 204
+    assert post_resend(api, notice).status_code == 204
 
 
 def test_resend_looks_the_same_whether_or_not_the_voter_has_voted(session, api):
@@ -109,7 +109,7 @@ def test_resend_looks_the_same_whether_or_not_the_voter_has_voted(session, api):
     session.commit()
 
     def observe_resend(notice):
-        status_code = resend(api, notice).status_code
+        status_code = post_resend(api, notice).status_code
         options = api.get(f"notices/{notice.id}/resend-options").json()
         send_queued_mail(session)
         items = api.get("notices", search=notice.recipient).json()["items"]
@@ -123,7 +123,7 @@ def test_resending_a_reminder_keeps_the_code(session, api):
     api.post("reminders", message="Last call")
     send_queued_mail(session)
 
-    resend(api, session.query(Notice).filter_by(kind=NoticeKind.REMINDER).one())
+    post_resend(api, session.query(Notice).filter_by(kind=NoticeKind.REMINDER).one())
 
     assert "Last call" in send_queued_mail(session)[0].text
     assert is_code_valid(session, code)
@@ -133,7 +133,7 @@ def test_code_cannot_be_resent_after_close(session, api, notice):
     api.election.closes_at = get_time_from_now(seconds=-1)
     session.commit()
 
-    assert resend(api, notice).json()["code"] == "notice_not_resendable"
+    assert post_resend(api, notice).json()["code"] == "notice_not_resendable"
 
 
 def test_address_cannot_change_after_close(session, api, notice):
@@ -141,10 +141,12 @@ def test_address_cannot_change_after_close(session, api, notice):
     api.election.closes_at = get_time_from_now(seconds=-1)
     session.commit()
 
-    assert resend(api, notice, email="ann@example.org").json()["code"] == "address_not_editable"
+    assert (
+        post_resend(api, notice, email="ann@example.org").json()["code"] == "address_not_editable"
+    )
 
 
 def test_notice_of_another_election_is_not_found(session, api):
     notice = create_credential_notice(session, create_election(session))
 
-    assert resend(api, notice).status_code == 404
+    assert post_resend(api, notice).status_code == 404

@@ -3,10 +3,7 @@ from concurrent.futures import ThreadPoolExecutor
 import pytest
 
 from tallyseal.directory import changes
-
-
-def get_field_codes(response):
-    return {path: error["code"] for path, error in response.json()["params"]["fields"].items()}
+from tests.core.replies import get_field_codes
 
 
 def test_created_member_is_normalised(api):

@@ -19,7 +19,7 @@ from tests.results.factories import (
     run_scheduled_steps,
 )
 from tests.voting.factories import cast_choices
-from tests.write_ins.factories import moderate, propose_name
+from tests.write_ins.factories import post_decision, propose_name
 
 
 @pytest.fixture
@@ -59,7 +59,7 @@ def test_board_record_with_write_ins_a_motion_and_amendments_verifies(
     )
     cast_choices(session, election, [select_candidates(office, "Ann Lee"), OfficeChoice(["yes"])])
     write_ins = [propose_name(session, election, name) for name in ["Dee", " DEE", "Eve"]]
-    moderate(client, build_auth_headers(organiser), write_ins[0], "approve").raise_for_status()
+    post_decision(client, build_auth_headers(organiser), write_ins[0], "approve").raise_for_status()
     for _ in range(3):
         cast_choices(session, election, [OfficeChoice(*[[write_ins[0].option_id]] * 2)])
     add_amendment(session, election, "extension", closes_at=get_time_from_now(days=2))

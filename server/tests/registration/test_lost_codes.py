@@ -18,7 +18,7 @@ def request_link(client, email):
     return client.post("/lost-code-requests", json={"email": email})
 
 
-def confirm(client, token):
+def post_confirmation(client, token):
     return client.post("/lost-code-confirmations", json={"token": token})
 
 
@@ -34,7 +34,7 @@ def test_old_code_works_until_the_voter_confirms_and_then_only_the_new_one(clien
     token = read_link(session).partition("#")[2]
     assert is_code_valid(session, old_code)
 
-    confirm(client, token)
+    post_confirmation(client, token)
 
     assert not is_code_valid(session, old_code)
     assert is_code_valid(session, extract_code(send_queued_mail(session)[0]))
@@ -83,27 +83,29 @@ def test_fourth_request_in_an_hour_is_refused_for_any_address(client, session, e
 def test_link_works_once(client, session):
     voter, _ = create_voter(session, create_election(session))
     token = create_new_code_token(voter)
-    confirm(client, token)
+    post_confirmation(client, token)
 
-    assert confirm(client, token).json()["code"] == "new_code_link_invalid"
+    assert post_confirmation(client, token).json()["code"] == "new_code_link_invalid"
 
 
 def test_malformed_token_is_refused(client):
-    assert confirm(client, "not-a-token").json()["code"] == "new_code_link_invalid"
+    assert post_confirmation(client, "not-a-token").json()["code"] == "new_code_link_invalid"
 
 
 def test_confirmation_fails_after_close(client, session):
     election = create_election(session, closes_at=get_time_from_now(minutes=-1))
     voter, code = create_voter(session, election)
 
-    assert confirm(client, create_new_code_token(voter)).json()["code"] == "election_closed"
+    assert (
+        post_confirmation(client, create_new_code_token(voter)).json()["code"] == "election_closed"
+    )
     assert is_code_valid(session, code)
 
 
 def test_confirmation_leaves_the_organisers_resends_untouched(client, session, api):
     voter, _ = create_voter(session, api.election)
 
-    confirm(client, create_new_code_token(voter))
+    post_confirmation(client, create_new_code_token(voter))
 
     options = api.get(f"notices/{session.query(Notice).one().id}/resend-options").json()
     assert options["remainingResendCount"] == 3
@@ -119,4 +121,4 @@ def test_mail_scanner_that_opens_the_links_changes_nothing(client, session):
         client.get(url)
 
     assert is_code_valid(session, code)
-    assert confirm(client, link.partition("#")[2]).status_code == 200
+    assert post_confirmation(client, link.partition("#")[2]).status_code == 200

@@ -1,13 +1,8 @@
 import pytest
 
-from tests.access.factories import build_auth_headers, create_account
+from tests.access.factories import build_auth_headers
 from tests.elections.factories import build_office
 from tests.voting.factories import create_open_election
-
-
-@pytest.fixture
-def organiser(session):
-    return create_account(session)
 
 
 @pytest.fixture

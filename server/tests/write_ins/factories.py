@@ -21,6 +21,6 @@ def propose_name(session, election, name):
     return session.scalar(select(WriteIn).filter_by(option_id=get_option_id(election, name)))
 
 
-def moderate(client, headers, write_in, decision, reason="Not a member"):
+def post_decision(client, headers, write_in, decision, reason="Not a member"):
     url = f"/elections/{write_in.election_id}/write-ins/{write_in.id}/{decision}"
     return client.post(url, headers=headers, json={"reason": reason})

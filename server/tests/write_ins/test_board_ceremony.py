@@ -1,7 +1,7 @@
 from tests.access.factories import build_auth_headers
 from tests.board.factories import BoardDriver
 from tests.results.factories import build_partial_decryption, end_voting, read_votes
-from tests.write_ins.factories import moderate, propose_name
+from tests.write_ins.factories import post_decision, propose_name
 
 
 def test_board_opens_the_totals_of_approved_and_other_write_ins(session, client):
@@ -15,7 +15,9 @@ def test_board_opens_the_totals_of_approved_and_other_write_ins(session, client)
     write_in = propose_name(session, election, "Dee Fox")
     propose_name(session, election, "dee fox")
     propose_name(session, election, "Mickey Mouse")
-    moderate(client, build_auth_headers(board.organiser), write_in, "approve").raise_for_status()
+    post_decision(
+        client, build_auth_headers(board.organiser), write_in, "approve"
+    ).raise_for_status()
     end_voting(session, election)
 
     for member in board.members[: board.threshold]:

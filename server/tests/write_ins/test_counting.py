@@ -10,7 +10,7 @@ from tests.protocol.encryption import OfficeChoice, select_candidates
 from tests.registration.factories import create_voter
 from tests.results.factories import end_voting, read_votes
 from tests.voting.factories import build_cast_body, cast_choices, post_ballot
-from tests.write_ins.factories import build_proposal, get_option_id, moderate, propose_name
+from tests.write_ins.factories import build_proposal, get_option_id, post_decision, propose_name
 
 
 def look_up_write_ins(client, session, election):
@@ -25,7 +25,7 @@ def test_votes_from_before_and_after_an_approval_all_count(client, session, elec
     write_in = propose_name(session, election, "Dee Fox")
     propose_name(session, election, " DEE  FOX")
     cast_choices(session, election, [OfficeChoice([option_id], [], [option_id])])
-    moderate(client, headers, write_in, "approve")
+    post_decision(client, headers, write_in, "approve")
     for _ in range(3):
         cast_choices(session, election, [OfficeChoice([option_id], [option_id])])
 
@@ -37,7 +37,7 @@ def test_votes_from_before_and_after_an_approval_all_count(client, session, elec
 def test_ballot_made_before_an_approval_counts_when_cast_after_it(
     client, session, election, headers
 ):
-    moderate(client, headers, propose_name(session, election, "Dee Fox"), "approve")
+    post_decision(client, headers, propose_name(session, election, "Dee Fox"), "approve")
 
     propose_name(session, election, "Dee Fox")
     end_voting(session, election)
@@ -49,7 +49,7 @@ def test_pending_and_rejected_names_count_as_other_and_stay_out_of_the_record(
     client, session, election, headers
 ):
     propose_name(session, election, "Dee Fox")
-    moderate(client, headers, propose_name(session, election, "Mickey Mouse"), "reject")
+    post_decision(client, headers, propose_name(session, election, "Mickey Mouse"), "reject")
     cast_choices(session, election, [OfficeChoice(["other"])])
 
     end_voting(session, election)
@@ -77,8 +77,8 @@ def test_pending_name_cannot_be_listed_as_approved(session, election):
 
 def test_voters_see_only_approved_names(client, session, election, headers):
     approved, rejected, pending = (propose_name(session, election, name) for name in "ABC")
-    moderate(client, headers, approved, "approve")
-    moderate(client, headers, rejected, "reject")
+    post_decision(client, headers, approved, "approve")
+    post_decision(client, headers, rejected, "reject")
 
     assert look_up_write_ins(client, session, election) == {
         "officeId": str(election.offices[0].id),

@@ -8,7 +8,7 @@ from tests.delivery.outbox import send_queued_mail
 from tests.elections.factories import build_office, get_time_from_now
 from tests.results.factories import reach_close_time
 from tests.voting.factories import create_open_election
-from tests.write_ins.factories import moderate, propose_name
+from tests.write_ins.factories import post_decision, propose_name
 
 
 def list_write_ins(client, headers, election, **params):
@@ -35,7 +35,9 @@ def test_queue_is_alphabetical_and_holds_each_name_once(client, session, electio
 
 def test_rejection_keeps_its_reason(client, session, election, headers):
     propose_name(session, election, "Abe Hill")
-    moderate(client, headers, propose_name(session, election, "Dee Fox"), "reject", "Not eligible")
+    post_decision(
+        client, headers, propose_name(session, election, "Dee Fox"), "reject", "Not eligible"
+    )
 
     (item,) = list_write_ins(client, headers, election, status="rejected")
 
@@ -43,14 +45,16 @@ def test_rejection_keeps_its_reason(client, session, election, headers):
 
 
 def test_rejection_needs_a_reason(client, session, election, headers):
-    response = moderate(client, headers, propose_name(session, election, "Dee Fox"), "reject", " ")
+    response = post_decision(
+        client, headers, propose_name(session, election, "Dee Fox"), "reject", " "
+    )
 
     assert response.json()["params"]["fields"]["reason"]["code"] == "required"
 
 
 def test_summary_counts_each_status(client, session, election, headers):
     write_ins = [propose_name(session, election, name) for name in "ABC"]
-    moderate(client, headers, write_ins[0], "approve")
+    post_decision(client, headers, write_ins[0], "approve")
 
     summary = client.get(f"/elections/{election.id}/write-ins/summary", headers=headers).json()
 
@@ -59,7 +63,7 @@ def test_summary_counts_each_status(client, session, election, headers):
 
 
 def test_decision_is_audited_without_the_name(client, session, election, headers):
-    moderate(client, headers, propose_name(session, election, "Dee Fox"), "approve")
+    post_decision(client, headers, propose_name(session, election, "Dee Fox"), "approve")
 
     entry = session.scalars(select(AuditEntry)).one()
 
@@ -70,9 +74,9 @@ def test_decision_is_audited_without_the_name(client, session, election, headers
 @pytest.mark.parametrize(("first", "second"), [("approve", "reject"), ("reject", "approve")])
 def test_decision_is_final(client, session, election, headers, first, second):
     write_in = propose_name(session, election, "Dee Fox")
-    moderate(client, headers, write_in, first)
+    post_decision(client, headers, write_in, first)
 
-    response = moderate(client, headers, write_in, second)
+    response = post_decision(client, headers, write_in, second)
 
     assert response.json()["code"] == "write_in_already_moderated"
 
@@ -81,13 +85,15 @@ def test_moderation_ends_at_close(client, session, election, headers):
     write_in = propose_name(session, election, "Dee Fox")
     reach_close_time(session, election)
 
-    assert moderate(client, headers, write_in, "approve").json()["code"] == "election_closed"
+    assert post_decision(client, headers, write_in, "approve").json()["code"] == "election_closed"
 
 
 def test_another_organisation_cannot_moderate(client, session, election):
     write_in = propose_name(session, election, "Dee Fox")
 
-    response = moderate(client, build_auth_headers(create_account(session)), write_in, "approve")
+    response = post_decision(
+        client, build_auth_headers(create_account(session)), write_in, "approve"
+    )
 
     assert response.status_code == 404
 
@@ -99,7 +105,7 @@ def test_approval_cannot_take_an_office_past_100_candidates(client, session, org
     )
     write_ins = [propose_name(session, election, name) for name in "AB"]
 
-    replies = [moderate(client, headers, write_in, "approve").json() for write_in in write_ins]
+    replies = [post_decision(client, headers, write_in, "approve").json() for write_in in write_ins]
 
     assert [reply.get("code") for reply in replies] == [None, "write_in_limit_reached"]
 
@@ -120,6 +126,6 @@ def test_no_alert_while_close_is_days_away(session, election):
 
 
 def test_no_alert_without_a_pending_name(client, session, election, headers):
-    moderate(client, headers, propose_name(session, election, "Dee Fox"), "approve")
+    post_decision(client, headers, propose_name(session, election, "Dee Fox"), "approve")
 
     assert send_alerts(session, election, minutes=30) == []

@@ -8,12 +8,12 @@ from uuid import UUID
 
 import rfc8785
 from pydantic_core import to_jsonable_python
-from sqlalchemy import func, select
+from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from tallyseal.access.dependencies import Actor
 from tallyseal.audit.models import AuditEntry
-from tallyseal.core.database import get_database_time
+from tallyseal.core.database import acquire_advisory_lock, get_database_time
 
 GENESIS_HASH = "0" * 64
 
@@ -64,8 +64,7 @@ def _append_entry(
     action: AuditAction,
     details: Mapping[str, object],
 ) -> None:
-    lock_key = func.hashtextextended(f"audit:{organisation_id}", 0)
-    session.execute(select(func.pg_advisory_xact_lock(lock_key)))
+    acquire_advisory_lock(session, f"audit:{organisation_id}")
     head = session.execute(
         select(AuditEntry.seq, AuditEntry.hash)
         .where(AuditEntry.organisation_id == organisation_id)

@@ -72,6 +72,11 @@ def get_database_time(session: Session) -> datetime:
     return now
 
 
+def acquire_advisory_lock(session: Session, lock_name: str) -> None:
+    """Wait for the advisory lock `lock_name`, and hold it until the transaction ends."""
+    session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(lock_name, 0))))
+
+
 def discard_cached_plans(session: Session) -> None:
     """Call this before a bulk write whose foreign keys refer to a table that may have just grown.
 

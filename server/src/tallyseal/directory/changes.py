@@ -4,11 +4,11 @@ from collections.abc import Iterable, Mapping
 from http import HTTPStatus
 from uuid import UUID
 
-from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
 from tallyseal.access.dependencies import Actor
 from tallyseal.audit.chain import append_audit_entry
+from tallyseal.core.database import acquire_advisory_lock
 from tallyseal.core.errors import ApiError
 from tallyseal.directory.audit_actions import DirectoryAction
 from tallyseal.directory.errors import DirectoryError
@@ -19,8 +19,7 @@ from tallyseal.live.events import EventKind, publish_event
 
 def lock_directory(session: Session, organisation_id: UUID) -> None:
     """Exclude other changes of this directory until commit. Reads are not delayed."""
-    lock_key = func.hashtextextended(f"directory:{organisation_id}", 0)
-    session.execute(select(func.pg_advisory_xact_lock(lock_key)))
+    acquire_advisory_lock(session, f"directory:{organisation_id}")
 
 
 def require_capacity(member_count: int) -> None:

@@ -1,0 +1,2 @@
+def get_field_codes(response):
+    return {path: error["code"] for path, error in response.json()["params"]["fields"].items()}
