@@ -33,7 +33,7 @@ export type ShareHolder<Account extends BoardAccount = BoardAccount> = Account &
 
 export type ThreeTuple<Member> = [Member, Member, Member];
 
-export function createBoardAccounts(
+function createBoardAccounts(
 	backend: Backend,
 	organiser: TestTeamMember,
 ): Promise<ThreeTuple<TestTeamMember>> {

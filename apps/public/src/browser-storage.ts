@@ -1,5 +1,5 @@
 // A browser that blocks site data throws on any access to localStorage. The pages still work there;
-// they only forget the value.
+// only the value is not persisted.
 
 export function readStoredValue(key: string): string | null {
 	try {

@@ -10,7 +10,7 @@ const DAILY_RESEND_LIMIT = 3;
 type StoredNotice = NoticeItem & { electionId: string; resendCount: number };
 type NewNotice = Pick<StoredNotice, 'electionId' | 'kind' | 'recipient' | 'recipientName'>;
 
-export const getDeliveriesState = defineState(() => ({
+const getDeliveriesState = defineState(() => ({
 	/** Newest first. */
 	notices: [] as StoredNotice[],
 	reminders: [] as (ReminderItem & { electionId: string })[],

@@ -105,7 +105,7 @@ function requireDraft(
 }
 
 /** Applies one of the server's rules: an office needs as many candidates as seats. */
-function summarise(election: StoredElection): PublicationSummary {
+function buildPublicationSummary(election: StoredElection): PublicationSummary {
 	const overview = buildOverview(election);
 	const problems = election.draft.offices
 		.filter(({ motion, seats, candidates }) => !motion && candidates.length < seats)
@@ -158,10 +158,10 @@ export const electionsRoutes: StandInRoutes = {
 	},
 	uploadPhoto: () => ({ photoHash: randomBytes(32).toString('hex') }),
 	getPublicationSummary: ({ electionId }, context, token) =>
-		summarise(requireDraft(context, token, electionId)),
+		buildPublicationSummary(requireDraft(context, token, electionId)),
 	publishElection({ electionId, publicationRequest }, context, token) {
 		const election = requireDraft(context, token, electionId, publicationRequest.revision);
-		const [problem] = summarise(election).problems;
+		const [problem] = buildPublicationSummary(election).problems;
 		if (problem) {
 			throw new StandInError(422, problem.code, problem.params);
 		}

@@ -59,7 +59,7 @@ function checkAnswers(fields: DraftField[], answers: Record<string, string>): vo
 	}
 }
 
-function decide(
+function reviewRegistrant(
 	context: StandInContext,
 	electionId: string,
 	registrant: RegistrantItem,
@@ -78,12 +78,14 @@ function decide(
 	});
 }
 
-function decideAll(status: 'approved' | 'rejected'): StandInRoutes['approveAllRegistrants'] {
+function createBulkReviewHandler(
+	status: 'approved' | 'rejected',
+): StandInRoutes['approveAllRegistrants'] {
 	return ({ electionId, bulkReviewRequest }, context, token) => {
 		requireElection(context, token, electionId);
 		const shown = listRoll(context, electionId).slice(0, bulkReviewRequest.registrantCount);
 		const pending = shown.filter((registrant) => registrant.status === 'pending');
-		pending.forEach((registrant) => decide(context, electionId, registrant, status));
+		pending.forEach((registrant) => reviewRegistrant(context, electionId, registrant, status));
 		return { count: pending.length };
 	};
 }
@@ -149,13 +151,23 @@ export const registrationRoutes: StandInRoutes = {
 		);
 		return { items, nextCursor: null };
 	},
-	approveAllRegistrants: decideAll('approved'),
-	rejectAllRegistrants: decideAll('rejected'),
+	approveAllRegistrants: createBulkReviewHandler('approved'),
+	rejectAllRegistrants: createBulkReviewHandler('rejected'),
 	approveRegistrant(ids, context, token) {
-		decide(context, ids.electionId, requireRegistrant(context, token, ids)[0], 'approved');
+		reviewRegistrant(
+			context,
+			ids.electionId,
+			requireRegistrant(context, token, ids)[0],
+			'approved',
+		);
 	},
 	rejectRegistrant(ids, context, token) {
-		decide(context, ids.electionId, requireRegistrant(context, token, ids)[0], 'rejected');
+		reviewRegistrant(
+			context,
+			ids.electionId,
+			requireRegistrant(context, token, ids)[0],
+			'rejected',
+		);
 	},
 	removeVoter(ids, context, token) {
 		const [registrant, { state }] = requireRegistrant(context, token, ids);

@@ -1,4 +1,4 @@
-/** What a record that passed step 1 says, in the reader's language. */
+/** Localised summaries of a record that passed step 1. */
 import { parseHash } from '@tallyseal/protocol';
 import { describeElectionDetails, type ElectionDetails } from './election-details';
 import type { Localizer } from './localizer';

@@ -34,7 +34,7 @@ function createFailure(reason: FailureReason): Failure {
 	return { status: 'failed', reason };
 }
 
-function explainUnreadable(reason: UnreadableReason, cause: unknown, hasHeader: boolean): Failure {
+function classifyUnreadable(reason: UnreadableReason, cause: unknown, hasHeader: boolean): Failure {
 	if (hasErrorCode(cause, 'unknown_verify_code')) {
 		return createFailure('unknown_code');
 	}
@@ -88,7 +88,7 @@ async function verifyElection(
 		case 'mismatch':
 			return verdict;
 		case 'unreadable':
-			return explainUnreadable(verdict.reason, verdict.cause, hasHeader);
+			return classifyUnreadable(verdict.reason, verdict.cause, hasHeader);
 		default:
 			return { status: 'complete', record: { ...verdict.record, receiptHashes } };
 	}
@@ -104,7 +104,7 @@ export async function runVerification(
 	signal: AbortSignal,
 	onState: (state: VerificationState) => void,
 ): Promise<VerificationState | null> {
-	// A link that a mail program cut short must not read as a different hash.
+	// A link that a mail program truncated must not be reported as a different hash.
 	const resultsHash = target.resultsHash === undefined ? undefined : parseHash(target.resultsHash);
 	if (resultsHash === null) {
 		return createFailure('incomplete_link');
@@ -126,7 +126,7 @@ export async function runVerification(
 		electionId = await fetchCertificateElectionId(environment.serverUrl, verifyCode, signal);
 	} catch (error) {
 		const reason = error instanceof UnreadableError ? error.reason : 'unavailable';
-		return signal.aborted ? null : explainUnreadable(reason, error, false);
+		return signal.aborted ? null : classifyUnreadable(reason, error, false);
 	}
 	return verifyElection({ electionId, verifyCode, resultsHash }, environment, signal, onState);
 }

@@ -3,13 +3,12 @@ import { useGetConsoleBadgesQuery, useGetPlanQuery } from '@tallyseal/api';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TabBar } from '../components';
+import { useIsOrganiser } from '../hooks';
 import { AuditScreen } from '../screens/audit/AuditScreen';
 import { BillingScreen } from '../screens/billing/BillingScreen';
 import { DirectoryScreen } from '../screens/directory/DirectoryScreen';
 import { ElectionsScreen } from '../screens/elections/ElectionsScreen';
 import { PollsScreen } from '../screens/polls/PollsScreen';
-import { useAppSelector } from '../store';
-import { selectRole } from '../store/session-slice';
 import type { ConsoleTabParamList } from './types';
 
 const Tabs = createBottomTabNavigator<ConsoleTabParamList>();
@@ -25,7 +24,7 @@ const TAB_ICONS = {
 /** An observer gets only the Elections and Audit tabs. */
 export function ConsoleTabs(): ReactElement {
 	const { t } = useTranslation('navigation');
-	const isOrganiser = useAppSelector(selectRole) === 'organiser';
+	const isOrganiser = useIsOrganiser();
 	const { data: badges } = useGetConsoleBadgesQuery(undefined, { skip: !isOrganiser });
 	const { data: plan } = useGetPlanQuery(undefined, { skip: !isOrganiser });
 	return (

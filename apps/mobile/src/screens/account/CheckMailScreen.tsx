@@ -20,7 +20,7 @@ export function CheckMailScreen({
 	const showOutcome = useOutcomeToast();
 	const [isResending, setIsResending] = useState(false);
 
-	const resend = async (): Promise<void> => {
+	const resendLink = async (): Promise<void> => {
 		setIsResending(true);
 		await showOutcome(onResend(), () => t('checkMail.resent'));
 		setIsResending(false);
@@ -35,7 +35,7 @@ export function CheckMailScreen({
 						variant="outline"
 						label={t('checkMail.resend')}
 						busy={isResending}
-						onPress={resend}
+						onPress={resendLink}
 					/>
 					{children}
 				</>

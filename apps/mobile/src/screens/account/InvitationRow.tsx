@@ -20,7 +20,7 @@ export function InvitationRow({ invitation }: { invitation: SentInvitation }): R
 	const { id, email, role, status, expiresAt } = invitation;
 	const isExpired = status === 'expired';
 
-	const resend = (): Promise<void> =>
+	const resendInvitation = (): Promise<void> =>
 		showOutcome(sendInvitation({ invitationRequest: { email, role } }).unwrap(), () =>
 			t('team.invitationSent', { email }),
 		);
@@ -64,7 +64,7 @@ export function InvitationRow({ invitation }: { invitation: SentInvitation }): R
 					label={t('team.resend')}
 					aria-label={t('team.resendLabel', { email })}
 					busy={isSending}
-					onPress={resend}
+					onPress={resendInvitation}
 				/>
 			</ButtonRow>
 		</Stack>

@@ -20,7 +20,7 @@ function useKeychainSync(): void {
 	const storedSession = useAppSelector(selectStoredSession);
 
 	useEffect(() => {
-		// An unreadable keychain must not keep a voter out of the app.
+		// An unreadable keychain must not block startup; voters need no session.
 		void readStoredSession(keychain)
 			.catch(() => null)
 			.then((session) => dispatch(sessionRestored(session)));
@@ -44,7 +44,7 @@ function AccountSync(): null {
 	return null;
 }
 
-/** Keeps the session in the keychain and in step with the server. */
+/** Keeps the session in the keychain and synchronised with the server. */
 export function SessionEffects(): ReactElement | null {
 	useKeychainSync();
 	const dispatch = useAppDispatch();

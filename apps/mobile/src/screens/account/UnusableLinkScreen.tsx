@@ -5,18 +5,22 @@ import { useRootNavigation } from '../../navigation/use-root-navigation';
 import { useAppSelector } from '../../store';
 import { selectRole } from '../../store/session-slice';
 
-const CASES = {
+const SCREENS_BY_REASON = {
 	alreadyConfirmed: { icon: 'circle-check', tone: 'success', nextRoute: 'SignIn' },
 	confirmationExpired: { icon: 'clock', tone: 'warning', nextRoute: 'SignIn' },
 	resetExpired: { icon: 'clock', tone: 'warning', nextRoute: 'ForgotPassword' },
 } as const;
 
-/** Explains why a mailed link did nothing, and leads on. */
-export function UnusableLinkScreen({ reason }: { reason: keyof typeof CASES }): ReactElement {
+/** Shows the `reason` that a mailed link was rejected, and a button to the next route. */
+export function UnusableLinkScreen({
+	reason,
+}: {
+	reason: keyof typeof SCREENS_BY_REASON;
+}): ReactElement {
 	const { t } = useTranslation(['account', 'common']);
 	const navigation = useRootNavigation();
 	const isSignedIn = useAppSelector(selectRole) !== null;
-	const { nextRoute, ...appearance } = CASES[reason];
+	const { nextRoute, ...appearance } = SCREENS_BY_REASON[reason];
 	return (
 		<Screen leading="close">
 			<EmptyState

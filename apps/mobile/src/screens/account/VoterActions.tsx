@@ -5,7 +5,7 @@ import { useRootNavigation } from '../../navigation/use-root-navigation';
 import { useAppSelector } from '../../store';
 import { selectReceipts } from '../../store/receipts-slice';
 
-/** The ways into the app that need no account. */
+/** Buttons for the routes that need no account. */
 export function VoterActions({ isPrimary = false }: { isPrimary?: boolean }): ReactElement {
 	const { t } = useTranslation('account');
 	const navigation = useRootNavigation();

@@ -41,7 +41,7 @@ export function openLiveConnection({
 
 	function reconnectLater(): void {
 		disconnect();
-		// The jitter keeps clients from returning all at once after a restart of the server.
+		// The jitter spreads out the reconnections after a server restart.
 		setTimer(connect, retryDelayMs * (0.5 + Math.random() / 2));
 		retryDelayMs = Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS);
 	}

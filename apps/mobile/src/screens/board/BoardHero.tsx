@@ -23,7 +23,7 @@ function HeroSeal({ symbol }: { symbol: SealSymbol }): ReactElement {
 	);
 }
 
-/** Where the whole board stands, for a screen's header. */
+/** The board's stage and progress, for a screen's header. */
 export function BoardHero({ board }: { board: BoardProgress }): ReactElement {
 	const { t } = useTranslation('board');
 	const { summary } = useBoardText(board);

@@ -35,19 +35,19 @@ const TASK_ICONS: Record<MemberTask, [IconName, Tone]> = {
 	cancelled: ['ban', 'neutral'],
 };
 
-interface ElectionCardProps {
+interface BoardElectionCardProps {
 	board: BoardProgress;
 	accountId: string | undefined;
 	onPress: () => void;
 }
 
-function ElectionCard({ board, accountId, onPress }: ElectionCardProps): ReactElement {
+function BoardElectionCard({ board, accountId, onPress }: BoardElectionCardProps): ReactElement {
 	const { t } = useTranslation('board');
 	const { title, summary, closeTime } = useBoardText(board);
 	const task = getMemberTask(board, accountId);
 	const [icon, iconTone] = TASK_ICONS[task];
 	const isDue = isTaskDue(board, accountId);
-	const isVotingAhead = board.state === 'published' || board.state === 'open';
+	const isBeforeClose = board.state === 'published' || board.state === 'open';
 	return (
 		<Card tone={isDue ? 'primary' : undefined} onPress={onPress}>
 			<Stack gap="xs">
@@ -56,7 +56,7 @@ function ElectionCard({ board, accountId, onPress }: ElectionCardProps): ReactEl
 					{isDue && <Badge tone="primary" dot label={t('members.status.your_turn')} />}
 				</Row>
 				<Text variant="supporting" color="textSecondary">
-					{isVotingAhead ? t('key.closesAt', { time: closeTime }) : summary}
+					{isBeforeClose ? t('key.closesAt', { time: closeTime }) : summary}
 				</Text>
 			</Stack>
 			<Divider />
@@ -87,7 +87,7 @@ export function BoardHomeScreen({ navigation }: ScreenProps<'BoardHome'>): React
 				getKey={({ electionId }) => electionId}
 				getSectionTitle={(board) => t(isTaskDue(board, accountId) ? 'home.due' : 'home.notDue')}
 				renderItem={(board) => (
-					<ElectionCard
+					<BoardElectionCard
 						board={board}
 						accountId={accountId}
 						onPress={() => navigation.navigate('BoardElection', { electionId: board.electionId })}

@@ -13,7 +13,7 @@ import { LockoutError } from './key/lockout';
 
 interface BoardText {
 	title: string;
-	/** One line on where the whole board stands. */
+	/** The board's stage and progress, in one line. */
 	summary: string;
 	/** The close time in force, in the election's time zone; empty in a draft without one. */
 	closeTime: string;

@@ -7,10 +7,11 @@ import { useAppDispatch } from '../../store';
 import type { LocalCandidate } from '../../store/drafts-slice';
 import { DRAFT_LIMITS, findById, listCandidates, removeById } from './draft-document';
 import { syncEditedDrafts } from './draft-sync';
-import { DraftScreen, RemovedItemScreen } from './DraftScreen';
+import { DraftScreen } from './DraftScreen';
 import { DraftTextField } from './DraftTextField';
 import { PhotoField } from './PhotoField';
 import { RemoveButton } from './RemoveButton';
+import { RemovedItemScreen } from './RemovedItemScreen';
 import { useDraftEditor } from './use-draft-editor';
 import { usePhotoUri } from './use-photo-uri';
 

@@ -21,7 +21,7 @@ import { type ConflictKind, type LocalDraft, selectLocalDraft } from '../../stor
 import { compareDrafts } from './compare-drafts';
 import { copyDraft, removeLocalDraft, updateDraft } from './draft-edits';
 import { syncEditedDrafts } from './draft-sync';
-import { RemovedItemScreen } from './DraftScreen';
+import { RemovedItemScreen } from './RemovedItemScreen';
 import { useCopyTitle } from './use-draft-actions';
 
 function Differences({ local, saved }: { local: LocalDraft; saved: SavedDraft }): ReactElement {

@@ -52,7 +52,7 @@ function OrganiserDraftSync(): null {
 	return null;
 }
 
-/** Keeps the signed-in organiser's drafts and the server's in step, whichever screen is open. */
+/** Synchronises the signed-in organiser's drafts with the server, whichever screen is open. */
 export function DraftSync(): ReactElement | null {
 	const account = useAppSelector(selectAccount);
 	return account?.role === 'organiser' ? <OrganiserDraftSync key={account.id} /> : null;

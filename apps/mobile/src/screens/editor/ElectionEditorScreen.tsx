@@ -21,16 +21,18 @@ import { useAppDispatch, useAppSelector } from '../../store';
 import { draftReceived } from '../../store/drafts-slice';
 import { selectAccount } from '../../store/session-slice';
 import { BoardSection } from '../board';
-import { isUntouched, removeLocalDraft } from './draft-edits';
+import { isNewAndUnedited, removeLocalDraft } from './draft-edits';
 import { deleteDraft, syncEditedDrafts } from './draft-sync';
-import { DraftScreen, RemovedItemScreen } from './DraftScreen';
+import { DraftScreen } from './DraftScreen';
 import { OfficesSection } from './OfficesSection';
-import { OptionsSection, VotersSection } from './OptionsSections';
+import { OptionsSection } from './OptionsSection';
 import { PublishFooter } from './PublishFooter';
+import { RemovedItemScreen } from './RemovedItemScreen';
 import { ScheduleCard } from './ScheduleCard';
 import { useDraftActions } from './use-draft-actions';
 import { type DraftEditor, useDraftEditor } from './use-draft-editor';
 import { useOnLeave } from './use-on-leave';
+import { VotersSection } from './VotersSection';
 
 /** Fetches a draft of which this phone holds no copy, or says why there is none. */
 function DraftLoader({ electionId }: { electionId: string }): ReactElement {
@@ -83,7 +85,9 @@ function ElectionForm({ editor }: { editor: DraftEditor }): ReactElement {
 	const { previewBallot, duplicateElection } = useDraftActions();
 	const { id, document } = editor;
 	const boardError = editor.getFieldError(id, 'board');
-	useOnLeave(() => void dispatch(isUntouched(editor) ? removeLocalDraft(id) : syncEditedDrafts()));
+	useOnLeave(
+		() => void dispatch(isNewAndUnedited(editor) ? removeLocalDraft(id) : syncEditedDrafts()),
+	);
 
 	const confirmDeletion = async (): Promise<void> => {
 		const isConfirmed = await confirm({
@@ -126,7 +130,7 @@ function ElectionForm({ editor }: { editor: DraftEditor }): ReactElement {
 					/>
 				</RowGroup>
 			)}
-			{!isUntouched(editor) && (
+			{!isNewAndUnedited(editor) && (
 				<Button
 					variant="dangerText"
 					icon="trash"

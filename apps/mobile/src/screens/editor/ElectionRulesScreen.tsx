@@ -3,9 +3,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Note, RadioRow, RowGroup, Section, SwitchRow } from '../../components';
 import type { ScreenProps } from '../../navigation/types';
+import { CountField } from './CountField';
 import { DRAFT_LIMITS } from './draft-document';
-import { DraftScreen, RemovedItemScreen } from './DraftScreen';
-import { CountField } from './DraftTextField';
+import { DraftScreen } from './DraftScreen';
+import { RemovedItemScreen } from './RemovedItemScreen';
 import { useDraftEditor } from './use-draft-editor';
 
 const MAX_QUORUM_VALUES = { percentage: 100, count: DRAFT_LIMITS.quorumCount };

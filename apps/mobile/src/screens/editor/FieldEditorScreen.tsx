@@ -4,9 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { Card, RowGroup, SelectField, Stack, SwitchRow } from '../../components';
 import type { ScreenProps } from '../../navigation/types';
 import { DRAFT_LIMITS, findById, removeById, truncateLine } from './draft-document';
-import { DraftScreen, RemovedItemScreen } from './DraftScreen';
+import { DraftScreen } from './DraftScreen';
 import { DraftTextField } from './DraftTextField';
 import { RemoveButton } from './RemoveButton';
+import { RemovedItemScreen } from './RemovedItemScreen';
 import { useDraftEditor } from './use-draft-editor';
 
 const FIELD_TYPES = ['text', 'number', 'choice'] as const;

@@ -5,10 +5,11 @@ import { Card, Stack } from '../../components';
 import type { ScreenProps } from '../../navigation/types';
 import type { LocalOffice } from '../../store/drafts-slice';
 import { DRAFT_LIMITS, findById, removeById } from './draft-document';
-import { DraftScreen, RemovedItemScreen } from './DraftScreen';
+import { DraftScreen } from './DraftScreen';
 import { DraftTextField } from './DraftTextField';
 import { MotionRuleSection } from './MotionRuleSection';
 import { RemoveButton } from './RemoveButton';
+import { RemovedItemScreen } from './RemovedItemScreen';
 import { useDraftEditor } from './use-draft-editor';
 
 export function MotionEditorScreen({ route }: ScreenProps<'MotionEditor'>): ReactElement {

@@ -1,9 +1,9 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, RadioRow, Row, RowGroup, Section, SelectField, Stack, Text } from '../../components';
+import { CountField } from './CountField';
 import { describeRule } from './describe-draft';
 import { DRAFT_LIMITS } from './draft-document';
-import { CountField } from './DraftTextField';
 import { findRulePreset, type MotionRule, RULE_PRESET_NAMES, RULE_PRESETS } from './motion-rules';
 
 const COMPARISONS = ['more_than', 'at_least'] as const;

@@ -4,10 +4,11 @@ import { Avatar, Button, Card, RowGroup, Section, Stepper, Text } from '../../co
 import type { ScreenProps } from '../../navigation/types';
 import type { LocalOffice } from '../../store/drafts-slice';
 import { createCandidate, DRAFT_LIMITS, findById, moveItem, removeById } from './draft-document';
-import { DraftScreen, RemovedItemScreen } from './DraftScreen';
+import { DraftScreen } from './DraftScreen';
 import { DraftTextField } from './DraftTextField';
 import { OrderedRows } from './OrderedRows';
 import { RemoveButton } from './RemoveButton';
+import { RemovedItemScreen } from './RemovedItemScreen';
 import { useDraftEditor } from './use-draft-editor';
 import { usePhotoUri } from './use-photo-uri';
 

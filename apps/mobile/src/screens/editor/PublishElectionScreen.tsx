@@ -61,7 +61,7 @@ export function PublishElectionScreen({
 		}
 	}, [electionId, isPublished, navigation, showToast, t]);
 
-	const publish = async (): Promise<void> => {
+	const publishRevision = async (): Promise<void> => {
 		const { error } = await publishElection({
 			electionId,
 			publicationRequest: { revision: route.params.revision },
@@ -102,7 +102,7 @@ export function PublishElectionScreen({
 						label={t('publish.confirm')}
 						disabled={!isOnline || !isCurrent}
 						busy={publication.isLoading}
-						onPress={publish}
+						onPress={publishRevision}
 					/>
 				</>
 			}

@@ -4,8 +4,9 @@ import { Button, EmptyState, Note } from '../../components';
 import type { ScreenProps } from '../../navigation/types';
 import { describeField } from './describe-draft';
 import { createField, DRAFT_LIMITS, moveItem } from './draft-document';
-import { DraftScreen, RemovedItemScreen } from './DraftScreen';
+import { DraftScreen } from './DraftScreen';
 import { OrderedRows } from './OrderedRows';
+import { RemovedItemScreen } from './RemovedItemScreen';
 import { useDraftEditor } from './use-draft-editor';
 
 export function RegistrationFieldsScreen({

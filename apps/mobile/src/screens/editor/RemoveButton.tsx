@@ -6,7 +6,7 @@ import { useOnLeave } from './use-on-leave';
 
 interface RemoveButtonProps {
 	kind: 'office' | 'motion' | 'candidate' | 'field';
-	/** An item that the user leaves blank is removed without a question. */
+	/** An item that the user leaves blank is removed without confirmation. */
 	isBlank: boolean;
 	onRemove: () => void;
 }

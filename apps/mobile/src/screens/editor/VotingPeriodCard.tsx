@@ -26,7 +26,7 @@ function getDayPeriod(
 	]!;
 }
 
-/** Spells out both times and the duration, so that a slip such as noon for midnight shows. */
+/** Shows both times in full and the duration, to expose an error such as noon for midnight. */
 export function VotingPeriodCard({
 	opensAt,
 	closesAt,
@@ -37,7 +37,7 @@ export function VotingPeriodCard({
 	const { formatDate, formatDuration } = useFormat();
 	const opensAtOnce = Date.parse(opensAt) < Date.parse(now);
 	const formatTime = (instant: string): string => formatDate(instant, 'fullDateTime', timeZone);
-	const explainTime = (instant: string): string =>
+	const describeTime = (instant: string): string =>
 		joinDetails(
 			t(`period.dayPeriods.${getDayPeriod(toLocalTime(Date.parse(instant), timeZone))}`),
 			t('period.zone', {
@@ -56,13 +56,13 @@ export function VotingPeriodCard({
 				subtitle={
 					opensAtOnce
 						? t('period.openTimePassed', { time: formatTime(opensAt) })
-						: explainTime(opensAt)
+						: describeTime(opensAt)
 				}
 			/>
 			<ListRow
 				icon="lock"
 				title={t('period.closes', { time: formatTime(closesAt) })}
-				subtitle={explainTime(closesAt)}
+				subtitle={describeTime(closesAt)}
 			/>
 			<ListRow
 				icon="hourglass-half"

@@ -36,7 +36,7 @@ export function describeField(t: Translate, { type, required }: DraftField): str
 	return joinDetails(t(`field.types.${type}`), t(required ? 'field.required' : 'field.optional'));
 }
 
-export function describeQuorum(t: Translate, quorum: Quorum | null): string {
+function describeQuorum(t: Translate, quorum: Quorum | null): string {
 	if (quorum === null) {
 		return t('quorum.none');
 	}

@@ -63,13 +63,16 @@ export function createField(): DraftField {
 
 /** Copies `document` with new ids, since an id belongs to one election. */
 export function copyDocument(document: DraftDocument): DraftDocument {
-	const renewId = <Item extends Identified>(item: Item): Item => ({ ...item, id: createUuid() });
+	const assignNewId = <Item extends Identified>(item: Item): Item => ({
+		...item,
+		id: createUuid(),
+	});
 	return {
 		...document,
 		offices: document.offices.map((office) =>
-			renewId({ ...office, candidates: office.candidates.map(renewId) }),
+			assignNewId({ ...office, candidates: office.candidates.map(assignNewId) }),
 		),
-		registrationFields: document.registrationFields.map(renewId),
+		registrationFields: document.registrationFields.map(assignNewId),
 	};
 }
 

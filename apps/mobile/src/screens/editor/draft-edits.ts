@@ -52,7 +52,7 @@ export function copyDraft(document: DraftDocument): AppThunk<string> {
 	return addDraft(copyDocument(document), 1);
 }
 
-export function isUntouched(draft: LocalDraft): boolean {
+export function isNewAndUnedited(draft: LocalDraft): boolean {
 	return draft.baseRevision === 0 && draft.unsyncedEditCount === 0;
 }
 

@@ -156,9 +156,9 @@ function refreshDraft(id: string): AppThunk {
 		const { data, error } = await dispatch(
 			api.endpoints.getDraft.initiate({ electionId: id }, { subscribe: false, forceRefetch: true }),
 		);
-		const isGone =
+		const isNoLongerDraft =
 			hasErrorCode(error, 'not_found') || (data !== undefined && data.state !== 'draft');
-		if (isGone && selectLocalDraft(getState(), id)?.unsyncedEditCount === 0) {
+		if (isNoLongerDraft && selectLocalDraft(getState(), id)?.unsyncedEditCount === 0) {
 			await dispatch(removeLocalDraft(id));
 		} else if (!error && data?.state === 'draft') {
 			dispatch(draftReceived({ accountId, saved: data }));

@@ -1,6 +1,6 @@
 import { tzOffset } from '@date-fns/tz';
 
-const MINUTE_MS = 60_000;
+export const MINUTE_MS = 60_000;
 export const DAY_MS = 24 * 60 * MINUTE_MS;
 
 /** Returns the wall-clock time of `instant` in `timeZone`, formatted `YYYY-MM-DDTHH:mm:ss`. */

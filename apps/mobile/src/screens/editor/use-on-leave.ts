@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useRootNavigation } from '../../navigation/use-root-navigation';
 
-/** Calls `onLeave` when the user leaves the screen by any way back. */
+/** Calls `onLeave` when the screen is removed from the stack. */
 export function useOnLeave(onLeave: () => void): void {
 	const navigation = useRootNavigation();
 	const handleLeave = useEffectEvent(onLeave);

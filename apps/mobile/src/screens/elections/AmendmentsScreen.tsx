@@ -17,10 +17,9 @@ import {
 	Stack,
 	Text,
 } from '../../components';
-import { useFormat } from '../../hooks';
+import { useFormat, useIsOrganiser } from '../../hooks';
 import type { ScreenProps } from '../../navigation/types';
 import { useRootNavigation } from '../../navigation/use-root-navigation';
-import { useIsOrganiser } from './use-is-organiser';
 
 function AmendmentCard({
 	amendment,

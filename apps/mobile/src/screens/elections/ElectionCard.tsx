@@ -16,15 +16,13 @@ import {
 	Text,
 	Touchable,
 } from '../../components';
-import { useFormat } from '../../hooks';
+import { useFormat, useIsOrganiser } from '../../hooks';
 import { useRootNavigation } from '../../navigation/use-root-navigation';
 import { SPACING } from '../../theme';
 import { joinDetails } from '../editor/describe-draft';
-import type { DraftItem, PublishedItem } from './console-items';
+import { MINUTE_MS } from '../editor/local-time';
+import type { PublishedItem } from './console-items';
 import { TurnoutSentence } from './Turnout';
-import { useIsOrganiser } from './use-is-organiser';
-
-const MINUTE_MS = 60_000;
 
 const ALERTS = [
 	{ countName: 'undeliveredCount', routeName: 'DeliveryMonitor', color: 'error' },
@@ -158,37 +156,6 @@ export function ElectionCard({
 			{ALERTS.filter(({ countName }) => isOrganiser && election[countName] > 0).map((alert) => (
 				<AlertRow key={alert.countName} election={election} alert={alert} />
 			))}
-		</RowGroup>
-	);
-}
-
-export function DraftCard({ draft, now }: { draft: DraftItem; now: number }): ReactElement {
-	const { t } = useTranslation(['console', 'editor']);
-	const navigation = useRootNavigation();
-	const { formatRelativeTime } = useFormat();
-	const { id, title, officeCount, motionCount, editedAt, syncStatus } = draft;
-	const editTime =
-		now - Date.parse(editedAt) < MINUTE_MS
-			? t('draft.editedNow')
-			: t('draft.edited', { time: formatRelativeTime(editedAt, now) });
-	return (
-		<RowGroup>
-			<ListRow
-				icon="pen"
-				iconTone={syncStatus === 'conflict' ? 'error' : 'neutral'}
-				title={title || t('editor:untitled.election')}
-				subtitle={joinDetails(
-					officeCount > 0 && t('draft.officeCount', { count: officeCount }),
-					motionCount > 0 && t('draft.motionCount', { count: motionCount }),
-					syncStatus ? t('editor:status.local') : editTime,
-				)}
-				error={syncStatus === 'conflict' ? t('draft.conflict') : undefined}
-				onPress={() =>
-					navigation.navigate(syncStatus === 'conflict' ? 'DraftConflict' : 'ElectionEditor', {
-						electionId: id,
-					})
-				}
-			/>
 		</RowGroup>
 	);
 }

@@ -24,13 +24,13 @@ import {
 	Stack,
 	Text,
 } from '../../components';
+import { useIsOrganiser } from '../../hooks';
 import type { ScreenProps } from '../../navigation/types';
 import { describeField, describeOffice } from '../editor/describe-draft';
 import { SettingsSection } from '../editor/SettingsSection';
 import { useDraftActions } from '../editor/use-draft-actions';
 import { usePhotoUri } from '../editor/use-photo-uri';
 import { VotingPeriodCard } from '../editor/VotingPeriodCard';
-import { useIsOrganiser } from './use-is-organiser';
 
 function OfficeCard({ office }: { office: DraftOffice }): ReactElement {
 	const { t } = useTranslation('editor');

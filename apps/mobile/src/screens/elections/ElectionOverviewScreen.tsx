@@ -14,7 +14,7 @@ import {
 	Skeleton,
 	Timeline,
 } from '../../components';
-import { useFormat } from '../../hooks';
+import { useFormat, useIsOrganiser } from '../../hooks';
 import type { ScreenProps } from '../../navigation/types';
 import { useRootNavigation } from '../../navigation/use-root-navigation';
 import { isPublished, type Published } from './console-items';
@@ -23,7 +23,6 @@ import { OrganiserRows } from './OrganiserRows';
 import { OverviewHero } from './OverviewHero';
 import { buildTimelineSteps } from './timeline-steps';
 import { TURNOUT_POLLING_INTERVAL_MS, TurnoutCard } from './Turnout';
-import { useIsOrganiser } from './use-is-organiser';
 
 function OverviewBody({ election }: { election: Published<ElectionOverview> }): ReactElement {
 	const { t } = useTranslation('console');

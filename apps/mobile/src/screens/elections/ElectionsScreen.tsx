@@ -3,7 +3,7 @@ import { api } from '@tallyseal/api';
 import { type ReactElement, useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, EmptyState, PagedList, useNow } from '../../components';
-import { useIsOnline, usePagedQuery } from '../../hooks';
+import { useIsOnline, useIsOrganiser, usePagedQuery } from '../../hooks';
 import { useRootNavigation } from '../../navigation/use-root-navigation';
 import { useAppDispatch, useAppSelector } from '../../store';
 import { selectLocalDrafts } from '../../store/drafts-slice';
@@ -12,10 +12,10 @@ import { OfferBanner } from '../billing/OfferBanner';
 import { BoardTaskBanner } from '../board';
 import { startDraft } from '../editor/draft-edits';
 import { listConsoleItems } from './console-items';
-import { DraftCard, ElectionCard } from './ElectionCard';
+import { DraftCard } from './DraftCard';
+import { ElectionCard } from './ElectionCard';
 import { FirstElection } from './FirstElection';
 import { TURNOUT_POLLING_INTERVAL_MS } from './Turnout';
-import { useIsOrganiser } from './use-is-organiser';
 
 export function ElectionsScreen(): ReactElement {
 	const { t } = useTranslation(['console', 'common']);

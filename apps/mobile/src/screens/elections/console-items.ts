@@ -1,6 +1,6 @@
 import type { ElectionState, ElectionSummary } from '@tallyseal/api';
 import type { LocalDraft } from '../../store/drafts-slice';
-import { isUntouched } from '../editor/draft-edits';
+import { isNewAndUnedited } from '../editor/draft-edits';
 
 export interface DraftItem extends Pick<
 	ElectionSummary,
@@ -64,7 +64,7 @@ export function listConsoleItems(
 	}
 	for (const local of localDrafts) {
 		const isObsolete = local.unsyncedEditCount === 0 && published.some(({ id }) => id === local.id);
-		if (!isObsolete && !isUntouched(local)) {
+		if (!isObsolete && !isNewAndUnedited(local)) {
 			draftsById.set(local.id, toDraftItem(local));
 		}
 	}

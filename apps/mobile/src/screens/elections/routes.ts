@@ -1,12 +1,10 @@
 import type { RouteTable } from '../../navigation/route-table';
-import {
-	CancelElectionScreen,
-	ExtendVotingScreen,
-	WithdrawCandidateScreen,
-} from './AmendmentFormScreens';
 import { AmendmentsScreen } from './AmendmentsScreen';
+import { CancelElectionScreen } from './CancelElectionScreen';
 import { ElectionConfigurationScreen } from './ElectionConfigurationScreen';
 import { ElectionOverviewScreen } from './ElectionOverviewScreen';
+import { ExtendVotingScreen } from './ExtendVotingScreen';
+import { WithdrawCandidateScreen } from './WithdrawCandidateScreen';
 
 export type ElectionsParamList = {
 	ElectionOverview: { electionId: string };

@@ -2,9 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ListRow, RowGroup, Section, Stack } from '../../components';
+import { useIsOrganiser } from '../../hooks';
 import { useRootNavigation } from '../../navigation/use-root-navigation';
-import { useAppSelector } from '../../store';
-import { selectRole } from '../../store/session-slice';
 import { SPACING } from '../../theme';
 import { FileButtons } from '../documents/FileButtons';
 
@@ -17,7 +16,7 @@ export function DocumentRows({ electionId, electionTitle }: DocumentRowsProps): 
 	const { t } = useTranslation('results');
 	const navigation = useRootNavigation();
 	// An observer sees no member's personal data.
-	const canListParticipants = useAppSelector(selectRole) === 'organiser';
+	const canListParticipants = useIsOrganiser();
 
 	const openReport = (): void =>
 		navigation.navigate('Pdf', {

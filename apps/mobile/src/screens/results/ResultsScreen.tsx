@@ -12,11 +12,9 @@ import {
 	Skeleton,
 	StatTiles,
 } from '../../components';
-import { useFormat } from '../../hooks';
+import { useFormat, useIsOrganiser } from '../../hooks';
 import type { ScreenProps } from '../../navigation/types';
 import { useServices } from '../../services';
-import { useAppSelector } from '../../store';
-import { selectRole } from '../../store/session-slice';
 import { BoardRow } from '../board';
 import { DetailsCards } from './DetailsCards';
 import { DocumentRows } from './DocumentRows';
@@ -51,7 +49,7 @@ export function ResultsScreen({ route, navigation }: ScreenProps<'Results'>): Re
 	const { electionId } = route.params;
 	const { t } = useTranslation('results');
 	const { serverUrl, sharing } = useServices();
-	const isOrganiser = useAppSelector(selectRole) === 'organiser';
+	const isOrganiser = useIsOrganiser();
 	const query = useStoredResult(electionId);
 	const stored = query.currentData;
 	const sealed = stored?.status === 'sealed' ? stored : undefined;

@@ -2,9 +2,8 @@ import type { OfficeResult } from '@tallyseal/verification';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components';
+import { useIsOrganiser } from '../../hooks';
 import { useRootNavigation } from '../../navigation/use-root-navigation';
-import { useAppSelector } from '../../store';
-import { selectRole } from '../../store/session-slice';
 
 interface UnsettledTiesProps {
 	electionId: string;
@@ -15,7 +14,7 @@ interface UnsettledTiesProps {
 export function UnsettledTies({ electionId, offices }: UnsettledTiesProps): ReactElement {
 	const { t } = useTranslation('results');
 	const navigation = useRootNavigation();
-	const isOrganiser = useAppSelector(selectRole) === 'organiser';
+	const isOrganiser = useIsOrganiser();
 	const tiedOffices = offices.filter(({ unsettledSeatCount }) => unsettledSeatCount > 0);
 	return (
 		<>

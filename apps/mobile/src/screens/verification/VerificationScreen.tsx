@@ -36,8 +36,9 @@ import { DetailsCards } from '../results/DetailsCards';
 import { HolderCard } from './HolderCard';
 import { MismatchCard } from './MismatchCard';
 import { ProgressCard } from './ProgressCard';
-import { ReceiptSheet, StoredReceiptBanner } from './ReceiptLookup';
+import { ReceiptSheet } from './ReceiptSheet';
 import { SealRows } from './SealRows';
+import { StoredReceiptBanner } from './StoredReceiptBanner';
 
 function usePhoneEnvironment(): VerificationEnvironment {
 	const { serverUrl } = useServices();

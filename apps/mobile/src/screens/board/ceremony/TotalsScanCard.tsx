@@ -25,14 +25,14 @@ interface TotalsScanCardProps {
 export function TotalsScanCard({ electionId, onScan }: TotalsScanCardProps): ReactElement {
 	const { t } = useTranslation('board');
 	const { serverUrl, sharing } = useServices();
-	const [isForeign, setIsForeign] = useState(false);
+	const [isUnrecognisedQr, setIsUnrecognisedQr] = useState(false);
 	const [isTyping, setIsTyping] = useState(false);
 	const form = useForm({ defaultValues: { hash: '' } });
 	const pageUrl = buildAppLink(serverUrl, { kind: 'result', electionId });
 
 	function acceptScannedText(text: string): void {
 		const totalsHash = parseQrText('totals', text);
-		setIsForeign(totalsHash === null);
+		setIsUnrecognisedQr(totalsHash === null);
 		if (totalsHash !== null) {
 			onScan(totalsHash);
 		}
@@ -57,7 +57,10 @@ export function TotalsScanCard({ electionId, onScan }: TotalsScanCardProps): Rea
 				label={t('totals.shareLink')}
 				onPress={() => sharing.shareText(pageUrl)}
 			/>
-			<QrScanner onScan={acceptScannedText} error={isForeign ? t('totals.foreign') : undefined} />
+			<QrScanner
+				onScan={acceptScannedText}
+				error={isUnrecognisedQr ? t('totals.foreign') : undefined}
+			/>
 			{isTyping ? (
 				<>
 					<FormTextField

@@ -17,7 +17,7 @@ export interface BallotCheck {
 	error?: unknown;
 	isPaused: boolean;
 	pause: () => void;
-	/** Goes on from the stored checkpoint. With `scannedTotalsHash` it skips the proofs. */
+	/** Resumes from the stored checkpoint. With `scannedTotalsHash` it skips the proofs. */
 	start: (scannedTotalsHash?: string) => void;
 }
 

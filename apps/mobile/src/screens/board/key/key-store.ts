@@ -17,7 +17,7 @@ export interface StoredShare {
 	kind: 'share';
 	sealed: SealedSecrets;
 	state: ShareState;
-	/** Whether the member compared the fingerprint. The server's word for it does not count. */
+	/** Whether the member compared the fingerprint. The server's status is not trusted for this. */
 	isConfirmed: boolean;
 }
 
@@ -86,7 +86,7 @@ export class KeyStore {
 
 	/** @throws BoardError `wrong_passphrase`, or LockoutError. */
 	async unlockKey(attempt: number, passphrase: string): Promise<PassphraseKey> {
-		// The failure is counted first, so that closing the app during a try does not undo it.
+		// The failure is counted first, so that closing the app during an attempt does not undo it.
 		const keys = await this.updateKeys((current) => {
 			const remainingSeconds = getLockoutSeconds(current.lockout, Date.now());
 			if (remainingSeconds > 0) {

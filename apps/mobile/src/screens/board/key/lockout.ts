@@ -18,7 +18,7 @@ export class LockoutError extends Error {
 /** Every fifth failure in a row starts a lockout. */
 export function getLockoutSeconds({ failureCount, failedAt }: Lockout, now: number): number {
 	const elapsedMs = now - failedAt;
-	// A clock that was set back must not lock a share away until it catches up.
+	// If the clock was set back, the lockout must not last until `now` reaches `failedAt`.
 	const isLocked =
 		failureCount > 0 && failureCount % MAX_FAILURE_COUNT === 0 && Math.abs(elapsedMs) < LOCKOUT_MS;
 	return isLocked ? Math.ceil((LOCKOUT_MS - Math.max(0, elapsedMs)) / 1000) : 0;

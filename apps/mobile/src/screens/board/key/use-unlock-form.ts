@@ -40,7 +40,7 @@ export function useUnlockForm(
 		control: form.control,
 		submit: () => form.handleSubmit(({ passphrase }) => run(passphrase))(),
 		isRunning,
-		// A try counts as a failure while it runs.
+		// An unlock attempt counts as a failure while it runs.
 		lockoutSeconds: isRunning ? 0 : getLockoutSeconds(lockout, now),
 		error,
 	};

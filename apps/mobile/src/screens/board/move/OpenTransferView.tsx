@@ -30,12 +30,12 @@ export function OpenTransferView({
 	const { electionId } = board;
 	const { describeError } = useBoardText(board);
 	const [blob, setBlob] = useState<string | null>(null);
-	const [isForeign, setIsForeign] = useState(false);
+	const [isUnrecognisedQr, setIsUnrecognisedQr] = useState(false);
 	const [transferCode, setTransferCode] = useState('');
 
 	function acceptScannedText(text: string): void {
 		const scannedBlob = parseQrText('share', text);
-		setIsForeign(scannedBlob === null);
+		setIsUnrecognisedQr(scannedBlob === null);
 		setBlob(scannedBlob);
 	}
 	const download = useAction(async () => {
@@ -76,7 +76,7 @@ export function OpenTransferView({
 						<QrScanner
 							noCameraMessage={t('receive.noCamera')}
 							onScan={acceptScannedText}
-							error={isForeign ? t('receive.foreign') : undefined}
+							error={isUnrecognisedQr ? t('receive.foreign') : undefined}
 						/>
 						<Button
 							compact

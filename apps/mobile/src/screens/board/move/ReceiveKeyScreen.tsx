@@ -24,14 +24,14 @@ function StoreShareView({ context, keyShare, onDone }: StoreShareViewProps): Rea
 	const { board, keyStore } = context;
 	const form = useForm({ defaultValues: EMPTY_NEW_PASSPHRASE });
 	const report = useAction(useKeyCheck(context));
-	const [storedUnder, setStoredUnder] = useState<PassphraseKey>();
+	const [savedPassphraseKey, setSavedPassphraseKey] = useState<PassphraseKey>();
 	const storage = useAction(async (passphrase: string) => {
 		const passphraseKey = await keyStore.deriveNewKey(passphrase);
 		await keyStore.saveShare(board.attempt, passphraseKey, keyShare, { isConfirmed: true });
 		// "Share verified" lets the old device delete its copy, so this one must be readable first.
 		await keyStore.readShare(board.attempt, passphraseKey);
 		await report.run(passphraseKey);
-		setStoredUnder(passphraseKey);
+		setSavedPassphraseKey(passphraseKey);
 	});
 	const submit = form.handleSubmit(({ passphrase }) => storage.run(passphrase));
 
@@ -41,7 +41,7 @@ function StoreShareView({ context, keyShare, onDone }: StoreShareViewProps): Rea
 			title={t('receive.title')}
 			leading="close"
 			footer={
-				storedUnder ? (
+				savedPassphraseKey ? (
 					<Button label={t('common:actions.done')} onPress={onDone} />
 				) : (
 					<Button
@@ -53,7 +53,7 @@ function StoreShareView({ context, keyShare, onDone }: StoreShareViewProps): Rea
 				)
 			}
 		>
-			{storedUnder ? (
+			{savedPassphraseKey ? (
 				<>
 					<VerdictCard
 						tone="success"
@@ -65,7 +65,10 @@ function StoreShareView({ context, keyShare, onDone }: StoreShareViewProps): Rea
 						<Banner
 							tone="warning"
 							message={t('receive.notReported')}
-							action={{ label: t('common:actions.retry'), onPress: () => report.run(storedUnder) }}
+							action={{
+								label: t('common:actions.retry'),
+								onPress: () => report.run(savedPassphraseKey),
+							}}
 						/>
 					)}
 				</>

@@ -9,7 +9,7 @@ function SummarisedRow({ board, ...row }: { board: BoardProgress } & ListRowProp
 	return <ListRow {...row} subtitle={useBoardText(board).summary} />;
 }
 
-/** An organiser's row that says where the board stands and opens its progress. */
+/** An organiser's row that shows the board's stage and opens its progress. */
 export function BoardRow({ electionId }: { electionId: string }): ReactElement {
 	const { t } = useTranslation('board');
 	const navigation = useRootNavigation();

@@ -6,8 +6,7 @@ import {
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { LinkButton, Stack, useToast } from '../../../components';
-import { useErrorMessage } from '../../../hooks';
+import { LinkButton, Stack, useOutcomeToast } from '../../../components';
 import { SPACING } from '../../../theme';
 import { AVATAR_SIZE } from '../MemberRow';
 import { useBoardText } from '../use-board-text';
@@ -33,21 +32,16 @@ export function ReminderButton({
 	member: BoardMemberProgress;
 }): ReactElement | null {
 	const { t } = useTranslation('board');
-	const showToast = useToast();
-	const getErrorMessage = useErrorMessage();
+	const showOutcome = useOutcomeToast();
 	const name = useBoardText(board).getMemberName(member);
 	const [remindBoardMember, { isLoading }] = useRemindBoardMemberMutation();
 	const kind = getReminderKind(board, member);
 
-	async function sendReminder(): Promise<void> {
-		const { error } = await remindBoardMember({
-			electionId: board.electionId,
-			memberId: member.id,
-		});
-		return error
-			? showToast(getErrorMessage(error), 'error')
-			: showToast(t('progress.reminded', { name }));
-	}
+	const sendReminder = (): Promise<void> =>
+		showOutcome(
+			remindBoardMember({ electionId: board.electionId, memberId: member.id }).unwrap(),
+			() => t('progress.reminded', { name }),
+		);
 
 	return (
 		kind && (

@@ -6,7 +6,7 @@ import type { ScreenProps } from '../../../navigation/types';
 import { useScreenPrivacy } from '../../../services';
 import { buildContests } from './ballot-form';
 import { BallotPages } from './BallotPages';
-import { isFinallyRefused, isUnconfirmed } from './cast-state';
+import { isPermanentlyRefused, isUnconfirmed } from './cast-state';
 import { CastFooter } from './CastFooter';
 import { buildSelections, type Choices, isBlank } from './choices';
 import { useCandidatePhotos } from './use-candidate-photos';
@@ -22,13 +22,13 @@ export function BallotScreen({ navigation, route }: ScreenProps<'Ballot'>): Reac
 	);
 	const photoUris = useCandidatePhotos(configuration.offices);
 	const [choices, setChoices] = useState<Choices>({});
-	const { castState, cast } = useCastBallot(session);
+	const { castState, castBallot } = useCastBallot(session);
 	useScreenPrivacy();
 
 	const isLocked = castState.status === 'encrypting' || castState.status === 'sending';
 	const hasChoices = Object.values(choices).some((choice) => choice && !isBlank(choice));
 	const hasUnconfirmedAttempt = isUnconfirmed(castState);
-	const isFinished = castState.status === 'cast' || isFinallyRefused(castState);
+	const isFinished = castState.status === 'cast' || isPermanentlyRefused(castState);
 	useLeaveConfirmation((hasChoices || hasUnconfirmedAttempt) && !isFinished, {
 		title: t(hasUnconfirmedAttempt ? 'leave.unconfirmedTitle' : 'leave.title'),
 		message: t(hasUnconfirmedAttempt ? 'leave.unconfirmedMessage' : 'leave.message'),
@@ -71,7 +71,7 @@ export function BallotScreen({ navigation, route }: ScreenProps<'Ballot'>): Reac
 				<CastFooter
 					castState={castState}
 					isValid={isValid}
-					onCast={() => cast(buildSelections(contests, choices))}
+					onCast={() => castBallot(buildSelections(contests, choices))}
 					onClose={closeBallot}
 				/>
 			)}

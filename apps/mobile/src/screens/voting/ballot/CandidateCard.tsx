@@ -24,7 +24,7 @@ interface CandidateCardProps {
 	onToggle: () => void;
 }
 
-/** The whole card takes a tap. The screen reader meets two controls: the choice and the statement. */
+/** The whole card is pressable. Screen readers get two controls: the choice and the statement. */
 export function CandidateCard({
 	candidate,
 	photoUri,

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner, Button, ErrorBanner, Strong, Text, useAnnouncement } from '../../../components';
 import { useIsOnline } from '../../../hooks';
-import { type CastState, isFinallyRefused, isUnconfirmed } from './cast-state';
+import { type CastState, isPermanentlyRefused, isUnconfirmed } from './cast-state';
 
 const CAST_ENABLE_DELAY_MS = 500;
 
@@ -63,7 +63,7 @@ export function CastFooter({ castState, isValid, onCast, onClose }: CastFooterPr
 	return (
 		<>
 			{renderNotice()}
-			{isFinallyRefused(castState) ? (
+			{isPermanentlyRefused(castState) ? (
 				<Button variant="outline" label={t('common:actions.close')} onPress={onClose} />
 			) : (
 				<Button

@@ -33,7 +33,7 @@ export function ContestPage({ navigation, route }: BallotPageProps<'Contest'>): 
 	const isAtLimit = office.seats > 1 && resolved.voteCount === office.seats;
 	const hasMotions = contests.some((other) => other.office.motion !== null);
 
-	const toggle = (optionId: string): void => {
+	const toggleChoice = (optionId: string): void => {
 		const newChoice = toggleOption(contest, choice, optionId);
 		if (newChoice === choice) {
 			AccessibilityInfo.announceForAccessibility(
@@ -104,7 +104,7 @@ export function ContestPage({ navigation, route }: BallotPageProps<'Contest'>): 
 					title={office.title}
 					motion={office.motion}
 					selectedOptionIds={resolved.optionIds}
-					onToggle={toggle}
+					onToggle={toggleChoice}
 				/>
 			) : (
 				<List
@@ -117,7 +117,7 @@ export function ContestPage({ navigation, route }: BallotPageProps<'Contest'>): 
 							photoUri={photoUris[candidate.id]}
 							role={office.seats === 1 ? 'radio' : 'checkbox'}
 							isSelected={resolved.optionIds.includes(candidate.id)}
-							onToggle={() => toggle(candidate.id)}
+							onToggle={() => toggleChoice(candidate.id)}
 						/>
 					)}
 					footer={

@@ -23,7 +23,7 @@ export function ReviewPage({ navigation }: BallotPageProps<'Review'>): ReactElem
 		contest,
 		resolved: resolveChoice(contest, choices[contest.office.id] ?? BLANK_CHOICE),
 	}));
-	// The choices must not change while their ballot is on its way.
+	// The choices must not change while the cast request is in flight.
 	usePreventRemove(isLocked, () => undefined);
 	return (
 		<Screen

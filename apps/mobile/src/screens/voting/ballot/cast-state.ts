@@ -4,16 +4,16 @@ import type { CastOutcome } from './send-ballot';
 
 export type CastState = { status: 'idle' | 'encrypting' | 'sending' } | CastOutcome;
 
-type RefusalKind = 'final' | 'retryable';
+type RefusalKind = 'permanent' | 'retryable';
 
 /** The replies that prove that this ballot was not stored. */
 const REFUSAL_KINDS: Partial<Record<RequestError['code'], RefusalKind>> = {
-	already_voted: 'final',
-	duplicate_ballot: 'final',
-	election_cancelled: 'final',
-	election_closed: 'final',
-	invalid_ballot: 'final',
-	unknown_credential: 'final',
+	already_voted: 'permanent',
+	duplicate_ballot: 'permanent',
+	election_cancelled: 'permanent',
+	election_closed: 'permanent',
+	invalid_ballot: 'permanent',
+	unknown_credential: 'permanent',
 	election_not_open: 'retryable',
 	rate_limited: 'retryable',
 };
@@ -26,8 +26,8 @@ function classifyFailure(castState: CastState): RefusalKind | 'unconfirmed' | nu
 }
 
 /** True if sending this ballot again cannot succeed. */
-export function isFinallyRefused(castState: CastState): boolean {
-	return classifyFailure(castState) === 'final';
+export function isPermanentlyRefused(castState: CastState): boolean {
+	return classifyFailure(castState) === 'permanent';
 }
 
 /** True if the ballot was sent and no reply says whether it is stored. */

@@ -10,7 +10,7 @@ import { sendBallot } from './send-ballot';
 /** Encrypts and sends a ballot when the voter asks. It never retries or queues by itself. */
 export function useCastBallot(session: VoterSession): {
 	castState: CastState;
-	cast: (selections: OfficeSelection[]) => Promise<void>;
+	castBallot: (selections: OfficeSelection[]) => Promise<void>;
 } {
 	const dispatch = useAppDispatch();
 	const [castState, setCastState] = useState<CastState>({ status: 'idle' });
@@ -24,7 +24,7 @@ export function useCastBallot(session: VoterSession): {
 		return builder.discard;
 	}, [session]);
 
-	const cast = async (selections: OfficeSelection[]): Promise<void> => {
+	const castBallot = async (selections: OfficeSelection[]): Promise<void> => {
 		if (builderRef.current === null || isCastingRef.current) {
 			return;
 		}
@@ -45,5 +45,5 @@ export function useCastBallot(session: VoterSession): {
 		}
 	};
 
-	return { castState, cast };
+	return { castState, castBallot };
 }

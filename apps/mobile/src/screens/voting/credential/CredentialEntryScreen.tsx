@@ -27,7 +27,8 @@ import { useAppSelector } from '../../../store';
 import { selectReceipts } from '../../../store/receipts-slice';
 import { useReceiptRecovery } from '../receipts/receipt-recovery';
 import type { VoterSession } from '../voter-session';
-import { AmendmentBanners, ElectionCard, getVotingPhase } from './ElectionCard';
+import { AmendmentBanners } from './AmendmentBanners';
+import { ElectionCard, getVotingPhase } from './ElectionCard';
 import { useCredentialLookup } from './use-credential-lookup';
 
 function extractCredential(text: string): string {

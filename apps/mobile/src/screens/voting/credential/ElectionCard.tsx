@@ -1,8 +1,7 @@
-import { describeAmendments, useLocalizer } from '@tallyseal/verification';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Badge, Banner, Card, Countdown, Note, Row, Stack, Text } from '../../../components';
+import { Badge, Card, Countdown, Note, Row, Stack, Text } from '../../../components';
 import { useFormat } from '../../../hooks';
 import type { VoterSession } from '../voter-session';
 
@@ -90,23 +89,5 @@ export function ElectionCard({ session, onPhaseEnd }: ElectionCardProps): ReactE
 				</Stack>
 			)}
 		</Card>
-	);
-}
-
-export function AmendmentBanners({ session }: { session: VoterSession }): ReactElement {
-	const localizer = useLocalizer();
-	const approvedWriteIns = session.writeIns.flatMap(({ approved }) => approved);
-	const amendments = describeAmendments(
-		session.amendments,
-		session.sealed.configuration,
-		approvedWriteIns,
-		localizer,
-	);
-	return (
-		<>
-			{amendments.map(({ title, description }, index) => (
-				<Banner key={index} tone="warning" title={title} message={description} />
-			))}
-		</>
 	);
 }

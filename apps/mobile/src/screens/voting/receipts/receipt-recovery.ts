@@ -10,7 +10,7 @@ import {
 	selectPendingReceipts,
 } from '../../../store/receipts-slice';
 
-/** Longer than any request can still be on its way. */
+/** Longer than any request can be in flight. */
 const PENDING_RECEIPT_TIMEOUT_MS = 10 * 60 * 1000;
 
 /** Keeps `receipt` if the server stores its ballot. Resolves to null when the server gives no answer. */

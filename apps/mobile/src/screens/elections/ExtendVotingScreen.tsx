@@ -1,0 +1,63 @@
+import { useExtendElectionMutation, useGetElectionOverviewQuery } from '@tallyseal/api';
+import type { ReactElement } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { QueryState } from '../../components';
+import { useFormat } from '../../hooks';
+import type { ScreenProps } from '../../navigation/types';
+import { DAY_MS, resolveLocalTime, toLocalTime } from '../editor/local-time';
+import { LocalTimeField } from '../editor/LocalTimeField';
+import { AmendmentForm, EMPTY_AMENDMENT } from './AmendmentForm';
+
+export function ExtendVotingScreen({ route }: ScreenProps<'ExtendVoting'>): ReactElement {
+	const { t } = useTranslation(['console', 'editor']);
+	const { electionId } = route.params;
+	const { formatZonedTime, formatDuration } = useFormat();
+	const [extendElection] = useExtendElectionMutation();
+	const query = useGetElectionOverviewQuery({ electionId });
+	const timeZone = query.currentData?.timeZone ?? 'UTC';
+	const closesAt = Date.parse(query.currentData?.closesAt ?? '');
+	const resolveTime = (localTime: string): number => resolveLocalTime(localTime, timeZone) ?? NaN;
+
+	const form = useForm({ defaultValues: EMPTY_AMENDMENT });
+	const { field, fieldState } = useController({
+		control: form.control,
+		name: 'localClosesAt',
+		rules: {
+			required: t('editor:errors.close_time_missing'),
+			validate: (localTime) => resolveTime(localTime) > closesAt || t('errors.extension_not_later'),
+		},
+	});
+
+	return (
+		<AmendmentForm
+			kind="extension"
+			form={form}
+			describeEffect={({ localClosesAt }) =>
+				t('amendments.extension.effect', {
+					time: formatZonedTime(resolveTime(localClosesAt), timeZone, 'fullDateTime'),
+					duration: formatDuration(resolveTime(localClosesAt) - closesAt),
+				})
+			}
+			onSubmit={({ reason, localClosesAt }) =>
+				extendElection({ electionId, extensionRequest: { reason, localClosesAt } }).unwrap()
+			}
+		>
+			<QueryState query={query}>
+				{() => (
+					<LocalTimeField
+						label={t('amendments.extension.newTime')}
+						hint={t('amendments.extension.currentTime', {
+							time: formatZonedTime(closesAt, timeZone),
+						})}
+						value={field.value || null}
+						suggestedValue={toLocalTime(closesAt + DAY_MS, timeZone)}
+						timeZone={timeZone}
+						error={fieldState.error?.message}
+						onChange={field.onChange}
+					/>
+				)}
+			</QueryState>
+		</AmendmentForm>
+	);
+}
