@@ -12,7 +12,7 @@ export function FingerprintCode({ fingerprint }: { fingerprint: string }): React
 				value={buildQrText('fingerprint', fingerprint)}
 				label={t('fingerprint.qrLabel')}
 			/>
-			<HashBlock value={fingerprint} testID="board-fingerprint" />
+			<HashBlock value={fingerprint.toUpperCase()} testID="board-fingerprint" />
 		</>
 	);
 }
