@@ -120,6 +120,6 @@ describe('settling a tie', () => {
 		await pressButton('Record');
 
 		expect(await screen.findByLabelText(/certificate of Dan Fox, Treasurer/)).toBeOnTheScreen();
-		await waitFor(() => expect(screen.queryByText('Tie: Treasurer')).toBeNull());
+		await waitFor(() => expect(screen.queryByText('Tie: Treasurer')).not.toBeOnTheScreen());
 	});
 });
