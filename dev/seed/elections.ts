@@ -108,7 +108,7 @@ export async function seedOpenElection(context: SeedContext): Promise<string[]> 
 	const { id } = await createElection(organiser, {
 		title: `Annual Election ${YEAR}`,
 		timeZone: TIME_ZONE,
-		closesAt: getTimeInDays(21, 20),
+		closesAt: getTimeInDays(19, 20),
 		allowWriteIns: true,
 		registrationFields: [field],
 		offices: await buildAnnualOffices(organiser),
@@ -123,6 +123,13 @@ export async function seedOpenElection(context: SeedContext): Promise<string[]> 
 	for (const { name, email, membershipNumber } of MEMBERS.slice(12, 15)) {
 		await registerVoter(backend, id, { name, email, answers: { [field.id]: membershipNumber } });
 	}
+	await organiser.extendElection({
+		electionId: id,
+		extensionRequest: {
+			reason: 'Block C had no internet for two days.',
+			localClosesAt: toLocalTime(getTimeInDays(21, 20), TIME_ZONE),
+		},
+	});
 	return codes;
 }
 

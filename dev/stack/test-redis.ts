@@ -6,13 +6,11 @@ import path from 'node:path';
 import { waitUntil } from '../scenarios/wait-until';
 import { startProcess, stopProcess } from './processes';
 
-/** A Redis server on a free port, for tests that stop it or inspect it. */
+/** A Redis server on a free port, for tests that inspect it. */
 export interface TestRedis {
 	url: string;
-	/** Starts the server with no data. */
 	start: () => Promise<void>;
-	stop: () => Promise<void>;
-	/** Returns every write command since the last start, including writes of deleted keys. */
+	/** Returns every write command since the start, including writes of deleted keys. */
 	readWrites: () => Promise<string>;
 	dispose: () => Promise<void>;
 }
@@ -23,16 +21,9 @@ export async function createTestRedis(): Promise<TestRedis> {
 	const appendDirectory = path.join(directory, 'appendonlydir');
 	let server: ResultPromise | undefined;
 
-	async function stop(): Promise<void> {
-		if (server !== undefined) {
-			await stopProcess(server);
-		}
-	}
-
 	return {
 		url: `redis://127.0.0.1:${port}/0`,
 		async start() {
-			await rm(appendDirectory, { recursive: true, force: true });
 			const address = ['--bind', '127.0.0.1', '--port', port];
 			const storage = ['--dir', directory, '--save', '', '--appendonly', 'yes'];
 			server = startProcess(['redis-server', ...address, ...storage], {}, () => {});
@@ -41,14 +32,15 @@ export async function createTestRedis(): Promise<TestRedis> {
 				return stdout === 'PONG';
 			});
 		},
-		stop,
 		async readWrites() {
 			const names = await readdir(appendDirectory);
 			const files = names.map((name) => readFile(path.join(appendDirectory, name), 'latin1'));
 			return (await Promise.all(files)).join('\n');
 		},
 		async dispose() {
-			await stop();
+			if (server !== undefined) {
+				await stopProcess(server);
+			}
 			await rm(directory, { recursive: true });
 		},
 	};

@@ -62,7 +62,7 @@ def arrange_directory_member(team):
 
 def arrange_member_import(team):
     actor = build_actor(team.accounts[Role.ORGANISER])
-    return {"import_id": create_import(team.session, actor, b"bo@example.org").id}
+    return {"import_id": create_import(team.session, actor, b"bo@example.org", encoding=None).id}
 
 
 def arrange_photo_upload(team):
