@@ -7,6 +7,8 @@ from typing import Any
 
 from fastapi.responses import StreamingResponse
 
+from tallyseal.core.downloads import build_attachment_headers
+
 _BYTE_ORDER_MARK = "\ufeff"
 _CHUNK_LENGTH = 64 * 1024
 # A spreadsheet evaluates a cell that starts with one of these.
@@ -24,8 +26,7 @@ class CsvResponse(StreamingResponse):
     def __init__(
         self, file_name: str, rows: Iterable[Sequence[Any]], status_code: int = 200
     ) -> None:
-        headers = {"Content-Disposition": f'attachment; filename="{file_name}"'}
-        super().__init__(encode_csv(rows), status_code, headers)
+        super().__init__(encode_csv(rows), status_code, build_attachment_headers(file_name))
 
 
 def encode_csv(rows: Iterable[Sequence[Any]]) -> Iterator[bytes]:

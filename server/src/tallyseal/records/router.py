@@ -5,6 +5,7 @@ from fastapi import APIRouter, Depends, Path
 from fastapi.responses import StreamingResponse
 
 from tallyseal.core.database import DatabaseSession
+from tallyseal.core.downloads import build_attachment_headers
 from tallyseal.core.errors import NotFoundError
 from tallyseal.elections.dependencies import ReadableElection
 from tallyseal.protocol.record import BallotsPage, ProofsPage, RecordClosing, RecordHeader, RollPage
@@ -72,5 +73,5 @@ def download_record(session: DatabaseSession, election_id: UUID) -> RecordRespon
     header = service.build_header(session, service.get_published_election(session, election_id))
     return RecordResponse(
         service.stream_record(election_id, header),
-        headers={"Content-Disposition": f'attachment; filename="record-{election_id}.ndjson"'},
+        headers=build_attachment_headers(f"record-{election_id}.ndjson"),
     )
