@@ -40,13 +40,16 @@ def _compose_result(locale: Locale, result: SealedResult, has_voted: bool) -> Ma
         ballotCount=result.tally.ballot_count,
         rollSize=result.tally.roll_size,
     )
+    paragraphs = [translate(locale, "results.mail.introduction", election=title)]
+    if result.tally.quorum is not None and not result.tally.quorum.met:
+        paragraphs.append(translate(locale, "results.mail.quorumMissed"))
+    paragraphs.append(
+        translate(locale, "results.mail.voted" if has_voted else "results.mail.notVoted")
+    )
     return MailContent(
         subject=translate(locale, "results.mail.subject", election=title),
         heading=translate(locale, "results.mail.heading"),
-        paragraphs=[
-            translate(locale, "results.mail.introduction", election=title),
-            translate(locale, "results.mail.voted" if has_voted else "results.mail.notVoted"),
-        ],
+        paragraphs=paragraphs,
         action=MailAction(
             translate(locale, "results.mail.action"),
             build_result_url(result.configuration.election_id, result.results_hash),
