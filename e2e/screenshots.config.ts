@@ -5,6 +5,7 @@ export default defineConfig({
 	...baseConfig,
 	workers: 2,
 	timeout: 900_000,
+	use: { ...baseConfig.use, contextOptions: { reducedMotion: 'reduce' } },
 	projects: [
 		{ name: 'screenshots', testDir: 'screenshots' },
 		{

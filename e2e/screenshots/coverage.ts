@@ -1,14 +1,13 @@
 import { expect, test } from '../support/fixtures';
-import { readCaptureRecords } from '../support/screenshot';
+import { readCaptureRecords } from '../support/screenshot-log';
 
 test('every route of the app was captured', async ({ page }) => {
-	const records = await readCaptureRecords();
-	for (const { fileName, textDefects } of records) {
-		for (const defect of textDefects) console.warn(`${fileName}: ${defect}`);
-	}
-
 	await page.goto('/');
 	const routeNames = await page.evaluate(() => window.screenshotHook!.routeNames);
-	const capturedNames = new Set(records.map((record) => record.routeName));
+	const capturedNames = new Set((await readCaptureRecords()).map((record) => record.routeName));
 	expect(routeNames.filter((name) => !capturedNames.has(name))).toEqual([]);
+});
+
+test('no capture has a text defect', async () => {
+	expect((await readCaptureRecords()).flatMap((record) => record.textDefects)).toEqual([]);
 });

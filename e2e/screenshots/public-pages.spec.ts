@@ -3,17 +3,14 @@ import { createOrganiser } from '@tallyseal/dev/scenarios/accounts';
 import type { Page } from '@playwright/test';
 import { getButton } from '../support/accounts';
 import { test } from '../support/fixtures';
-import { DESKTOP_VIEWPORT, getHeading, serveRecord } from '../support/results';
+import { getHeading, serveRecord } from '../support/results';
 import { buildCancelledRecord, buildMeetingRecord } from '../support/sample-records';
 import { captureScreen } from '../support/screenshot';
 
 test.use({ baseURL: ({ stack }, provide) => provide(stack.serverUrl) });
 
 async function capturePage(page: Page, name: string): Promise<void> {
-	for (const width of [DESKTOP_VIEWPORT.width, 320]) {
-		await page.setViewportSize({ width, height: 640 });
-		await captureScreen(page, `web-${name}-${width}`, { fullPage: true });
-	}
+	await captureScreen(page, `web-${name}`);
 }
 
 test('landing pages', async ({ page }) => {

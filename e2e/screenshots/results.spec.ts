@@ -92,7 +92,7 @@ test('results, certificates and verification', async ({ page, stack }) => {
 	await page.setViewportSize({ width: 1024, height: 900 });
 	await page.goto(`${stack.serverUrl}${certificatePath}`);
 	await getHeading(page, 'Fully verified').waitFor();
-	await captureScreen(page, 'web-certificate-1024', { fullPage: true });
+	await captureScreen(page, 'web-certificate');
 
 	await page.setViewportSize({ width: 390, height: 844 });
 	await alterStoredTally(stack, electionId, 2, 6);

@@ -1,26 +1,31 @@
 import type { Language } from '@tallyseal/i18n';
 
 export interface Variant {
-	language: Language;
-	/** Undefined keeps the viewport that the test has set. */
-	viewport?: { width: number; height: number };
+	/** `<language>-<width>-<color scheme>` */
+	name: string;
+	viewport: { width: number; height: number };
 	colorScheme: 'light' | 'dark';
 }
 
-const SMALL_VIEWPORT = { width: 320, height: 640 };
-const LARGE_VIEWPORT = { width: 430, height: 932 };
+export const CAPTURE_LANGUAGES: Language[] = ['en', 'de', 'pl'];
 
-const DEFAULT_VARIANTS: Variant[] = [
-	{ language: 'en', colorScheme: 'light' },
-	{ language: 'en', colorScheme: 'dark' },
-	{ language: 'de', viewport: SMALL_VIEWPORT, colorScheme: 'dark' },
-	{ language: 'pl', viewport: LARGE_VIEWPORT, colorScheme: 'light' },
+const PHONE_VIEWPORTS = [
+	{ width: 320, height: 640 },
+	{ width: 430, height: 932 },
 ];
+const PUBLIC_PAGE_VIEWPORTS = [...PHONE_VIEWPORTS, { width: 1024, height: 900 }];
 
-const ALL_VARIANTS: Variant[] = (['en', 'de', 'pl'] as const).flatMap((language) =>
-	[SMALL_VIEWPORT, LARGE_VIEWPORT].flatMap((viewport) =>
-		(['light', 'dark'] as const).map((colorScheme) => ({ language, viewport, colorScheme })),
-	),
-);
+const NAME_FILTER = new RegExp(process.env.SCREENSHOT_VARIANTS ?? '');
 
-export const VARIANTS = process.env.SCREENSHOT_VARIANTS === 'all' ? ALL_VARIANTS : DEFAULT_VARIANTS;
+/** Returns the variants of `language` whose name matches `SCREENSHOT_VARIANTS`. */
+export function getVariants(language: Language, isPublicPage: boolean): Variant[] {
+	return (isPublicPage ? PUBLIC_PAGE_VIEWPORTS : PHONE_VIEWPORTS)
+		.flatMap((viewport) =>
+			(['light', 'dark'] as const).map((colorScheme) => ({
+				name: `${language}-${viewport.width}-${colorScheme}`,
+				viewport,
+				colorScheme,
+			})),
+		)
+		.filter((variant) => NAME_FILTER.test(variant.name));
+}

@@ -1,64 +1,39 @@
-import { type Page, test } from '@playwright/test';
-import type {} from '@tallyseal/dev/preview/screenshot-hook-types';
-import { ROOT_DIRECTORY } from '@tallyseal/dev/stack/paths';
-import type { Language } from '@tallyseal/i18n';
-import { appendFile, readFile } from 'node:fs/promises';
-import path from 'node:path';
-import { VARIANTS } from './screenshot-variants';
-import { findTextDefects } from './text-defects';
+import type { Page } from '@playwright/test';
+import { captureDataStates } from './screenshot-data-states';
+import { readCaptureRecords } from './screenshot-log';
+import { type CaptureOptions, captureVariants, waitForRender } from './screenshot-matrix';
 
-const RENDER_DELAY_MS = 300;
+export { getScreenshotPath, type Translate } from './screenshot-matrix';
 
-export interface CaptureRecord {
-	fileName: string;
-	routeName?: string;
-	textDefects: string[];
-}
+const PENDING_QUERY_TIMEOUT_MS = 3000;
 
-export function getScreenshotPath(fileName: string): string {
-	return path.join(ROOT_DIRECTORY, 'screenshots', fileName);
-}
-
-/** The log is in Playwright's output directory, which is emptied before each run. */
-function getCaptureLogPath(): string {
-	return path.join(test.info().project.outputDir, 'captures.jsonl');
-}
-
-export async function readCaptureRecords(): Promise<CaptureRecord[]> {
-	const lines = (await readFile(getCaptureLogPath(), 'utf8')).trim().split('\n');
-	return lines.map((line) => JSON.parse(line) as CaptureRecord);
-}
-
-async function setLanguage(page: Page, language: Language): Promise<void> {
-	if (await page.evaluate(() => 'screenshotHook' in window)) {
-		await page.evaluate((value) => window.screenshotHook!.setLanguage(value), language);
-	} else {
-		await page.locator('.language-picker select').selectOption(language);
-	}
+/** The timeout is no failure, because a test may hold a request to capture the waiting screen. */
+async function waitForServerData(page: Page): Promise<void> {
+	await waitForRender(page);
+	await page
+		.waitForFunction(() => !window.screenshotHook?.hasPendingQuery(), undefined, {
+			timeout: PENDING_QUERY_TIMEOUT_MS,
+		})
+		.catch(() => undefined);
 }
 
 /**
- * Saves each variant of the page as screenshots/<name>.<language>-<width>-<color scheme>.png,
- * then restores English, the light scheme and the viewport.
+ * Captures every variant of `page`. The first capture of a route in a run also captures its
+ * loading, error and offline states.
  */
 export async function captureScreen(
 	page: Page,
 	name: string,
-	{ fullPage = false } = {},
+	options: CaptureOptions = {},
 ): Promise<void> {
-	const initialViewport = page.viewportSize()!;
-	const routeName = await page.evaluate(() => window.screenshotHook?.getRouteName());
-	for (const { language, viewport = initialViewport, colorScheme } of VARIANTS) {
-		await page.setViewportSize(viewport);
-		await page.emulateMedia({ colorScheme });
-		await setLanguage(page, language);
-		await page.waitForTimeout(RENDER_DELAY_MS);
-		const fileName = `${name}.${language}-${viewport.width}-${colorScheme}.png`;
-		await page.screenshot({ path: getScreenshotPath(fileName), fullPage });
-		const record: CaptureRecord = { fileName, routeName, textDefects: await findTextDefects(page) };
-		await appendFile(getCaptureLogPath(), `${JSON.stringify(record)}\n`);
+	await waitForServerData(page);
+	// A toast from an earlier step would stay in English.
+	await page.getByTestId('toast').waitFor({ state: 'detached' });
+	const route = await captureVariants(page, name, options);
+
+	const records = await readCaptureRecords();
+	const firstRecord = records.find((record) => record.routeName === route?.name);
+	if (route && firstRecord?.name === name) {
+		await captureDataStates(page, route);
 	}
-	await page.setViewportSize(initialViewport);
-	await page.emulateMedia({ colorScheme: 'light' });
-	await setLanguage(page, 'en');
 }

@@ -1,26 +1,47 @@
 import type { Page } from '@playwright/test';
 
-/** Describes each rendered text that leaves the viewport sideways, is clipped or breaks inside a word. */
-export function findTextDefects(page: Page): Promise<string[]> {
+interface TextReport {
+	/** Every rendered text of the top screen and its overlays. */
+	texts: string[];
+	/** Describes each text that is clipped, leaves the viewport sideways or breaks inside a word. */
+	layoutDefects: string[];
+}
+
+/** A text whose test ID ends in "subtitle" is truncated by design. */
+export function inspectTexts(page: Page): Promise<TextReport> {
 	return page.evaluate(() => {
+		const getAncestors = (element: Element | null): Element[] =>
+			element ? [element, ...getAncestors(element.parentElement)] : [];
+		const isInactiveScreen = (element: Element): boolean =>
+			element.ariaHidden === 'true' && element.clientHeight > innerHeight / 2;
+		const isHorizontalScroller = (element: Element): boolean =>
+			['auto', 'scroll'].includes(getComputedStyle(element).overflowX);
+		const isClipped = (element: Element): boolean =>
+			getComputedStyle(element).overflowX !== 'visible' &&
+			(element.scrollWidth > element.clientWidth + 1 ||
+				element.scrollHeight > element.clientHeight + 2);
+
+		const texts = new Set<string>();
 		const defects = new Set<string>();
 		const walker = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
 		const range = document.createRange();
 		while (walker.nextNode()) {
 			const node = walker.currentNode as Text;
 			const element = node.parentElement!;
+			const ancestors = getAncestors(element);
 			range.selectNodeContents(node);
 			const bounds = range.getBoundingClientRect();
 			// A width of 1 px or less is text for screen readers only.
 			if (bounds.width === 0 || element.getBoundingClientRect().width <= 1) continue;
+			// The preview's stand-ins for system UI are not part of the product.
+			if (ancestors.some(isInactiveScreen) || element.closest('.sheet, .scanner')) continue;
 
-			const isClipped =
-				getComputedStyle(element).overflowX !== 'visible' &&
-				(element.scrollWidth > element.clientWidth + 1 ||
-					element.scrollHeight > element.clientHeight + 2);
-			if (isClipped) {
+			texts.add(node.data.trim());
+			if (element.closest('[data-testid$=subtitle]')) continue;
+			const isOutside = bounds.left < -1 || bounds.right > innerWidth + 1;
+			if (isClipped(element)) {
 				defects.add(`clipped: ${node.data}`);
-			} else if (bounds.left < -1 || bounds.right > innerWidth + 1) {
+			} else if (isOutside && !ancestors.some(isHorizontalScroller)) {
 				defects.add(`outside the viewport: ${node.data}`);
 			}
 			// Hashes, links and addresses may break anywhere.
@@ -31,6 +52,6 @@ export function findTextDefects(page: Page): Promise<string[]> {
 				if (lineTops.size > 1) defects.add(`broken word: ${match[0]}`);
 			}
 		}
-		return [...defects];
+		return { texts: [...texts], layoutDefects: [...defects] };
 	});
 }

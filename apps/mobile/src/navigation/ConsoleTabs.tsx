@@ -13,7 +13,7 @@ import type { ConsoleTabParamList } from './types';
 
 const Tabs = createBottomTabNavigator<ConsoleTabParamList>();
 
-const TAB_ICONS = {
+export const TAB_ICONS = {
 	Elections: 'check-to-slot',
 	Polls: 'square-poll-vertical',
 	Directory: 'address-book',

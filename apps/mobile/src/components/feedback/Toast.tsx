@@ -29,6 +29,7 @@ export function Toast({ message, tone, onExpire }: ToastProps): ReactElement {
 	}, [tone, onExpire]);
 	return (
 		<View
+			testID="toast"
 			role="status"
 			style={[
 				styles.toast,

@@ -53,6 +53,7 @@ export function HeaderBar({
 								<Text
 									variant="supporting"
 									color="textSecondary"
+									testID="header-subtitle"
 									numberOfLines={1}
 									maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
 								>
@@ -94,6 +95,7 @@ export function HeaderBar({
 										variant="caption"
 										color="textSecondary"
 										align="center"
+										testID="header-subtitle"
 										numberOfLines={1}
 										maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
 									>
