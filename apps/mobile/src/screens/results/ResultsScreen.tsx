@@ -87,10 +87,7 @@ export function ResultsScreen({ route, navigation }: ScreenProps<'Results'>): Re
 				{(result) =>
 					result.status === 'sealed' ? (
 						<>
-							<OfficeResults
-								offices={result.offices}
-								isQuorumMissed={result.tally.quorum?.met === false}
-							/>
+							<OfficeResults offices={result.offices} isQuorumMissed={result.isQuorumMissed} />
 							<UnsettledTies electionId={electionId} offices={result.offices} />
 							{result.offices.some(({ electedRows }) => electedRows.length > 0) && (
 								<RowGroup>

@@ -9,14 +9,14 @@ export function SealsCard({ result }: { result: SealedResult }): ReactElement {
 	const { t } = useTranslation(['results', 'verification']);
 	const { formatDate } = useFormat();
 	const [isExpanded, setIsExpanded] = useState(false);
-	const { certifiedAt, configuration, seals } = result;
+	const { certifiedAt, configuration, seals, isQuorumMissed } = result;
 	return (
 		<Card>
 			<Row>
 				<SealMark size={24} />
 				<Stack fill>
 					<Text role="heading" variant="rowTitle">
-						{certifiedAt
+						{certifiedAt && !isQuorumMissed
 							? t('certified', { date: formatDate(certifiedAt, 'date', configuration.timeZone) })
 							: t('sealed')}
 					</Text>

@@ -20,6 +20,7 @@ export interface SealedResult {
 	tally: Tally;
 	seals: Record<SealName, string>;
 	certifiedAt: string | null;
+	isQuorumMissed: boolean;
 	offices: OfficeResult[];
 	details: ElectionDetails;
 }
@@ -44,6 +45,7 @@ function describeResults(results: ElectionResults, localizer: Localizer): Stored
 		tally,
 		seals: { configSeal, rollSeal, resultsHash },
 		certifiedAt,
+		isQuorumMissed: tally.quorum?.met === false,
 		offices: describeOffices({ configuration, tally, tieSettlements }, localizer),
 		details: describeElectionDetails(
 			{ configuration, tally, closing: tally, amendments: tally.amendments, boardFingerprint },
