@@ -40,6 +40,7 @@ export { sanitiseCodeInput } from './forms/code-input';
 export { CodeField } from './forms/CodeField';
 export { FormTextField } from './forms/FormTextField';
 export { PickerField } from './forms/PickerField';
+export { matchesSearch } from './forms/search';
 export { SelectField, type SelectOption, SelectSheet } from './forms/SelectSheet';
 export { FormError, useServerErrors } from './forms/server-errors';
 export { SearchField, TextField, type TextFieldProps } from './forms/TextField';

@@ -5,6 +5,7 @@ import {
 	Button,
 	FormError,
 	FormTextField,
+	matchesSearch,
 	sanitiseCodeInput,
 	SelectField,
 	TextField,
@@ -62,6 +63,16 @@ test('a long select list can be searched', () => {
 	fireEvent.changeText(screen.getByLabelText('Search'), 'zone 399');
 	fireEvent.press(screen.getByRole('radio'));
 	expect(onChange).toHaveBeenCalledWith(399);
+});
+
+test.each([
+	{ text: 'Zürich', search: 'zurich', expected: true },
+	{ text: 'Zurich', search: 'ZÜR', expected: true },
+	{ text: 'Małgorzata Żak', search: ' zak malg ', expected: true },
+	{ text: 'Zürich', search: '', expected: true },
+	{ text: 'Zürich', search: 'zurich bern', expected: false },
+])('$text matches the search $search: $expected', ({ text, search, expected }) => {
+	expect(matchesSearch(text, search)).toBe(expected);
 });
 
 test.each([

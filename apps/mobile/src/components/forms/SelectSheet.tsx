@@ -8,6 +8,7 @@ import { RadioRow } from '../controls/ChoiceRow';
 import { SheetFrame } from '../feedback/Sheet';
 import { Divider } from '../layout/Card';
 import { PickerField, type PickerFieldProps } from './PickerField';
+import { matchesSearch } from './search';
 import { SearchField } from './TextField';
 
 const MIN_OPTION_COUNT_FOR_SEARCH = 13;
@@ -16,6 +17,8 @@ export interface SelectOption<Value> {
 	value: Value;
 	label: string;
 	description?: string;
+	/** Searched, but not displayed. */
+	keywords?: string;
 }
 
 interface SelectProps<Value> {
@@ -42,9 +45,8 @@ export function SelectSheet<Value extends string | number>({
 	const { t } = useTranslation();
 	const [search, setSearch] = useState('');
 	const isSearchable = options.length >= MIN_OPTION_COUNT_FOR_SEARCH;
-	const searchText = search.trim().toLowerCase();
-	const matches = options.filter(({ label, description = '' }) =>
-		`${label} ${description}`.toLowerCase().includes(searchText),
+	const matches = options.filter(({ label, description = '', keywords = '' }) =>
+		matchesSearch(`${label} ${description} ${keywords}`, search),
 	);
 	const closeSheet = (): void => {
 		setSearch('');
