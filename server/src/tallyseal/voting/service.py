@@ -1,6 +1,7 @@
 """What a voter does. Nothing here writes, locks or logs anything that belongs to one voter."""
 
 from http import HTTPStatus
+from threading import Lock
 from typing import NamedTuple
 from uuid import UUID
 
@@ -33,6 +34,10 @@ from tallyseal.write_ins.models import WriteInStatus
 
 # A valid code is never counted or refused, so voters who share an address cannot be locked out.
 UNKNOWN_CREDENTIAL_LIMIT = RateLimit("unknown_credential", "30 per 10 minutes", is_per_ip=True)
+
+# coincurve releases the GIL in each of its hundreds of calls per ballot. Threads that verify at
+# once spend more time on handing it over than they gain.
+_VERIFICATION_LOCK = Lock()
 
 _FIND_VOTER = (
     select(Election, Registrant.roll_index)
@@ -110,7 +115,8 @@ def _verify_ballot(session: Session, sealed: SealedConfiguration, ballot: Encryp
     approved = {key for key, status in statuses.items() if status is WriteInStatus.APPROVED}
     check_ballot_rules(sealed.configuration, ballot, approved)
     check_proposed_write_ins(ballot, statuses.keys())
-    return verify_ballot_proofs(sealed, ballot)
+    with _VERIFICATION_LOCK:
+        return verify_ballot_proofs(sealed, ballot)
 
 
 def _build_unknown_credential_error() -> ApiError:
