@@ -14,6 +14,7 @@ import { pt } from 'date-fns/locale/pt';
 import type { i18n } from 'i18next';
 import type { Language } from './languages';
 import type { Namespaces } from './namespaces';
+import { findTimeZoneCity, formatUtcOffset } from './time-zones';
 
 const DATE_LOCALES: Record<Language, Locale> = { en: enGB, fr, es, de, it, pt, nl, pl };
 const MINUTES_PER_HOUR = 60;
@@ -29,6 +30,8 @@ export interface Formatter {
 	formatDate: (instant: Instant, style: DateStyle, timeZone?: string) => string;
 	/** Names the time zone too: "Fri 12 March, 20:00 London time". */
 	formatZonedTime: (instant: Instant, timeZone: string, style?: DateStyle) => string;
+	/** Names `timeZone` with its offset at `instant`: "Paris time (UTC+01:00)". */
+	formatTimeZone: (instant: Instant, timeZone: string) => string;
 	/** "3 days ago" or "in 2 hours". */
 	formatRelativeTime: (instant: Instant, now: Instant) => string;
 	/** "4 days 11 hours", exact to the minute. */
@@ -38,11 +41,6 @@ export interface Formatter {
 	formatAmount: (amount: string, currency: string) => string;
 	/** `part` of `total` as a whole percentage; 0% when `total` is 0. */
 	formatPercent: (part: number, total: number) => string;
-}
-
-/** Returns the last segment of an IANA name as text: "New York" for America/New_York. */
-export function getTimeZoneCity(timeZone: string): string {
-	return timeZone.slice(timeZone.lastIndexOf('/') + 1).replace(/_/g, ' ');
 }
 
 function splitDuration(durationMs: number): Duration {
@@ -63,11 +61,18 @@ export function createFormatter(instance: i18n, language: Language): Formatter {
 		format(instant, t(`patterns.${style}`), { locale, in: timeZone ? tz(timeZone) : undefined });
 	return {
 		formatDate,
-		formatZonedTime: (instant, timeZone, style = 'dateTime') =>
-			t('zonedTime', {
-				time: formatDate(instant, style, timeZone),
-				city: getTimeZoneCity(timeZone),
-			}),
+		formatZonedTime: (instant, timeZone, style = 'dateTime') => {
+			const time = formatDate(instant, style, timeZone);
+			const city = findTimeZoneCity(instance, language, timeZone);
+			return city
+				? t('zonedTime', { time, city })
+				: `${time} ${formatUtcOffset(new Date(instant).getTime(), timeZone)}`;
+		},
+		formatTimeZone: (instant, timeZone) => {
+			const city = findTimeZoneCity(instance, language, timeZone);
+			const offset = formatUtcOffset(new Date(instant).getTime(), timeZone);
+			return city ? t('timeZone', { city, offset }) : offset;
+		},
 		formatRelativeTime: (instant, now) =>
 			formatDistanceStrict(instant, now, { locale, addSuffix: true }),
 		formatDuration: (durationMs) => formatDuration(splitDuration(durationMs), { locale }),

@@ -8,6 +8,21 @@ test("a zoned time is shown in the election's time zone", () => {
 	);
 });
 
+test("a zoned time names the city in the formatter's language", () => {
+	const germanFormatter = createFormatter(createI18n('de'), 'de');
+
+	expect(germanFormatter.formatZonedTime('2027-03-28T16:00:00Z', 'Europe/Vienna', 'time')).toBe(
+		'18:00 (Ortszeit Wien)',
+	);
+});
+
+test.each([
+	{ timeZone: 'UTC', expected: '16:00 UTC' },
+	{ timeZone: 'Etc/GMT+5', expected: '11:00 UTC−05:00' },
+])('a time in $timeZone, which has no city, is "$expected"', ({ timeZone, expected }) => {
+	expect(formatter.formatZonedTime('2027-03-28T16:00:00Z', timeZone, 'time')).toBe(expected);
+});
+
 test('a duration is spelled out to the minute', () => {
 	expect(formatter.formatDuration(((4 * 24 + 11) * 60 + 5) * 60_000)).toBe(
 		'4 days 11 hours 5 minutes',

@@ -14,6 +14,7 @@ import babel.dates
 import babel.numbers
 
 from tallyseal.core.inputs import Locale
+from tallyseal.core.time_zones import find_time_zone_city, format_utc_offset
 
 _PLACEHOLDER = re.compile(r"\{\{(\w+)\}\}")
 
@@ -41,12 +42,16 @@ def format_number(locale: Locale, number: int) -> str:
 
 
 def format_date_time(locale: Locale, instant: datetime, time_zone: str) -> str:
-    """Return, for example, "28 March 2027, 18:00 (Europe/Paris)"."""
+    """Return, for example, "28 March 2027, 18:00 (Paris time)"."""
     local_time = instant.astimezone(ZoneInfo(time_zone))
     babel_locale = get_babel_locale(locale)
     date_text = babel.dates.format_date(local_time, "long", babel_locale)
     time_text = babel.dates.format_time(local_time, "short", locale=babel_locale)
-    return f"{date_text}, {time_text} ({time_zone.replace('_', ' ')})"
+    city = find_time_zone_city(babel_locale, time_zone)
+    zone_text = (
+        translate(locale, "formats.timeZone", city=city) if city else format_utc_offset(local_time)
+    )
+    return f"{date_text}, {time_text} ({zone_text})"
 
 
 @cache

@@ -27,13 +27,13 @@ def resolve_local_time(local_time: datetime | None, time_zone: str) -> datetime 
 
 
 @cache
-def _load_time_zone_names() -> frozenset[str]:
+def load_time_zone_names() -> frozenset[str]:
     # Unlike `zoneinfo.available_timezones`, this excludes host files such as "localtime".
     return frozenset((files("tzdata") / "zones").read_text().split()) - {"Factory"}
 
 
 def _check_time_zone_name(name: str) -> str:
-    if name not in _load_time_zone_names():
+    if name not in load_time_zone_names():
         raise FieldError(FieldErrorCode.INVALID_VALUE)
     return name
 

@@ -1,12 +1,11 @@
-import { getTimeZoneCity } from '@tallyseal/i18n';
-import { type ReactElement, useMemo, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Card, ListRow, Row, SelectSheet, Stack, useNow } from '../../components';
+import { Card, Row, Stack, useNow } from '../../components';
 import { DraftTextField } from './DraftTextField';
-import { DAY_MS, formatUtcOffset, parseAsUtc, toLocalTime } from './local-time';
+import { DAY_MS, parseAsUtc, toLocalTime } from './local-time';
 import { LocalTimeField } from './LocalTimeField';
-import { listTimeZoneOptions } from './time-zones';
+import { TimeZoneRow } from './TimeZoneRow';
 import type { DraftEditor } from './use-draft-editor';
 
 const SUGGESTED_VOTING_DAYS = 7;
@@ -23,14 +22,11 @@ export function ScheduleCard({ editor }: { editor: DraftEditor }): ReactElement 
 	const { id, edit, getFieldError } = editor;
 	const { title, timeZone, localOpensAt, localClosesAt } = editor.document;
 	const now = useNow(60_000);
-	const [isPickingTimeZone, setIsPickingTimeZone] = useState(false);
-	const timeZoneOptions = useMemo(() => listTimeZoneOptions(timeZone), [timeZone]);
 	const timeFieldStyle = [
 		styles.timeField,
 		{ flexBasis: MIN_TIME_FIELD_WIDTH * useWindowDimensions().fontScale },
 	];
 	const suggestedOpensAt = suggestTime(toLocalTime(now, timeZone), 1, '09:00:00');
-	const offset = formatUtcOffset(localOpensAt ? parseAsUtc(localOpensAt) : now, timeZone);
 
 	return (
 		<Card style={styles.card}>
@@ -69,21 +65,13 @@ export function ScheduleCard({ editor }: { editor: DraftEditor }): ReactElement 
 							/>
 						</View>
 					</Row>
-					<ListRow
-						title={t('schedule.timeZone')}
-						value={t('schedule.timeZoneValue', { city: getTimeZoneCity(timeZone), offset })}
-						onPress={() => setIsPickingTimeZone(true)}
+					<TimeZoneRow
+						timeZone={timeZone}
+						instant={localOpensAt ? parseAsUtc(localOpensAt) : now}
+						onChange={(name) => edit((document) => (document.timeZone = name))}
 					/>
 				</Stack>
 			</Stack>
-			<SelectSheet
-				visible={isPickingTimeZone}
-				title={t('schedule.timeZone')}
-				options={timeZoneOptions}
-				value={timeZone}
-				onChange={(name) => edit((document) => (document.timeZone = name))}
-				onClose={() => setIsPickingTimeZone(false)}
-			/>
 		</Card>
 	);
 }

@@ -1,10 +1,9 @@
-import { getTimeZoneCity } from '@tallyseal/i18n';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow, RowGroup } from '../../components';
 import { useFormat } from '../../hooks';
 import { joinDetails } from './describe-draft';
-import { formatUtcOffset, toLocalTime } from './local-time';
+import { toLocalTime } from './local-time';
 
 interface VotingPeriodCardProps {
 	opensAt: string;
@@ -34,16 +33,13 @@ export function VotingPeriodCard({
 	now = opensAt,
 }: VotingPeriodCardProps): ReactElement {
 	const { t } = useTranslation('editor');
-	const { formatDate, formatDuration } = useFormat();
+	const { formatDate, formatDuration, formatTimeZone } = useFormat();
 	const opensAtOnce = Date.parse(opensAt) < Date.parse(now);
 	const formatTime = (instant: string): string => formatDate(instant, 'fullDateTime', timeZone);
 	const describeTime = (instant: string): string =>
 		joinDetails(
 			t(`period.dayPeriods.${getDayPeriod(toLocalTime(Date.parse(instant), timeZone))}`),
-			t('period.zone', {
-				city: getTimeZoneCity(timeZone),
-				offset: formatUtcOffset(Date.parse(instant), timeZone),
-			}),
+			formatTimeZone(instant, timeZone),
 		);
 	return (
 		<RowGroup>

@@ -1,4 +1,4 @@
-import { type Formatter, getTimeZoneCity } from '@tallyseal/i18n';
+import type { Formatter } from '@tallyseal/i18n';
 import type { TFunction } from 'i18next';
 import type { DraftDocument } from '../../store/drafts-slice';
 import {
@@ -28,7 +28,7 @@ interface DraftPart {
 /** Flattens a draft into parts, keyed so that the two versions of one part match. */
 function listParts(
 	t: TFunction<'editor'>,
-	{ formatDate }: Formatter,
+	{ formatDate, formatTimeZone }: Formatter,
 	draft: DraftDocument,
 ): Map<string, DraftPart> {
 	const formatTime = (time: string | null): string =>
@@ -37,7 +37,10 @@ function listParts(
 		['title', { label: t('schedule.title'), text: draft.title.trim() }],
 		['opens', { label: t('schedule.opens'), text: formatTime(draft.localOpensAt) }],
 		['closes', { label: t('schedule.closes'), text: formatTime(draft.localClosesAt) }],
-		['timeZone', { label: t('schedule.timeZone'), text: getTimeZoneCity(draft.timeZone) }],
+		[
+			'timeZone',
+			{ label: t('schedule.timeZone'), text: formatTimeZone(Date.now(), draft.timeZone) },
+		],
 		[
 			'offices',
 			{

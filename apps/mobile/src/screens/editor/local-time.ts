@@ -28,12 +28,6 @@ export function resolveLocalTime(localTime: string, timeZone: string): number | 
 	);
 }
 
-/** Returns, for example, "UTC+05:30". */
-export function formatUtcOffset(instant: number, timeZone: string): string {
-	const offsetMs = getOffsetMs(instant, timeZone);
-	return `UTC${offsetMs < 0 ? '−' : '+'}${new Date(Math.abs(offsetMs)).toISOString().slice(11, 16)}`;
-}
-
 function getOffsetMs(instant: number, timeZone: string): number {
 	return Math.round(tzOffset(timeZone, new Date(instant)) * MINUTE_MS);
 }

@@ -1,9 +1,9 @@
 import './intl-base';
 import '../../native/intl-polyfills';
 
-import { createI18n } from '@tallyseal/i18n';
+import { createI18n, formatUtcOffset } from '@tallyseal/i18n';
 
-import { formatUtcOffset, resolveLocalTime, toLocalTime } from '../../screens/editor/local-time';
+import { resolveLocalTime, toLocalTime } from '../../screens/editor/local-time';
 
 interface IntlInput {
 	counts: number[];

@@ -1,3 +1,4 @@
+import cities from '../../cldr/cities/pt.json';
 import account from './account.json';
 import audit from './audit.json';
 import billing from './billing.json';
@@ -23,6 +24,7 @@ export const pt = {
 	audit,
 	billing,
 	board,
+	cities,
 	common,
 	console: consoleStrings,
 	deliveries,

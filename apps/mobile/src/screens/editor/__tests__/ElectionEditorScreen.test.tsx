@@ -1,5 +1,6 @@
 import { buildOffice } from '@tallyseal/dev/scenarios/elections';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { languageSelected } from '../../../store/language-slice';
 import { openDraft, pressButton } from './open-draft';
 
 const TWO_OFFICES = [
@@ -62,6 +63,28 @@ test('offices can be reordered', async () => {
 		'Chair',
 	]);
 });
+
+test('the rows of offices follow a change of language', async () => {
+	const { store } = await openDraft({ offices: TWO_OFFICES });
+
+	act(() => void store.dispatch(languageSelected('de')));
+
+	expect(await screen.findByText(/^2 Sitze/)).toBeOnTheScreen();
+});
+
+test.each(['Wien', 'Vienna', 'Österreich', 'Austria'])(
+	'in German, a search for "%s" finds the time zone of Vienna',
+	async (search) => {
+		const { store, getLocalDraft } = await openDraft();
+		act(() => void store.dispatch(languageSelected('de')));
+		await pressButton(/^Zeitzone/);
+
+		fireEvent.changeText(screen.getByLabelText('Suchen'), search);
+		fireEvent.press(screen.getByRole('radio', { name: /^Wien/ }));
+
+		expect(getLocalDraft()?.document.timeZone).toBe('Europe/Vienna');
+	},
+);
 
 test('an office that is left blank is dropped', async () => {
 	const { getLocalDraft } = await openDraft();
