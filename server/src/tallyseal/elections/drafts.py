@@ -84,12 +84,6 @@ def store_draft(session: Session, actor: Actor, election_id: UUID, update: Draft
     return election
 
 
-def discard_draft(session: Session, actor: Actor, election: Election) -> None:
-    require_draft(election)
-    session.execute(delete(Election).where(Election.id == election.id))
-    record_election_change(session, actor, election, ElectionAction.DELETED)
-
-
 def _insert_election(session: Session, actor: Actor, election_id: UUID) -> bool:
     """Insert an empty election, and return False if `election_id` exists already."""
     statement = (

@@ -1,12 +1,11 @@
-from http import HTTPStatus
 from uuid import UUID
 
 from fastapi import APIRouter
 
 from tallyseal.access.dependencies import Organiser
 from tallyseal.core.database import DatabaseSession
-from tallyseal.elections.dependencies import LockedElection, ReadableElection
-from tallyseal.elections.drafts import build_saved_draft, discard_draft, store_draft
+from tallyseal.elections.dependencies import ReadableElection
+from tallyseal.elections.drafts import build_saved_draft, store_draft
 from tallyseal.elections.schemas import DraftUpdate, SavedDraft
 
 router = APIRouter(prefix="/elections/{election_id}", tags=["elections"])
@@ -24,8 +23,3 @@ def save_draft(
 ) -> SavedDraft:
     """Create or replace a draft. It need not be complete: Publish validates it."""
     return build_saved_draft(store_draft(session, actor, election_id, update))
-
-
-@router.delete("/draft", status_code=HTTPStatus.NO_CONTENT)
-def delete_draft(session: DatabaseSession, actor: Organiser, election: LockedElection) -> None:
-    discard_draft(session, actor, election)

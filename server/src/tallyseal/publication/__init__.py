@@ -1,1 +1,1 @@
-"""Publish: validates a draft, seals its configuration and freezes it."""
+"""Ends a draft: Publish validates, seals and freezes it, and Delete discards it."""

@@ -1,9 +1,10 @@
 from http import HTTPStatus
 
-from sqlalchemy import func, select
+from sqlalchemy import delete, func, select
 from sqlalchemy.orm import Session
 
 from tallyseal.access.dependencies import Actor
+from tallyseal.board.composition import remove_board
 from tallyseal.board.key import find_confirmed_key
 from tallyseal.core.database import get_database_time
 from tallyseal.core.errors import ApiError
@@ -62,6 +63,14 @@ def publish_draft(session: Session, actor: Actor, election: Election, revision: 
         configSeal=election.config_seal,
         voterCount=notice_count,
     )
+
+
+def discard_draft(session: Session, actor: Actor, election: Election) -> None:
+    """Delete `election`, which the caller has locked, and revoke its board's open invitations."""
+    require_draft(election)
+    remove_board(session, actor, election)
+    session.execute(delete(Election).where(Election.id == election.id))
+    record_election_change(session, actor, election, ElectionAction.DELETED)
 
 
 def _build_refusal(problem: DraftProblem) -> ApiError:
