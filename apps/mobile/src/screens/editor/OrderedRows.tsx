@@ -11,7 +11,7 @@ import {
 
 interface OrderedRowsProps<Item> {
 	items: Item[];
-	/** Apart from `error`, the result must depend on `item` alone. */
+	/** Apart from `title`, `subtitle` and `error`, the result must depend on `item` alone. */
 	describeItem: (item: Item) => ListRowProps;
 	onMove: (fromIndex: number, toIndex: number) => void;
 	/** Under the rows, opposite the Reorder link. */
@@ -23,7 +23,11 @@ const ItemRow = memo(
 	function ItemRow({ row }: { item: unknown; row: ListRowProps }): ReactElement {
 		return <ListRow {...row} />;
 	},
-	(previous, next) => previous.item === next.item && previous.row.error === next.row.error,
+	(previous, next) =>
+		previous.item === next.item &&
+		previous.row.title === next.row.title &&
+		previous.row.subtitle === next.row.subtitle &&
+		previous.row.error === next.row.error,
 );
 
 /** A card of rows, with a mode in which each row has buttons to move it up and down. */
