@@ -95,7 +95,6 @@ function OpenElectionDetails({
 				<Text variant="supporting">{t('turnout.noVoters')}</Text>
 			) : (
 				<>
-					{' '}
 					<Row spread>
 						<TurnoutSentence ballotCount={ballotCount} voterCount={voterCount} />
 						<Text variant="label">{formatPercent(ballotCount, voterCount)}</Text>
