@@ -12,7 +12,7 @@ from tallyseal.write_ins.ballot_options import list_approved_write_ins
 
 def describe_amendments(session: Session, election: Election) -> AmendmentList:
     """Return the amendments in order, and the candidates who have not withdrawn."""
-    standing: dict[tuple[UUID | None, str | None], BallotCandidate] = {
+    candidates_by_key: dict[tuple[UUID | None, str | None], BallotCandidate] = {
         (candidate.office_id, candidate.option_id): candidate
         for candidate in _list_candidates(session, election)
     }
@@ -23,11 +23,13 @@ def describe_amendments(session: Session, election: Election) -> AmendmentList:
             reason=amendment.reason,
             amended_at=amendment.amended_at,
             closes_at=amendment.closes_at,
-            candidate=standing.pop((amendment.office_id, amendment.option_id), None),
+            candidate=candidates_by_key.pop((amendment.office_id, amendment.option_id), None),
         )
         for amendment in election.amendments
     ]
-    return AmendmentList(amendments=amendments, standing_candidates=list(standing.values()))
+    return AmendmentList(
+        amendments=amendments, standing_candidates=list(candidates_by_key.values())
+    )
 
 
 def _list_candidates(session: Session, election: Election) -> list[BallotCandidate]:

@@ -32,14 +32,14 @@ def summarise_publication(session: Session, election: Election) -> PublicationSu
     problems = list(find_draft_problems(election.id, read_draft(election), now))
     if election.board_size is not None and find_confirmed_key(session, election) is None:
         problems.append(build_problem(election.id, "board", PublicationError.BOARD_KEY_NOT_READY))
-    voter_count = select(func.count()).where(Registrant.election_id == election.id, IS_ON_ROLL)
+    count_query = select(func.count()).where(Registrant.election_id == election.id, IS_ON_ROLL)
     return PublicationSummary(
         revision=election.revision,
         problems=problems,
         opens_at=election.opens_at,
         closes_at=election.closes_at,
         checked_at=now,
-        voter_count=session.execute(voter_count).scalar_one(),
+        voter_count=session.execute(count_query).scalar_one(),
         board_threshold=election.board_threshold,
         board_size=election.board_size,
     )

@@ -1,79 +1,23 @@
-import { useIsFocused } from '@react-navigation/native';
-import { hasErrorCode, useGetDraftQuery } from '@tallyseal/api';
-import { type ReactElement, useEffect } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-	Banner,
-	Button,
-	EmptyState,
-	ListRow,
-	QueryState,
-	RowGroup,
-	Screen,
-	Skeleton,
-	useConfirm,
-	useToast,
-} from '../../components';
+import { Banner, Button, ListRow, RowGroup, useConfirm, useToast } from '../../components';
 import { useErrorMessage } from '../../hooks';
 import type { ScreenProps } from '../../navigation/types';
 import { useRootNavigation } from '../../navigation/use-root-navigation';
-import { useAppDispatch, useAppSelector } from '../../store';
-import { draftReceived } from '../../store/drafts-slice';
-import { selectAccount } from '../../store/session-slice';
+import { useAppDispatch } from '../../store';
 import { BoardSection } from '../board';
 import { isNewAndUnedited, removeLocalDraft } from './draft-edits';
 import { deleteDraft, syncEditedDrafts } from './draft-sync';
+import { DraftLoader } from './DraftLoader';
 import { DraftScreen } from './DraftScreen';
 import { OfficesSection } from './OfficesSection';
 import { OptionsSection } from './OptionsSection';
 import { PublishFooter } from './PublishFooter';
-import { RemovedItemScreen } from './RemovedItemScreen';
 import { ScheduleCard } from './ScheduleCard';
 import { useDraftActions } from './use-draft-actions';
 import { type DraftEditor, useDraftEditor } from './use-draft-editor';
 import { useOnLeave } from './use-on-leave';
 import { VotersSection } from './VotersSection';
-
-/** Fetches a draft of which this phone holds no copy, or says why there is none. */
-function DraftLoader({ electionId }: { electionId: string }): ReactElement {
-	const { t } = useTranslation('editor');
-	const dispatch = useAppDispatch();
-	const navigation = useRootNavigation();
-	const accountId = useAppSelector(selectAccount)?.id;
-	const query = useGetDraftQuery({ electionId }, { skip: !useIsFocused() });
-	const saved = query.isSuccess && !query.isFetching ? query.currentData : undefined;
-
-	useEffect(() => {
-		if (accountId && saved?.state === 'draft') {
-			dispatch(draftReceived({ accountId, saved }));
-		}
-	}, [accountId, dispatch, saved]);
-
-	if (hasErrorCode(query.error, 'not_found')) {
-		return <RemovedItemScreen title={t('title')} />;
-	}
-	return (
-		<Screen title={t('title')}>
-			<QueryState query={query}>
-				{({ state }) =>
-					state === 'draft' ? (
-						<Skeleton shape="cards" />
-					) : (
-						<EmptyState
-							icon="lock"
-							title={t('frozen.title')}
-							message={t('frozen.message')}
-							action={{
-								label: t('frozen.action'),
-								onPress: () => navigation.replace('ElectionOverview', { electionId }),
-							}}
-						/>
-					)
-				}
-			</QueryState>
-		</Screen>
-	);
-}
 
 function ElectionForm({ editor }: { editor: DraftEditor }): ReactElement {
 	const { t } = useTranslation(['editor', 'common', 'voting']);

@@ -34,7 +34,7 @@ export function VotingPeriodCard({
 }: VotingPeriodCardProps): ReactElement {
 	const { t } = useTranslation('editor');
 	const { formatDate, formatDuration, formatTimeZone } = useFormat();
-	const opensAtOnce = Date.parse(opensAt) < Date.parse(now);
+	const opensAtPublish = Date.parse(opensAt) < Date.parse(now);
 	const formatTime = (instant: string): string => formatDate(instant, 'fullDateTime', timeZone);
 	const describeTime = (instant: string): string =>
 		joinDetails(
@@ -47,10 +47,12 @@ export function VotingPeriodCard({
 				icon="lock-open"
 				iconTone="success"
 				title={
-					opensAtOnce ? t('period.opensAtOnce') : t('period.opens', { time: formatTime(opensAt) })
+					opensAtPublish
+						? t('period.opensAtOnce')
+						: t('period.opens', { time: formatTime(opensAt) })
 				}
 				subtitle={
-					opensAtOnce
+					opensAtPublish
 						? t('period.openTimePassed', { time: formatTime(opensAt) })
 						: describeTime(opensAt)
 				}
@@ -65,7 +67,7 @@ export function VotingPeriodCard({
 				iconTone="neutral"
 				title={t('period.duration', {
 					duration: formatDuration(
-						Math.max(60_000, Date.parse(closesAt) - Date.parse(opensAtOnce ? now : opensAt)),
+						Math.max(60_000, Date.parse(closesAt) - Date.parse(opensAtPublish ? now : opensAt)),
 					),
 				})}
 			/>

@@ -56,7 +56,7 @@ export function AmendmentForm({
 	const { isDirty, isSubmitting } = useFormState({ control: form.control });
 	useLeaveConfirmation(isDirty && !isSubmitting);
 
-	const submit = form.handleSubmit(async (values) => {
+	const submitAmendment = form.handleSubmit(async (values) => {
 		const isConfirmed = await confirm({
 			title: t(`amendments.${kind}.question`),
 			message: describeEffect(values),
@@ -81,7 +81,7 @@ export function AmendmentForm({
 					label={t(`amendments.${kind}.action`)}
 					disabled={!isOnline}
 					busy={isSubmitting}
-					onPress={submit}
+					onPress={submitAmendment}
 				/>
 			}
 		>

@@ -20,6 +20,7 @@ import {
 import { useFormat, useIsOrganiser } from '../../hooks';
 import type { ScreenProps } from '../../navigation/types';
 import { useRootNavigation } from '../../navigation/use-root-navigation';
+import { isBeforeClose } from './election-state';
 
 function AmendmentCard({
 	amendment,
@@ -60,10 +61,9 @@ function AmendmentActions({
 	const { t } = useTranslation('console');
 	const navigation = useRootNavigation();
 	const electionId = election.id;
-	const isBeforeClose = election.state !== 'closed';
 	return (
 		<RowGroup>
-			{isBeforeClose && (
+			{isBeforeClose(election.state) && (
 				<ListRow
 					icon="clock"
 					title={t('amendments.extension.title')}
@@ -76,7 +76,7 @@ function AmendmentActions({
 					onPress={() => navigation.navigate('ExtendVoting', { electionId })}
 				/>
 			)}
-			{isBeforeClose && hasCandidates && (
+			{isBeforeClose(election.state) && hasCandidates && (
 				<ListRow
 					icon="user-minus"
 					title={t('amendments.withdrawal.title')}

@@ -95,7 +95,7 @@ function OpenElectionDetails({
 				<Text variant="supporting">{t('turnout.noVoters')}</Text>
 			) : (
 				<>
-					<Row spread>
+					<Row spread wrap>
 						<TurnoutSentence ballotCount={ballotCount} voterCount={voterCount} />
 						<Text variant="label">{formatPercent(ballotCount, voterCount)}</Text>
 					</Row>
@@ -115,7 +115,7 @@ export function ElectionCard({
 }): ReactElement {
 	const { t } = useTranslation('console');
 	const navigation = useRootNavigation();
-	const { formatDate, formatPercent } = useFormat();
+	const { formatDate, formatPercent, formatZonedTime } = useFormat();
 	const isOrganiser = useIsOrganiser();
 	const { id, state, title, timeZone, opensAt, closesAt, cancelledAt, ballotCount, voterCount } =
 		election;
@@ -129,7 +129,7 @@ export function ElectionCard({
 		published: {
 			icon: 'calendar-day',
 			subtitle: joinDetails(
-				t('opens', { time: formatDate(opensAt, 'dateTime', timeZone) }),
+				t('opens', { time: formatZonedTime(opensAt, timeZone) }),
 				t('voterCount', { count: voterCount }),
 			),
 		},

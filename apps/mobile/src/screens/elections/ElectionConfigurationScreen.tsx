@@ -11,13 +11,13 @@ import {
 	Avatar,
 	Button,
 	ButtonRow,
-	Row,
 	Card,
 	HashBlock,
 	List,
 	ListRow,
 	Note,
 	QueryState,
+	Row,
 	RowGroup,
 	Screen,
 	Section,
@@ -58,6 +58,18 @@ function OfficeCard({ office }: { office: DraftOffice }): ReactElement {
 	);
 }
 
+function SealSection({ configSeal }: { configSeal: string }): ReactElement {
+	const { t } = useTranslation('console');
+	return (
+		<Section title={t('configuration.seal')}>
+			<Card>
+				<HashBlock value={configSeal} />
+				<Note icon="lock">{t('configuration.sealHint')}</Note>
+			</Card>
+		</Section>
+	);
+}
+
 function ConfigurationList({
 	draft,
 	election,
@@ -66,7 +78,6 @@ function ConfigurationList({
 	election: ElectionOverview;
 }): ReactElement {
 	const { t } = useTranslation('editor');
-	const { t: translateConsole } = useTranslation('console');
 	const { opensAt, closesAt, configSeal, boardThreshold, boardSize } = election;
 	return (
 		<List
@@ -93,16 +104,7 @@ function ConfigurationList({
 						</Section>
 					)}
 					<SettingsSection draft={draft} boardThreshold={boardThreshold} boardSize={boardSize} />
-					{configSeal && (
-						<Section title={translateConsole('configuration.seal')}>
-							<Card>
-								<Stack>
-									<HashBlock value={configSeal} />
-									<Note icon="lock">{translateConsole('configuration.sealHint')}</Note>
-								</Stack>
-							</Card>
-						</Section>
-					)}
+					{configSeal && <SealSection configSeal={configSeal} />}
 				</>
 			}
 		/>
@@ -113,7 +115,7 @@ function ConfigurationList({
 export function ElectionConfigurationScreen({
 	route,
 }: ScreenProps<'ElectionConfiguration'>): ReactElement {
-	const { t } = useTranslation(['console', 'editor']);
+	const { t } = useTranslation('console');
 	const { electionId } = route.params;
 	const isOrganiser = useIsOrganiser();
 	const { previewBallot, duplicateElection } = useDraftActions();

@@ -6,7 +6,6 @@ import {
 	Banner,
 	Button,
 	Card,
-	EmptyState,
 	ListRow,
 	QueryState,
 	RowGroup,
@@ -17,7 +16,8 @@ import {
 import { useFormat, useIsOrganiser } from '../../hooks';
 import type { ScreenProps } from '../../navigation/types';
 import { useRootNavigation } from '../../navigation/use-root-navigation';
-import { isPublished, type Published } from './console-items';
+import { WrongScreenNotice } from '../editor/WrongScreenNotice';
+import { isBeforeClose, isPublished, type Published } from './election-state';
 import { ObserverSections } from './ObserverSections';
 import { OrganiserRows } from './OrganiserRows';
 import { OverviewHero } from './OverviewHero';
@@ -30,7 +30,6 @@ function OverviewBody({ election }: { election: Published<ElectionOverview> }): 
 	const formatter = useFormat();
 	const isOrganiser = useIsOrganiser();
 	const { id: electionId, state, boardThreshold } = election;
-	const isBeforeClose = state === 'published' || state === 'open';
 	return (
 		<>
 			{state === 'cancelled' && (
@@ -58,7 +57,7 @@ function OverviewBody({ election }: { election: Published<ElectionOverview> }): 
 					title={t('configuration.title')}
 					onPress={() => navigation.navigate('ElectionConfiguration', { electionId })}
 				/>
-				{isOrganiser && isBeforeClose && (
+				{isOrganiser && isBeforeClose(state) && (
 					<ListRow
 						icon="reply"
 						title={t('rows.mailSettings')}
@@ -68,10 +67,10 @@ function OverviewBody({ election }: { election: Published<ElectionOverview> }): 
 				<ListRow
 					icon="gavel"
 					title={t('amendments.title')}
-					subtitle={isOrganiser && isBeforeClose && t('rows.amendmentsHint')}
+					subtitle={isOrganiser && isBeforeClose(state) && t('rows.amendmentsHint')}
 					onPress={() => navigation.navigate('Amendments', { electionId })}
 				/>
-				{!isBeforeClose && (
+				{!isBeforeClose(state) && (
 					<ListRow
 						icon="shield-halved"
 						title={t('rows.verification')}
@@ -88,7 +87,7 @@ export function ElectionOverviewScreen({
 	route,
 	navigation,
 }: ScreenProps<'ElectionOverview'>): ReactElement {
-	const { t } = useTranslation(['console', 'editor']);
+	const { t } = useTranslation('console');
 	const { electionId } = route.params;
 	const isOrganiser = useIsOrganiser();
 	const query = useGetElectionOverviewQuery(
@@ -110,9 +109,7 @@ export function ElectionOverviewScreen({
 				/>
 			);
 		}
-		const canRegister =
-			election?.allowSelfRegistration &&
-			(election.state === 'published' || election.state === 'open');
+		const canRegister = election?.allowSelfRegistration && isBeforeClose(election.state);
 		return isOrganiser && canRegister ? (
 			<Button
 				variant="outline"
@@ -144,15 +141,7 @@ export function ElectionOverviewScreen({
 					isPublished(data) ? (
 						<OverviewBody election={data} />
 					) : (
-						<EmptyState
-							icon="pen"
-							title={t('overview.draftTitle')}
-							message={t('empty.message')}
-							action={{
-								label: t('editor:title'),
-								onPress: () => navigation.replace('ElectionEditor', { electionId }),
-							}}
-						/>
+						<WrongScreenNotice electionId={electionId} routeName="ElectionEditor" />
 					)
 				}
 			</QueryState>

@@ -13,6 +13,7 @@ import { BoardTaskBanner } from '../board';
 import { startDraft } from '../editor/draft-edits';
 import { listConsoleItems } from './console-items';
 import { DraftCard } from './DraftCard';
+import { isBeforeClose } from './election-state';
 import { ElectionCard } from './ElectionCard';
 import { FirstElection } from './FirstElection';
 import { TURNOUT_POLLING_INTERVAL_MS } from './Turnout';
@@ -30,8 +31,7 @@ export function ElectionsScreen(): ReactElement {
 	const items = listConsoleItems(query.items, isOrganiser ? localDrafts : []);
 	const isFirstElection = items.length === 0 && !query.isLoading && !query.error;
 
-	const needsPolling =
-		isFocused && isOnline && items.some(({ state }) => state === 'open' || state === 'published');
+	const needsPolling = isFocused && isOnline && items.some(({ state }) => isBeforeClose(state));
 	const refetch = useEffectEvent(() => void query.refetch());
 	useEffect(() => {
 		const timer = needsPolling

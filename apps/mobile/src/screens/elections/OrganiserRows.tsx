@@ -4,18 +4,18 @@ import { useTranslation } from 'react-i18next';
 import { Badge, ListRow, RowGroup } from '../../components';
 import { useRootNavigation } from '../../navigation/use-root-navigation';
 import { BoardRow } from '../board';
+import { isBeforeClose, isCertifiedWithoutQuorum } from './election-state';
 
 /** The organiser's day-to-day tasks, each with the count that waits for them. */
 export function OrganiserRows({ election }: { election: ElectionOverview }): ReactElement {
 	const { t } = useTranslation(['console', 'directory']);
 	const navigation = useRootNavigation();
 	const { id: electionId, state, allowWriteIns, undeliveredCount } = election;
-	const isBeforeClose = state === 'published' || state === 'open';
-	const renderWaiting = (count: number): ReactElement | false =>
+	const renderPendingBadge = (count: number): ReactElement | false =>
 		count > 0 && <Badge tone="warning" label={t('rows.waiting', { count })} />;
 	return (
 		<RowGroup>
-			{state === 'certified' && (
+			{state === 'certified' && !isCertifiedWithoutQuorum(election) && (
 				<ListRow
 					icon="award"
 					title={t('rows.certificates')}
@@ -26,10 +26,10 @@ export function OrganiserRows({ election }: { election: ElectionOverview }): Rea
 			<ListRow
 				icon="user-check"
 				title={t('rows.registrations')}
-				trailing={renderWaiting(election.pendingRegistrationCount)}
+				trailing={renderPendingBadge(election.pendingRegistrationCount)}
 				onPress={() => navigation.navigate('RegistrationReview', { electionId })}
 			/>
-			{isBeforeClose && (
+			{isBeforeClose(state) && (
 				<ListRow
 					icon="user-plus"
 					title={t('directory:voters.title')}
@@ -40,7 +40,7 @@ export function OrganiserRows({ election }: { election: ElectionOverview }): Rea
 				<ListRow
 					icon="pen"
 					title={t('rows.writeIns')}
-					trailing={renderWaiting(election.pendingWriteInCount)}
+					trailing={renderPendingBadge(election.pendingWriteInCount)}
 					onPress={() => navigation.navigate('WriteInModeration', { electionId })}
 				/>
 			)}
@@ -54,7 +54,7 @@ export function OrganiserRows({ election }: { election: ElectionOverview }): Rea
 				}
 				onPress={() => navigation.navigate('DeliveryMonitor', { electionId })}
 			/>
-			{isBeforeClose && (
+			{isBeforeClose(state) && (
 				<ListRow
 					icon="bell"
 					title={t('rows.reminders')}

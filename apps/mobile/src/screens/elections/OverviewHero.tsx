@@ -5,7 +5,8 @@ import { StyleSheet } from 'react-native';
 import { Badge, Countdown, Row, Stack, Text } from '../../components';
 import { useFormat } from '../../hooks';
 import type { Tone } from '../../theme';
-import type { Published, PublishedItem } from './console-items';
+import type { PublishedItem } from './console-items';
+import { isBeforeClose, isCertifiedWithoutQuorum, type Published } from './election-state';
 
 const STATE_TONES: Record<PublishedItem['state'], Tone> = {
 	published: 'primary',
@@ -15,6 +16,15 @@ const STATE_TONES: Record<PublishedItem['state'], Tone> = {
 	certified: 'success',
 	cancelled: 'error',
 };
+
+const SENTENCE_KEYS = {
+	published: 'opens',
+	open: 'closes',
+	closed: 'closed',
+	tallied: 'closed',
+	certified: 'closed',
+	cancelled: 'cancelled',
+} as const;
 
 interface OverviewHeroProps {
 	election: Published<ElectionOverview>;
@@ -28,17 +38,9 @@ export function OverviewHero({ election, receivedAt, onElapsed }: OverviewHeroPr
 	const { formatZonedTime } = useFormat();
 	const { state, timeZone, opensAt, closesAt, cancelledAt, serverTime } = election;
 	const time = state === 'published' ? opensAt : (cancelledAt ?? closesAt);
-	const sentenceKeys = {
-		published: 'opens',
-		open: 'closes',
-		closed: 'closed',
-		tallied: 'closed',
-		certified: 'closed',
-		cancelled: 'cancelled',
-	} as const;
 	return (
 		<Stack>
-			{(state === 'published' || state === 'open') && (
+			{isBeforeClose(state) && (
 				<Countdown
 					key={time}
 					target={time}
@@ -46,14 +48,18 @@ export function OverviewHero({ election, receivedAt, onElapsed }: OverviewHeroPr
 					onElapsed={onElapsed}
 				/>
 			)}
-			<Row spread>
+			<Row spread wrap>
 				<Text variant="supporting" color="textSecondary" style={styles.sentence}>
-					{t(sentenceKeys[state], { time: formatZonedTime(time, timeZone) })}
+					{t(SENTENCE_KEYS[state], { time: formatZonedTime(time, timeZone) })}
 				</Text>
-				<Badge dot={state === 'open'} tone={STATE_TONES[state]} label={t(`states.${state}`)} />
+				{isCertifiedWithoutQuorum(election) ? (
+					<Badge tone="warning" label={t('quorum.missedBadge')} />
+				) : (
+					<Badge dot={state === 'open'} tone={STATE_TONES[state]} label={t(`states.${state}`)} />
+				)}
 			</Row>
 		</Stack>
 	);
 }
 
-const styles = StyleSheet.create({ sentence: { flex: 1 } });
+const styles = StyleSheet.create({ sentence: { flexGrow: 1, flexBasis: '50%' } });

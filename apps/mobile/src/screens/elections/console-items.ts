@@ -1,6 +1,7 @@
 import type { ElectionState, ElectionSummary } from '@tallyseal/api';
 import type { LocalDraft } from '../../store/drafts-slice';
 import { isNewAndUnedited } from '../editor/draft-edits';
+import { isPublished, type Published } from './election-state';
 
 export interface DraftItem extends Pick<
 	ElectionSummary,
@@ -10,26 +11,13 @@ export interface DraftItem extends Pick<
 	syncStatus?: 'unsynced' | 'conflict';
 }
 
-/** An election after Publish, which sets both times. */
-export type Published<Election extends ElectionSummary> = Election & {
-	state: Exclude<ElectionState, 'draft'>;
-	opensAt: string;
-	closesAt: string;
-};
-
 export type PublishedItem = Published<ElectionSummary>;
 
 export type ConsoleItem = DraftItem | PublishedItem;
 
 const STATES_ABOVE_DRAFTS: ElectionState[] = ['open', 'closed', 'published'];
 
-export function isPublished<Election extends ElectionSummary>(
-	election: Election,
-): election is Published<Election> {
-	return election.state !== 'draft';
-}
-
-function toDraftItem({
+function buildDraftItem({
 	id,
 	document,
 	editedAt,
@@ -65,7 +53,7 @@ export function listConsoleItems(
 	for (const local of localDrafts) {
 		const isObsolete = local.unsyncedEditCount === 0 && published.some(({ id }) => id === local.id);
 		if (!isObsolete && !isNewAndUnedited(local)) {
-			draftsById.set(local.id, toDraftItem(local));
+			draftsById.set(local.id, buildDraftItem(local));
 		}
 	}
 	return [

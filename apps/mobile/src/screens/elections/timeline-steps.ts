@@ -2,7 +2,7 @@ import type { ElectionOverview } from '@tallyseal/api';
 import type { Formatter } from '@tallyseal/i18n';
 import type { TFunction } from 'i18next';
 import type { TimelineStep } from '../../components';
-import type { Published } from './console-items';
+import type { Published } from './election-state';
 
 const STAGES = ['draft', 'published', 'open', 'closed', 'tallied', 'certified'] as const;
 

@@ -38,6 +38,13 @@ test.each([
 	},
 );
 
+test('a result that missed the quorum is marked, and offers no certificates', async () => {
+	await openOverview({ state: 'certified', ballotCount: 28, requiredBallotCount: 30 });
+
+	expect(screen.getByText('Quorum missed')).toBeOnTheScreen();
+	expect(screen.queryByText('Certificates')).toBeNull();
+});
+
 test('rows show what waits for the organiser', async () => {
 	await openOverview({
 		allowWriteIns: true,
