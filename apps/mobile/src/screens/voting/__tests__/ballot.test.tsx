@@ -84,11 +84,29 @@ test('the photos of later offices are requested on the first page, each with its
 	);
 });
 
-test('an office of 100 candidates renders only its first rows', async () => {
-	const names = Array.from({ length: 100 }, (_, index) => `Candidate ${index}`);
-	const { credential } = await setUpVoter({ offices: [createTestOffice('Council', 2, names)] });
-	await openBallot(credential);
-	expect(screen.getAllByRole('checkbox').length).toBeLessThan(30);
+describe('an office of 100 candidates', () => {
+	beforeEach(async () => {
+		const names = Array.from({ length: 99 }, (_, index) => `Candidate ${index}`);
+		const office = createTestOffice('Council', 3, [...names, 'Zoë Müller']);
+		const { credential } = await setUpVoter({ offices: [office] });
+		await openBallot(credential);
+	});
+
+	test('renders only its first rows', () => {
+		expect(screen.getAllByRole('checkbox').length).toBeLessThan(30);
+	});
+
+	test('a search shows only the matching candidate', () => {
+		fireEvent.changeText(screen.getByLabelText('Search by name'), 'muller');
+		expect(screen.getByRole('checkbox')).toHaveAccessibleName('Zoë Müller');
+	});
+
+	test('a candidate whom the search hides stays selected', async () => {
+		fireEvent.press(screen.getByRole('checkbox', { name: 'Candidate 0' }));
+		fireEvent.changeText(screen.getByLabelText('Search by name'), 'muller');
+		await pressButton('Review ballot');
+		expect(await screen.findByText('Candidate 0')).toBeOnTheScreen();
+	});
 });
 
 test('the ballot is hidden in the app switcher until the receipt', async () => {

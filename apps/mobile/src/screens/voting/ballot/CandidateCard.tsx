@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import {
 	Avatar,
@@ -15,6 +15,10 @@ import {
 } from '../../../components';
 import { RADII, SIZES, SPACING, useAppTheme } from '../../../theme';
 import type { BallotCandidate } from './ballot-form';
+
+/** Window widths, divided by the font scale, below which a long name needs more of the card. */
+const MIN_WIDTH_FOR_LARGE_PHOTO = 360;
+const MIN_WIDTH_FOR_ONE_ROW = 280;
 
 interface CandidateCardProps {
 	candidate: BallotCandidate;
@@ -35,6 +39,9 @@ export function CandidateCard({
 	const { t } = useTranslation('voting');
 	const { colors } = useAppTheme();
 	const [isExpanded, setIsExpanded] = useState(false);
+	const { width, fontScale } = useWindowDimensions();
+	const isStacked = width / fontScale < MIN_WIDTH_FOR_ONE_ROW;
+	const photoSize = width / fontScale < MIN_WIDTH_FOR_LARGE_PHOTO ? 44 : 56;
 	const { name, statement, isWriteIn, isWithdrawn } = candidate;
 	const hasStatement = statement !== '' && !isWithdrawn;
 	const badgeKey = isWithdrawn ? 'withdrawn' : 'writeIn';
@@ -55,15 +62,15 @@ export function CandidateCard({
 				accessible={false}
 				tabIndex={-1}
 				onPress={isWithdrawn ? undefined : onToggle}
-				style={styles.summary}
+				style={[styles.summary, isStacked && styles.stackedSummary]}
 			>
 				<Avatar
 					name={name}
 					photoUri={photoUri}
-					size={56}
+					size={photoSize}
 					tone={isWithdrawn || isSelected ? 'neutral' : 'primary'}
 				/>
-				<Stack fill gap="none">
+				<Stack fill={!isStacked} gap="none">
 					<Touchable
 						role={role}
 						aria-checked={isSelected}
@@ -102,7 +109,11 @@ export function CandidateCard({
 						</Touchable>
 					)}
 				</Stack>
-				{!isWithdrawn && <ChoiceMark role={role} checked={isSelected} />}
+				{!isWithdrawn && (
+					<View style={isStacked && styles.stackedMark}>
+						<ChoiceMark role={role} checked={isSelected} />
+					</View>
+				)}
 			</Touchable>
 			{isExpanded && (
 				<Inset style={[styles.statement, isSelected && { backgroundColor: colors.card }]}>
@@ -120,9 +131,11 @@ const styles = StyleSheet.create({
 		minHeight: 80,
 		flexDirection: 'row',
 		alignItems: 'center',
-		gap: SPACING.md,
+		columnGap: SPACING.md,
 		paddingHorizontal: 14,
 	},
+	stackedSummary: { flexDirection: 'column', alignItems: 'stretch', paddingTop: 14 },
+	stackedMark: { position: 'absolute', top: 24, end: 14 },
 	name: {
 		minHeight: SIZES.touchTarget,
 		alignItems: 'flex-start',

@@ -2,26 +2,16 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 
-import {
-	Badge,
-	Button,
-	IconButton,
-	List,
-	Screen,
-	StepBar,
-	Strong,
-	Text,
-} from '../../../components';
+import { Badge, Button, IconButton, Screen, StepBar, Strong, Text } from '../../../components';
 import { type BallotPageProps, useBallot } from './ballot-context';
-import { CandidateCard } from './CandidateCard';
+import { CandidateList, hasLongCandidateList } from './CandidateList';
 import { BLANK_CHOICE, changeWriteInName, resolveChoice, toggleOption } from './choices';
 import { MotionQuestion } from './MotionQuestion';
 import { WriteInField } from './WriteInField';
 
 export function ContestPage({ navigation, route }: BallotPageProps<'Contest'>): ReactElement {
 	const { t } = useTranslation(['voting', 'common']);
-	const { contests, choices, onChangeChoice, photoUris, subtitle, offlineNotice, onClose } =
-		useBallot();
+	const { contests, choices, onChangeChoice, subtitle, offlineNotice, onClose } = useBallot();
 	const { index, isChange } = route.params;
 	const contest = contests[index];
 	if (contest === undefined) {
@@ -32,6 +22,11 @@ export function ContestPage({ navigation, route }: BallotPageProps<'Contest'>): 
 	const resolved = resolveChoice(contest, choice);
 	const isAtLimit = office.seats > 1 && resolved.voteCount === office.seats;
 	const hasMotions = contests.some((other) => other.office.motion !== null);
+	const isLongList = hasLongCandidateList(contest);
+	const selectedCountText = t('contest.selectedCount', {
+		count: resolved.voteCount,
+		total: office.seats,
+	});
 
 	const toggleChoice = (optionId: string): void => {
 		const newChoice = toggleOption(contest, choice, optionId);
@@ -57,6 +52,32 @@ export function ContestPage({ navigation, route }: BallotPageProps<'Contest'>): 
 		};
 	};
 
+	const renderFooterNotice = (): ReactElement | false => {
+		if (resolved.problem) {
+			return (
+				<Text variant="label" color="error" align="center">
+					{t('contest.fixWriteIn')}
+				</Text>
+			);
+		}
+		if (isAtLimit) {
+			return (
+				<Text variant="supporting" color="textSecondary" align="center">
+					<Strong>{t('contest.limitReached', { count: office.seats })}</Strong>{' '}
+					{t('contest.limitHint')}
+				</Text>
+			);
+		}
+		// On a small phone, the header and its badge would scroll away with a long list.
+		return (
+			isLongList && (
+				<Text variant="label" align="center">
+					{selectedCountText}
+				</Text>
+			)
+		);
+	};
+
 	return (
 		<Screen
 			title={t(hasMotions ? 'contest.stepTitle' : 'contest.officeTitle', {
@@ -72,29 +93,12 @@ export function ContestPage({ navigation, route }: BallotPageProps<'Contest'>): 
 					? t('contest.motionInstruction')
 					: t('contest.instruction', { count: office.seats })
 			}
-			headingAccessory={
-				!office.motion && (
-					<Badge
-						label={t('contest.selectedCount', { count: resolved.voteCount, total: office.seats })}
-					/>
-				)
-			}
+			headingAccessory={!office.motion && !isLongList && <Badge label={selectedCountText} />}
 			offlineNotice={offlineNotice}
 			body={office.motion ? 'scroll' : 'list'}
 			footer={
 				<>
-					{resolved.problem ? (
-						<Text variant="label" color="error" align="center">
-							{t('contest.fixWriteIn')}
-						</Text>
-					) : (
-						isAtLimit && (
-							<Text variant="supporting" color="textSecondary" align="center">
-								<Strong>{t('contest.limitReached', { count: office.seats })}</Strong>{' '}
-								{t('contest.limitHint')}
-							</Text>
-						)
-					)}
+					{renderFooterNotice()}
 					<Button {...getNextAction()} disabled={resolved.problem !== null} />
 				</>
 			}
@@ -107,19 +111,10 @@ export function ContestPage({ navigation, route }: BallotPageProps<'Contest'>): 
 					onToggle={toggleChoice}
 				/>
 			) : (
-				<List
-					appearance="cards"
-					items={contest.candidates}
-					getKey={({ id }) => id}
-					renderItem={(candidate) => (
-						<CandidateCard
-							candidate={candidate}
-							photoUri={photoUris[candidate.id]}
-							role={office.seats === 1 ? 'radio' : 'checkbox'}
-							isSelected={resolved.optionIds.includes(candidate.id)}
-							onToggle={() => toggleChoice(candidate.id)}
-						/>
-					)}
+				<CandidateList
+					contest={contest}
+					selectedOptionIds={resolved.optionIds}
+					onToggle={toggleChoice}
 					footer={
 						contest.hasWriteInField && (
 							<WriteInField

@@ -1,18 +1,9 @@
 import { MOTION_OPTION_IDS } from '@tallyseal/protocol';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
-import {
-	Avatar,
-	Badge,
-	Banner,
-	Card,
-	IconTile,
-	LinkButton,
-	Row,
-	Stack,
-	Text,
-} from '../../../components';
+import { Avatar, Badge, Banner, Card, IconTile, LinkButton, Row, Text } from '../../../components';
 import { useBallot } from './ballot-context';
 import type { Contest } from './ballot-form';
 import type { ResolvedChoice } from './choices';
@@ -31,10 +22,12 @@ function ChosenRow({
 	return (
 		<Row accessible gap="md">
 			{leading}
-			<Stack fill>
-				<Text variant="rowTitle">{name}</Text>
-			</Stack>
-			{isWriteIn && <Badge icon="pen" label={t('candidate.writeIn')} />}
+			<Row fill spread wrap gap="xs">
+				<Text variant="rowTitle" style={styles.shrinking}>
+					{name}
+				</Text>
+				{isWriteIn && <Badge icon="pen" label={t('candidate.writeIn')} />}
+			</Row>
 		</Row>
 	);
 }
@@ -54,12 +47,10 @@ export function ReviewCard({ contest, resolved, onChange }: ReviewCardProps): Re
 	const unusedVoteCount = office.seats - voteCount;
 	return (
 		<Card role="group" aria-label={office.title}>
-			<Row spread>
-				<Stack fill>
-					<Text role="heading" variant="label" color="textSecondary">
-						{office.title}
-					</Text>
-				</Stack>
+			<Row spread wrap>
+				<Text role="heading" variant="label" color="textSecondary" style={styles.title}>
+					{office.title}
+				</Text>
 				{!isLocked && (
 					<LinkButton
 						label={t('review.change')}
@@ -108,3 +99,8 @@ export function ReviewCard({ contest, resolved, onChange }: ReviewCardProps): Re
 		</Card>
 	);
 }
+
+const styles = StyleSheet.create({
+	title: { flexGrow: 1, flexBasis: '60%' },
+	shrinking: { flexShrink: 1 },
+});

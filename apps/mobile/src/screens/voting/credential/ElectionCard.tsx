@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Badge, Card, Countdown, Note, Row, Stack, Text } from '../../../components';
 import { useFormat } from '../../../hooks';
@@ -38,13 +39,11 @@ export function ElectionCard({ session, onPhaseEnd }: ElectionCardProps): ReactE
 	const officeCount = offices.length - motionCount;
 	return (
 		<Card>
-			<Stack gap="none">
-				<Row spread align="flex-start">
-					<Stack fill>
-						<Text role="heading" variant="cardTitle">
-							{title}
-						</Text>
-					</Stack>
+			<Stack gap="xs">
+				<Row spread wrap gap="xs">
+					<Text role="heading" variant="cardTitle" style={styles.title}>
+						{title}
+					</Text>
 					<Badge
 						dot={phase === 'open'}
 						tone={PHASE_TONES[phase]}
@@ -91,3 +90,5 @@ export function ElectionCard({ session, onPhaseEnd }: ElectionCardProps): ReactE
 		</Card>
 	);
 }
+
+const styles = StyleSheet.create({ title: { flexShrink: 1 } });
