@@ -38,11 +38,17 @@ class SentMail:
 
 @dataclass
 class Outbox:
-    """An aiosmtpd handler. `replies` maps a recipient to the SMTP reply that refuses it."""
+    """An aiosmtpd handler. `replies` maps a recipient, "MAIL" or "DATA" to a refusal."""
 
     replies: dict[str, str] = field(default_factory=dict)
     mails: list[SentMail] = field(default_factory=list)
     client_addresses: set[tuple[str, int]] = field(default_factory=set)
+
+    async def handle_MAIL(self, server, session, envelope, address, options):  # noqa: N802
+        if "MAIL" in self.replies:
+            return self.replies["MAIL"]
+        envelope.mail_from = address
+        return "250 OK"
 
     async def handle_RCPT(self, server, session, envelope, address, options):  # noqa: N802
         if address in self.replies:
@@ -51,6 +57,8 @@ class Outbox:
         return "250 OK"
 
     async def handle_DATA(self, server, session, envelope):  # noqa: N802
+        if "DATA" in self.replies:
+            return self.replies["DATA"]
         message = message_from_bytes(envelope.original_content, policy=policy.default)
         self.mails.append(SentMail(envelope.rcpt_tos[0], envelope.mail_from, message))
         self.client_addresses.add(session.peer)

@@ -56,6 +56,18 @@ def test_retry_sends_the_failed_notices_only(session, api, notices):
     assert [mail.to for mail in send_queued_mail(session)] == ["failed@example.org"]
 
 
+@pytest.mark.parametrize(
+    ("reply", "expected_count"), [("550 relay not permitted", 1), ("550 5.1.1 No such user", 0)]
+)
+def test_retry_sends_a_bounce_that_the_setup_may_have_caused(session, api, reply, expected_count):
+    notice = create_credential_notice(session, api.election)
+    send_queued_mail(session, {notice.recipient: reply})
+
+    api.post("notices/retry")
+
+    assert len(send_queued_mail(session)) == expected_count
+
+
 def test_observer_gets_counts_but_no_addresses(session, client, api, notices):
     observer = create_actor(session, api.actor.organisation, Role.OBSERVER)
     observer_api = ElectionApi(client, observer, api.election)

@@ -2,11 +2,12 @@ from concurrent.futures import ThreadPoolExecutor
 from unittest.mock import patch
 
 import pytest
+from pydantic import SecretStr
 from sqlalchemy import text
 from sqlalchemy.exc import OperationalError
 
 from tallyseal.delivery import composition, smtp
-from tallyseal.delivery.outcomes import MAX_ATTEMPT_COUNT
+from tallyseal.delivery.outcomes import MAX_ATTEMPT_COUNT, MAX_SERVER_FAILURE_COUNT
 from tallyseal.delivery.sender import send_due_notices
 from tallyseal.notices.models import FailureReason, Notice, NoticeKind, NoticeStatus
 from tests.delivery.factories import create_credential_notice, make_retries_due
@@ -14,6 +15,8 @@ from tests.delivery.outbox import Outbox, find_free_port, run_smtp_server, send_
 from tests.registration.factories import create_pending_registrants, extract_code, is_code_valid
 
 DEFERRAL = "451 4.3.0 Try again later"
+RELAY_REFUSAL = "550 5.7.1 Relaying denied"
+RECIPIENT = "ann@example.org"
 END_LOCK_CONNECTION = text("""
     SELECT pg_terminate_backend(pid, 10000) FROM pg_locks
     WHERE locktype = 'advisory'
@@ -24,6 +27,10 @@ END_LOCK_CONNECTION = text("""
 def queue_credentials(session, api, count):
     create_pending_registrants(session, api.election, count)
     api.post("registrants/approve", registrantCount=count)
+
+
+def get_delay_seconds(notice):
+    return round((notice.next_attempt_at - notice.updated_at).total_seconds())
 
 
 def test_accepted_notice_is_sent_once(session, api):
@@ -39,7 +46,7 @@ def test_accepted_notice_is_sent_once(session, api):
     [
         ("550 5.1.1 No such user", FailureReason.ADDRESS_NOT_FOUND),
         ("552 5.2.2 Over quota", FailureReason.MAILBOX_FULL),
-        ("554 Go away", FailureReason.REFUSED),
+        ("550 No such user", FailureReason.REFUSED),
     ],
 )
 def test_permanent_refusal_bounces_with_its_reason(session, api, reply, expected_reason):
@@ -50,10 +57,67 @@ def test_permanent_refusal_bounces_with_its_reason(session, api, reply, expected
     assert (notice.status, notice.failure_reason) == (NoticeStatus.BOUNCED, expected_reason)
 
 
-def test_refusal_does_not_affect_the_other_recipients(session, api):
+@pytest.mark.parametrize(
+    "replies",
+    [
+        {"MAIL": "530 5.7.0 Authentication required"},
+        {"MAIL": "553 Sender not allowed"},
+        {RECIPIENT: "530 Authentication required"},
+        {RECIPIENT: RELAY_REFUSAL},
+        {RECIPIENT: "554 Relay access denied"},
+        {RECIPIENT: "553 5.7.1 Sender address rejected: not owned by user"},
+        {RECIPIENT: "550 5.1.0 Sender address rejected: User unknown"},
+        {RECIPIENT: "550 5.1.8 Sender address rejected: Domain not found"},
+        {"DATA": "554 Message rejected: Email address is not verified"},
+        {"DATA": "554 5.2.2 The sender's mailbox is full"},
+    ],
+    ids=str,
+)
+def test_notice_refused_for_the_setup_is_sent_after_its_correction(session, api, replies):
+    create_credential_notice(session, api.election, email=RECIPIENT)
+    assert send_queued_mail(session, replies) == []
+
+    make_retries_due(session)
+
+    [mail] = send_queued_mail(session)
+    assert is_code_valid(session, extract_code(mail))
+
+
+def test_refused_login_keeps_the_notice_queued(session, api, settings, monkeypatch):
+    notice = create_credential_notice(session, api.election)
+    monkeypatch.setattr(settings, "smtp_username", "elections")
+    monkeypatch.setattr(settings, "smtp_password", SecretStr("wrong"))
+
+    assert send_queued_mail(session) == []
+    assert notice.status is NoticeStatus.QUEUED
+
+
+@pytest.mark.parametrize(
+    ("attempt_count", "reply", "expected_status", "expected_delay_seconds"),
+    [
+        (MAX_ATTEMPT_COUNT, RELAY_REFUSAL, NoticeStatus.QUEUED, 810),
+        (MAX_ATTEMPT_COUNT, DEFERRAL, NoticeStatus.QUEUED, 30),
+        (MAX_SERVER_FAILURE_COUNT - 1, RELAY_REFUSAL, NoticeStatus.FAILED, 810),
+    ],
+)
+def test_server_failures_have_their_own_attempt_limit_and_a_bounded_delay(
+    session, api, attempt_count, reply, expected_status, expected_delay_seconds
+):
+    notice = create_credential_notice(session, api.election)
+    notice.attempt_count = attempt_count
+    notice.failure_reason = FailureReason.SERVER_UNREACHABLE
+
+    send_queued_mail(session, {notice.recipient: reply})
+
+    assert (notice.status, get_delay_seconds(notice)) == (expected_status, expected_delay_seconds)
+
+
+@pytest.mark.parametrize("reply", ["550 No", RELAY_REFUSAL])
+def test_refusal_does_not_affect_the_other_recipients(session, api, settings, monkeypatch, reply):
+    monkeypatch.setattr(settings, "smtp_connection_count", 1)
     queue_credentials(session, api, 20)
 
-    assert len(send_queued_mail(session, {"voter-3@example.org": "550 No"})) == 19
+    assert len(send_queued_mail(session, {"voter-3@example.org": reply})) == 19
 
 
 def test_deferred_notice_waits_and_is_then_sent_with_a_working_code(session, api):
@@ -75,7 +139,7 @@ def test_notice_that_stays_deferred_is_retried_with_backoff_and_then_fails(sessi
         make_retries_due(session)
         send_queued_mail(session, {notice.recipient: DEFERRAL})
         statuses.append(notice.status)
-        delays.append(round((notice.next_attempt_at - notice.updated_at).total_seconds()))
+        delays.append(get_delay_seconds(notice))
 
     assert statuses == [NoticeStatus.QUEUED] * (MAX_ATTEMPT_COUNT - 1) + [NoticeStatus.FAILED]
     assert delays[:3] == [30, 90, 270]

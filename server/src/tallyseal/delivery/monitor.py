@@ -19,11 +19,14 @@ from tallyseal.delivery.schemas import (
 )
 from tallyseal.elections.models import Election
 from tallyseal.live.events import EventKind, publish_event
-from tallyseal.notices.models import NEEDS_ATTENTION, Notice, NoticeStatus
+from tallyseal.notices.models import NEEDS_ATTENTION, FailureReason, Notice, NoticeStatus
 from tallyseal.notices.queue import wake_sender
 from tallyseal.registration.models import CredentialChange
 
-IS_RETRYABLE = NEEDS_ATTENTION & (Notice.status == NoticeStatus.FAILED)
+# A bounce that is not attributed to the recipient's address may come from the operator's setup.
+IS_RETRYABLE = NEEDS_ATTENTION & (
+    (Notice.status == NoticeStatus.FAILED) | (Notice.failure_reason == FailureReason.REFUSED)
+)
 
 
 def build_delivery_summary(session: Session, election: Election) -> DeliverySummary:
@@ -83,7 +86,7 @@ def dismiss_notice(session: Session, actor: Actor, election: Election, notice_id
 
 
 def retry_failed_notices(session: Session, actor: Actor, election: Election) -> int:
-    """Queue the failed notices again, for example after an outage of the mail server."""
+    """Queue the notices that failed, or bounced as `REFUSED`, again."""
     result = session.connection().execute(
         update(Notice)
         .where(Notice.election_id == election.id, IS_RETRYABLE)

@@ -6,12 +6,16 @@ from sqlalchemy import Interval, bindparam, func, text, update
 from sqlalchemy.orm import Session
 
 from tallyseal.core.settings import get_settings
-from tallyseal.delivery.smtp import Outcome
+from tallyseal.delivery.smtp import SERVER_FAILURE, Outcome
 from tallyseal.live.events import EventKind, publish_event
 from tallyseal.notices.models import Notice, NoticeStatus
 
 MAX_ATTEMPT_COUNT = 9
 BACKOFF_FACTOR = 3
+# After `SERVER_FAILURE` the delay stops growing, so that mail goes out soon after a correction.
+# With the default delay, that is an attempt every 13.5 minutes for a week.
+MAX_SERVER_FAILURE_COUNT = 750
+MAX_SERVER_FAILURE_EXPONENT = 3
 
 # Built once, since it runs for every mail. Its other columns come from the parameters.
 RECORD_ATTEMPT = (
@@ -23,10 +27,15 @@ RECORD_ATTEMPT = (
 
 def record_outcome(session: Session, notice: Notice, outcome: Outcome) -> NoticeStatus:
     """Apply `outcome` and return the new status. A report or cancellation that came first wins."""
-    attempt_count = notice.attempt_count + 1
-    is_exhausted = outcome.status is NoticeStatus.QUEUED and attempt_count >= MAX_ATTEMPT_COUNT
+    # Counted per reason, so that an outage does not use up the attempts for a later deferral.
+    is_repeated = outcome.failure_reason is notice.failure_reason
+    attempt_count = notice.attempt_count + 1 if is_repeated else 1
+    max_count, exponent = MAX_ATTEMPT_COUNT, attempt_count - 1
+    if outcome == SERVER_FAILURE:
+        max_count, exponent = MAX_SERVER_FAILURE_COUNT, min(exponent, MAX_SERVER_FAILURE_EXPONENT)
+    is_exhausted = outcome.status is NoticeStatus.QUEUED and attempt_count >= max_count
     status = NoticeStatus.FAILED if is_exhausted else outcome.status
-    delay_seconds = get_settings().mail_retry_delay_seconds * BACKOFF_FACTOR**notice.attempt_count
+    delay_seconds = get_settings().mail_retry_delay_seconds * BACKOFF_FACTOR**exponent
     session.connection().execute(
         RECORD_ATTEMPT,
         {

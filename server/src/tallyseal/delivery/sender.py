@@ -19,7 +19,7 @@ from tallyseal.core.database import open_session
 from tallyseal.core.settings import get_settings
 from tallyseal.delivery.composition import compose_envelopes
 from tallyseal.delivery.outcomes import commit_asynchronously, publish_status_event, record_outcome
-from tallyseal.delivery.smtp import UNREACHABLE, Envelope, Outcome, SmtpPool
+from tallyseal.delivery.smtp import SERVER_FAILURE, Envelope, Outcome, SmtpPool
 from tallyseal.notices.models import FailureReason, Notice, NoticeStatus
 
 MAX_BATCH_SIZE = 200
@@ -63,7 +63,7 @@ def try_sender_lock() -> Iterator[Session | None]:
 
 
 def send_batch(pool: SmtpPool, lock_session: Session) -> bool:
-    """Send one batch. Return False if the mail server was unreachable throughout."""
+    """Send one batch. Return False if every outcome was `SERVER_FAILURE`."""
     batch_size = min(MAX_BATCH_SIZE, get_settings().mail_rate_per_second * BATCH_DURATION_SECONDS)
     with open_session() as session:
         notices = {notice.id: notice for notice in fetch_due_notices(session, batch_size)}
@@ -89,7 +89,7 @@ def send_batch(pool: SmtpPool, lock_session: Session) -> bool:
                 notice.id in bounced_ids and not notice.is_resolved for notice in group
             )
             publish_status_event(session, group[0], has_bounced=has_bounced)
-    return set(outcomes) != {UNREACHABLE}
+    return set(outcomes) != {SERVER_FAILURE}
 
 
 def group_notices(notices: Sequence[Notice]) -> list[list[Notice]]:

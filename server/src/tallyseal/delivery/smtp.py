@@ -12,15 +12,18 @@ from aiosmtplib import (
     SMTP,
     SMTPDataError,
     SMTPException,
+    SMTPRecipientRefused,
     SMTPRecipientsRefused,
 )
 
 from tallyseal.core.settings import get_settings
-from tallyseal.delivery.status_codes import classify_failure
+from tallyseal.delivery.status_codes import classify_failure, has_status_code
 from tallyseal.notices.models import FailureReason, NoticeStatus
 
 TIMEOUT_SECONDS = 30
 MIN_PERMANENT_REPLY_CODE = 500
+# The replies to RCPT that RFC 5321 defines for a mailbox. Servers also use them to deny relaying.
+MAILBOX_REPLY_CODES = (501, 550, 551, 552, 553)
 
 logger = structlog.get_logger()
 
@@ -41,15 +44,29 @@ class Outcome:
     failure_reason: FailureReason | None = None
 
 
-UNREACHABLE = Outcome(NoticeStatus.QUEUED, FailureReason.SERVER_UNREACHABLE)
+# The SMTP server is unreachable, or refuses for a cause that only the operator can correct.
+SERVER_FAILURE = Outcome(NoticeStatus.QUEUED, FailureReason.SERVER_UNREACHABLE)
 
 OutcomeHandler = Callable[[UUID, Outcome], None]
 
 
-def classify_refusal(reply_code: int, reply_text: str) -> Outcome:
-    if reply_code >= MIN_PERMANENT_REPLY_CODE:
-        return Outcome(NoticeStatus.BOUNCED, classify_failure(reply_text))
-    return Outcome(NoticeStatus.QUEUED, FailureReason.DEFERRED)
+def classify_refusal(refusal: SMTPRecipientRefused | SMTPDataError) -> Outcome:
+    if refusal.code < MIN_PERMANENT_REPLY_CODE:
+        return Outcome(NoticeStatus.QUEUED, FailureReason.DEFERRED)
+    if is_recipient_refusal(refusal):
+        return Outcome(NoticeStatus.BOUNCED, classify_failure(refusal.message))
+    # The text of the reply is not logged, since it may quote the message.
+    logger.warning("smtp_refused", reply_code=refusal.code, error_type=type(refusal).__name__)
+    return SERVER_FAILURE
+
+
+def is_recipient_refusal(refusal: SMTPRecipientRefused | SMTPDataError) -> bool:
+    """A reply to DATA concerns the sender or the content, as the recipient was accepted before."""
+    if isinstance(refusal, SMTPDataError):
+        return False
+    if has_status_code(refusal.message):
+        return classify_failure(refusal.message) is not FailureReason.REFUSED
+    return refusal.code in MAILBOX_REPLY_CODES
 
 
 def create_client() -> SMTP:
@@ -83,13 +100,13 @@ async def send_envelope(client: SMTP, envelope: Envelope) -> Outcome:
             rcpt_options=["NOTIFY=SUCCESS,FAILURE"] * supports_dsn,
         )
     except SMTPRecipientsRefused as error:
-        return classify_refusal(error.recipients[0].code, error.recipients[0].message)
+        return classify_refusal(error.recipients[0])
     except SMTPDataError as error:
-        return classify_refusal(error.code, error.message)
+        return classify_refusal(error)
     except (SMTPException, OSError) as error:
         logger.warning("smtp_unavailable", error=str(error))
         client.close()
-        return UNREACHABLE
+        return SERVER_FAILURE
     return Outcome(NoticeStatus.SENT)
 
 
@@ -119,7 +136,7 @@ class SmtpPool:
         pending = iter(envelopes)
         self._runner.run(self._run_clients(pending, on_outcome))
         for envelope in pending:
-            on_outcome(envelope.notice_id, UNREACHABLE)
+            on_outcome(envelope.notice_id, SERVER_FAILURE)
 
     def close(self) -> None:
         for client in self._clients:
@@ -140,5 +157,5 @@ class SmtpPool:
             await asyncio.sleep(self._pacer.reserve_slot(time.monotonic()))
             outcome = await send_envelope(client, envelope)
             on_outcome(envelope.notice_id, outcome)
-            if outcome is UNREACHABLE:
+            if outcome is SERVER_FAILURE and not client.is_connected:
                 return

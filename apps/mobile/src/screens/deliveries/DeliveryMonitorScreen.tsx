@@ -119,7 +119,7 @@ export function DeliveryMonitorScreen({
 								onChangeText={setSearchText}
 							/>
 						)}
-						{filter === 'failed' && summary && summary.retryableCount > 0 && (
+						{summary && summary.retryableCount > 0 && (
 							<RetryBanner electionId={electionId} count={summary.retryableCount} />
 						)}
 					</>
