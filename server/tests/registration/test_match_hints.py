@@ -1,5 +1,6 @@
 import pytest
 
+from tallyseal.registration.models import RegistrantAlias
 from tests.access.factories import create_organisation
 from tests.elections.factories import build_registration_field
 from tests.registration.factories import create_election_api, create_member, create_voter
@@ -46,10 +47,13 @@ def test_number_of_another_registrant_is_flagged(session, api):
 
 
 def test_member_on_the_roll_under_another_address_is_flagged(session, api):
-    member = create_member(session, api.actor.organisation)
-    create_voter(session, api.election, name="Mona Field", member_id=member.id)
+    voter, _ = create_voter(session, api.election, name="Mona Field")
+    session.add(RegistrantAlias(registrant_id=voter.id, email="mona@example.org"))
+    session.commit()
 
-    assert "member_already_on_roll" in register_and_get_hints(api, member.email, "AW-9")
+    hints = register_and_get_hints(api, "mona@example.org", "AW-9")
+
+    assert hints == {"member_already_on_roll": "Mona Field"}
 
 
 def test_directory_of_another_organisation_gives_no_hint(session, api):

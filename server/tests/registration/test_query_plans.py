@@ -3,6 +3,8 @@
 import pytest
 from sqlalchemy import func, insert, select, text
 
+from tallyseal.directory.imports.rows import MemberRow
+from tallyseal.directory.imports.storage import store_rows
 from tallyseal.directory.models import Member
 from tallyseal.registration.member_selection import AddVotersRequest, add_selection
 from tallyseal.registration.models import Registrant
@@ -69,6 +71,18 @@ def test_bulk_change_does_not_scan_a_table_per_row(session, actor, election, cha
     changed_count = change_roll(session, actor, election.id, LARGE_COUNT)
 
     assert changed_count == LARGE_COUNT
+    assert count_full_scans(session) - initial_scan_count < MAX_FULL_SCAN_COUNT
+
+
+def test_changing_every_address_does_not_scan_a_table_per_row(session, actor, election):
+    session.execute(insert(Member), build_people(actor, range(SMALL_COUNT, LARGE_COUNT)))
+    insert_registrants(session, actor, election, range(LARGE_COUNT))
+    member_ids = dict(enumerate(session.scalars(select(Member.id))))
+    rows = [MemberRow(index, "", f"w{index}@example.org", None, None, []) for index in member_ids]
+    initial_scan_count = count_full_scans(session)
+
+    store_rows(session, actor.organisation_id, rows, member_ids, [])
+
     assert count_full_scans(session) - initial_scan_count < MAX_FULL_SCAN_COUNT
 
 

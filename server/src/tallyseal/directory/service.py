@@ -2,7 +2,7 @@
 
 from uuid import UUID, uuid4
 
-from sqlalchemy import func
+from sqlalchemy import func, literal, select
 from sqlalchemy.orm import Session
 
 from tallyseal.access.dependencies import Actor, get_scoped
@@ -15,6 +15,7 @@ from tallyseal.directory.changes import (
     resolve_custom_labels,
 )
 from tallyseal.directory.errors import DirectoryError
+from tallyseal.directory.listeners import load_listeners
 from tallyseal.directory.listing import count_members
 from tallyseal.directory.models import Member
 from tallyseal.directory.schemas import MemberInput
@@ -35,6 +36,12 @@ def update_member(
 ) -> Member:
     lock_directory(session, actor.organisation_id)
     member = get_scoped(session, actor, Member, member_id)
+    if member_input.email != member.email:
+        changes = select(
+            literal(member.email).label("old_email"), literal(member_input.email).label("new_email")
+        ).subquery()
+        for listener in load_listeners():
+            listener.handle_address_changes(session, actor.organisation_id, changes)
     _apply_input(session, member, member_input)
     record_change(session, actor, DirectoryAction.MEMBER_UPDATED, {"memberId": member.id})
     return member
@@ -42,7 +49,10 @@ def update_member(
 
 def delete_member(session: Session, actor: Actor, member_id: UUID) -> None:
     lock_directory(session, actor.organisation_id)
-    session.delete(get_scoped(session, actor, Member, member_id))
+    member = get_scoped(session, actor, Member, member_id)
+    for listener in load_listeners():
+        listener.handle_deletion(session, member)
+    session.delete(member)
     # The deletion locks the member's registrants, and the audit chain must be locked last.
     session.flush()
     record_change(session, actor, DirectoryAction.MEMBER_DELETED, {"memberId": member_id})

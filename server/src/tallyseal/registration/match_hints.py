@@ -5,17 +5,18 @@ from typing import Any
 from uuid import UUID
 
 from sqlalchemy import Row, exists, func, select
-from sqlalchemy.orm import InstrumentedAttribute, Session
+from sqlalchemy.orm import Session
 
 from tallyseal.directory.models import Member
-from tallyseal.registration.models import Registrant, RegistrantStatus
+from tallyseal.registration.aliases import IS_ACTIVE, select_addresses
+from tallyseal.registration.models import Registrant
 from tallyseal.registration.schemas import MatchHint, MatchKind
 
 AnyRow = Row[*tuple[Any, ...]]
 
 
 def find_match_hints(session: Session, registrants: Sequence[Registrant]) -> list[list[MatchHint]]:
-    """Return the hints of each of `registrants`, who share an election, in five queries."""
+    """Return the hints of each of `registrants`, who share an election, in six queries."""
     if not registrants:
         return []
     organisation_id, election_id = registrants[0].organisation_id, registrants[0].election_id
@@ -31,9 +32,8 @@ def find_match_hints(session: Session, registrants: Sequence[Registrant]) -> lis
         row.email: row for row in session.execute(members.where(Member.email.in_(emails)))
     }
     by_number = {row.key: row for row in session.execute(members.where(member_key.in_(keys)))}
-    number_holders = fetch_holders(session, election_id, Registrant.membership_key, keys)
-    member_ids = {member.id for member in by_address.values()}
-    member_holders = fetch_holders(session, election_id, Registrant.member_id, member_ids)
+    number_holders = fetch_number_holders(session, election_id, keys)
+    duplicates = fetch_duplicates(session, registrants)
 
     def build_hints(registrant: Registrant) -> list[MatchHint]:
         address_member = by_address.get(registrant.email)
@@ -46,12 +46,8 @@ def find_match_hints(session: Session, registrants: Sequence[Registrant]) -> lis
         matches = {
             MatchKind.ADDRESS_MATCHES_MEMBER: address_member,
             number_kind: number_member,
-            MatchKind.NUMBER_MATCHES_REGISTRANT: find_other_holder(
-                number_holders, registrant, registrant.membership_key
-            ),
-            MatchKind.MEMBER_ALREADY_ON_ROLL: find_other_holder(
-                member_holders, registrant, address_member.id if address_member else None
-            ),
+            MatchKind.NUMBER_MATCHES_REGISTRANT: find_other_holder(number_holders, registrant),
+            MatchKind.MEMBER_ALREADY_ON_ROLL: duplicates.get(registrant.id),
         }
         hints = [MatchHint(kind=kind, name=row.name) for kind, row in matches.items() if row]
         if has_members and address_member is None and number_member is None:
@@ -61,27 +57,35 @@ def find_match_hints(session: Session, registrants: Sequence[Registrant]) -> lis
     return [build_hints(registrant) for registrant in registrants]
 
 
-def fetch_holders(
-    session: Session,
-    election_id: UUID,
-    column: InstrumentedAttribute[Any],
-    values: Collection[object],
+def fetch_number_holders(
+    session: Session, election_id: UUID, keys: Collection[str | None]
 ) -> Sequence[AnyRow]:
-    """Return up to two pending or approved registrants for each of `values` in `column`."""
-    rank = func.row_number().over(partition_by=column, order_by=Registrant.position)
+    """Return up to two pending or approved registrants for each membership key in `keys`."""
+    key = Registrant.membership_key
+    rank = func.row_number().over(partition_by=key, order_by=Registrant.position)
     holders = (
-        select(Registrant.id, Registrant.name, column.label("value"), rank.label("rank"))
-        .where(
-            Registrant.election_id == election_id,
-            Registrant.status.in_([RegistrantStatus.PENDING, RegistrantStatus.APPROVED]),
-            column.in_(values),
-        )
+        select(Registrant.id, Registrant.name, key, rank.label("rank"))
+        .where(Registrant.election_id == election_id, IS_ACTIVE, key.in_(keys))
         .subquery()
     )
     return session.execute(select(holders).where(holders.c.rank <= 2)).all()
 
 
-def find_other_holder(
-    holders: Sequence[AnyRow], registrant: Registrant, value: object
-) -> AnyRow | None:
-    return next((row for row in holders if row.value == value and row.id != registrant.id), None)
+def find_other_holder(holders: Sequence[AnyRow], registrant: Registrant) -> AnyRow | None:
+    others = (row for row in holders if row.id != registrant.id)
+    return next((row for row in others if row.membership_key == registrant.membership_key), None)
+
+
+def fetch_duplicates(session: Session, registrants: Sequence[Registrant]) -> dict[UUID, AnyRow]:
+    """Map the id of each of `registrants` to a registrant who shares one of their addresses."""
+    own = select_addresses(Registrant.id.in_([registrant.id for registrant in registrants]))
+    own_rows = session.execute(select(own)).all()
+    others = select_addresses(Registrant.election_id == registrants[0].election_id, IS_ACTIVE)
+    is_shared = others.c.email.in_({row.email for row in own_rows})
+    other_rows = session.execute(select(others).where(is_shared)).all()
+    return {
+        own_row.registrant_id: row
+        for own_row in own_rows
+        for row in other_rows
+        if row.email == own_row.email and row.registrant_id != own_row.registrant_id
+    }

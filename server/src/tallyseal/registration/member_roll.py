@@ -11,7 +11,7 @@ from tallyseal.directory.models import Member
 from tallyseal.elections.models import Election
 from tallyseal.registration.audit_actions import RegistrationAction
 from tallyseal.registration.credentials import build_placeholder_hash
-from tallyseal.registration.models import Registrant, RegistrantStatus
+from tallyseal.registration.models import Registrant, RegistrantAlias, RegistrantStatus
 from tallyseal.registration.notices import IS_ON_ROLL
 from tallyseal.registration.review import (
     IS_PENDING,
@@ -55,10 +55,17 @@ def add_voters(
 
 
 def build_eligibility_condition(election_id: UUID) -> ColumnElement[bool]:
-    """Match members who were not added before, and whose membership number is not on the roll."""
+    """Match members who were not added before, also under another address or by their number."""
     has_same_number = Registrant.membership_key == func.lower(Member.membership_no)
     was_added = has_registrant(election_id, Registrant.member_id == Member.id)
-    return ~was_added & ~has_registrant(election_id, IS_ON_ROLL & has_same_number)
+    has_alias = (RegistrantAlias.registrant_id == Registrant.id) & (
+        RegistrantAlias.email == Member.email
+    )
+    return (
+        ~was_added
+        & ~has_registrant(election_id, IS_ON_ROLL & has_same_number)
+        & ~has_registrant(election_id, ~IS_PENDING & has_alias)
+    )
 
 
 def has_registrant(election_id: UUID, condition: ColumnElement[bool]) -> ColumnElement[bool]:

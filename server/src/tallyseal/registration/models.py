@@ -95,6 +95,17 @@ class Registrant(Base):
     created_at: Mapped[CreatedAt]
 
 
+class RegistrantAlias(Base):
+    """Another address of a registrant: a former one, or one that the directory assigned later."""
+
+    __tablename__ = "registrant_alias"
+
+    email: Mapped[str] = mapped_column(primary_key=True)
+    registrant_id: Mapped[UUID] = mapped_column(
+        ForeignKey("registrant.id", ondelete="CASCADE"), primary_key=True, index=True
+    )
+
+
 class CredentialChange(Base):
     """One replacement of a voter's credential. Observers and the record get counts of these."""
 

@@ -1,9 +1,11 @@
 """Replaces a voter's credential. Nothing here reads whether the voter has voted."""
 
+from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from tallyseal.core.errors import FieldError, InvalidInputError
 from tallyseal.notices.models import Notice, NoticeKind
+from tallyseal.registration.aliases import store_aliases
 from tallyseal.registration.credentials import build_placeholder_hash
 from tallyseal.registration.errors import RegistrationError
 from tallyseal.registration.models import CredentialChange, CredentialChangeKind, Registrant
@@ -39,5 +41,6 @@ def change_address(session: Session, registrant: Registrant, email: str) -> Noti
     warning = queue_registrant_notice(session, registrant, NoticeKind.ADDRESS_CHANGE)
     # The old address has usually bounced already, and a second bounce needs no attention.
     warning.is_resolved = True
+    store_aliases(session, select(Registrant.id, Registrant.email).filter_by(id=registrant.id))
     registrant.email = email
     return replace_credential(session, registrant, CredentialChangeKind.ADDRESS_CHANGE)

@@ -16,6 +16,7 @@ from tallyseal.directory.models import Member
 from tallyseal.elections.models import Election, ElectionState
 from tallyseal.live.events import EventKind, publish_event
 from tallyseal.notices.models import NoticeKind
+from tallyseal.registration.aliases import build_duplicate_condition
 from tallyseal.registration.audit_actions import RegistrationAction
 from tallyseal.registration.credentials import build_placeholder_hash
 from tallyseal.registration.errors import RegistrationError
@@ -58,10 +59,15 @@ def reject_registrant(
 
 
 def approve_pending(session: Session, actor: Actor, election_id: UUID, shown_count: int) -> int:
-    """Approve whoever is pending among the first `shown_count` registrants."""
+    """Approve whoever is pending among the first `shown_count` registrants.
+
+    A registrant who shares an address with another one stays pending, for a decision of its own.
+    """
     lock_directory(session, actor.organisation_id)
     election = lock_roll(session, election_id)
-    count = approve_matching(session, election, IS_PENDING & (Registrant.position < shown_count))
+    has_duplicate = build_duplicate_condition(election.id)
+    is_shown = Registrant.position < shown_count
+    count = approve_matching(session, election, IS_PENDING & is_shown & ~has_duplicate)
     action = RegistrationAction.REGISTRANTS_APPROVED
     record_roll_change(session, actor, election, action, {"count": count})
     return count
@@ -101,7 +107,7 @@ def approve_matching(session: Session, election: Election, condition: ColumnElem
     first_index = get_next_roll_index(session, election.id)
     disable_nested_loops(session)
     discard_cached_plans(session)
-    is_selected = (Registrant.election_id == election.id) & condition
+    is_in_election = Registrant.election_id == election.id
     is_same_person = (Member.organisation_id == election.organisation_id) & (
         Member.email == Registrant.email
     )
@@ -109,17 +115,16 @@ def approve_matching(session: Session, election: Election, condition: ColumnElem
     ranks = (
         select(Registrant.id, rank.label("rank"), Member.id.label("member_id"))
         .outerjoin(Member, is_same_person)
-        .where(is_selected)
+        .where(is_in_election, condition)
         .subquery()
     )
     result = session.connection().execute(
         update(Registrant)
-        .where(is_selected, Registrant.id == ranks.c.id)
+        .where(is_in_election, Registrant.id == ranks.c.id)
         .values(
             status=RegistrantStatus.APPROVED,
             roll_index=ranks.c.rank + (first_index - 1),
             credential_hash=build_placeholder_hash(),
-            # Otherwise a member whose address later changes could be added as a second voter.
             member_id=func.coalesce(Registrant.member_id, ranks.c.member_id),
         )
     )

@@ -22,8 +22,10 @@ from sqlalchemy import (
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.orm import Session
 
+from tallyseal.core.database import disable_nested_loops
 from tallyseal.core.inputs import MAX_NAME_LENGTH
 from tallyseal.directory.imports.rows import MemberRow
+from tallyseal.directory.listeners import load_listeners
 from tallyseal.directory.models import Member
 
 _staged_member = Table(
@@ -50,6 +52,7 @@ def store_rows(
 ) -> None:
     """Store `rows`. `member_ids` gives, by row number, the member to update or None to add one."""
     _stage_rows(session, rows, member_ids, custom_labels)
+    _report_address_changes(session, organisation_id)
     # Updates come first, since a new member may take an address that an update replaces.
     _update_members(session, custom_labels)
     _insert_members(session, organisation_id)
@@ -72,6 +75,21 @@ def _stage_rows(
             copy.write_row(
                 (member_id, row.name or None, row.email, row.membership_no, locale, custom_data)
             )
+
+
+def _report_address_changes(session: Session, organisation_id: UUID) -> None:
+    changes = (
+        select(Member.email.label("old_email"), _staged.email.label("new_email"))
+        .where(
+            Member.organisation_id == organisation_id,
+            Member.id == _staged.member_id,
+            Member.email != _staged.email,
+        )
+        .subquery()
+    )
+    disable_nested_loops(session)
+    for listener in load_listeners():
+        listener.handle_address_changes(session, organisation_id, changes)
 
 
 def _update_members(session: Session, custom_labels: Sequence[str]) -> None:

@@ -1,0 +1,38 @@
+"""Recognises a registrant by any of their addresses: the current one and the aliases."""
+
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, Select, Subquery, exists, select, union_all
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.orm import Session
+
+from tallyseal.registration.models import Registrant, RegistrantAlias, RegistrantStatus
+
+IS_ACTIVE = Registrant.status.in_([RegistrantStatus.PENDING, RegistrantStatus.APPROVED])
+
+
+def store_aliases(session: Session, rows: Select[UUID, str]) -> None:
+    """Store the `rows` of registrant id and address that are not stored yet."""
+    columns = [RegistrantAlias.registrant_id, RegistrantAlias.email]
+    statement = insert(RegistrantAlias).from_select(columns, rows).on_conflict_do_nothing()
+    session.connection().execute(statement)
+
+
+def select_addresses(*conditions: ColumnElement[bool]) -> Subquery:
+    """Select `registrant_id`, `name` and `email` per address of the registrants in `conditions`."""
+    registrants = select(Registrant.id.label("registrant_id"), Registrant.name).where(*conditions)
+    return union_all(
+        registrants.add_columns(Registrant.email),
+        registrants.add_columns(RegistrantAlias.email).join(RegistrantAlias),
+    ).subquery()
+
+
+def build_duplicate_condition(election_id: UUID) -> ColumnElement[bool]:
+    """Match registrants who share an address with another one who is pending or approved."""
+    is_in_election = Registrant.election_id == election_id
+    own, other = select_addresses(is_in_election), select_addresses(is_in_election, IS_ACTIVE)
+    return exists().where(
+        own.c.registrant_id == Registrant.id,
+        own.c.email == other.c.email,
+        own.c.registrant_id != other.c.registrant_id,
+    )
