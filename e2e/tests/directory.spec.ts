@@ -41,6 +41,22 @@ test('a spreadsheet file is previewed, remapped and imported', async ({ page, st
 	await expect(getButton(page, /Jörg Müßig/)).toContainText('0071');
 });
 
+test('a file that two code pages read differently imports with the chosen spelling', async ({
+	page,
+	stack,
+}) => {
+	await signIn(page, stack, await createOrganiser(stack));
+	await openDirectory(page);
+	await getButton(page, 'Import members').click();
+	await chooseMemberFile(page, 'lista.csv', Buffer.from('Jan W\xb9sik;jan@example.org', 'latin1'));
+
+	await page.getByRole('radio', { name: /^Wąsik/ }).click();
+	await getButton(page, 'Import 1 member').click();
+	await getButton(page, 'Done').click();
+
+	await expect(getButton(page, /Jan Wąsik/)).toBeVisible();
+});
+
 test('a workbook is refused with advice', async ({ page, stack }) => {
 	await signIn(page, stack, await createOrganiser(stack));
 	await openDirectory(page);

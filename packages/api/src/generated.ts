@@ -2110,6 +2110,11 @@ export type TextEncoding =
 	| 'iso-8859-2'
 	| 'macintosh'
 	| 'ibm850';
+export type EncodingChoice = {
+	encoding: TextEncoding;
+	/** A word of the file, read in `encoding`. */
+	example: string;
+};
 export type ColumnRole =
 	| 'name'
 	| 'first_name'
@@ -2157,6 +2162,8 @@ export type SkippedRow = {
 export type ImportPreview = {
 	id: string;
 	encoding: TextEncoding;
+	/** Unless empty, `encoding` is a guess, and the organiser must choose. */
+	encodingChoices: EncodingChoice[];
 	columns: ImportColumn[];
 	counts: ImportCounts;
 	sampleMembers: SampleMember[];

@@ -145,6 +145,32 @@ def test_code_page_follows_the_language_of_the_organisation(session, client):
     assert preview["sampleMembers"][0]["name"] == "Wąsik"
 
 
+@pytest.mark.parametrize(
+    ("locale", "name", "encoding", "expected_examples"),
+    [
+        (Locale.PL, "Zoë Lefèvre", "cp1252", ["Lefèvre", "Lefčvre"]),
+        (Locale.DE, "Józef Wąsik", "cp1250", ["W¹sik", "Wąsik"]),
+        (Locale.PL, "Jürgen Weiß", "cp1252", []),
+        (Locale.PL, "Zoë Lefèvre", "utf-8", []),
+    ],
+)
+def test_preview_offers_both_code_pages_if_they_give_different_text(
+    session, client, locale, name, encoding, expected_examples
+):
+    account = create_account(session, create_organisation(session, locale=locale))
+    content = f"Name,Email\n{name},a@x.org".encode(encoding)
+
+    preview = DirectoryApi(client, session, account).upload(content).json()
+
+    assert [choice["example"] for choice in preview["encodingChoices"]] == expected_examples
+
+
+def test_preview_with_a_chosen_encoding_offers_no_choice(api):
+    import_id = api.upload("Name,Email\nLefèvre,a@x.org".encode("cp1252")).json()["id"]
+
+    assert api.preview(import_id, encoding="windows-1252").json()["encodingChoices"] == []
+
+
 @pytest.mark.parametrize("encoding", ["macintosh", "ibm850"])
 def test_file_of_unknown_encoding_imports_once_the_encoding_is_given(api, encoding):
     content = "Name,Email\nInês Müßig,ines@x.org\nAnn Lee,ann@x.org".encode(encoding)

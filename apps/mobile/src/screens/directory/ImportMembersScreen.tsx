@@ -67,7 +67,7 @@ function PreviewStep({ upload, ...memberImport }: MemberImport & { upload: Uploa
 	const { t } = useTranslation('directory');
 	const { formatNumber } = useFormat();
 	const { errorMessage, isBusy } = memberImport;
-	const { counts } = upload.preview;
+	const { counts, encodingChoices } = upload.preview;
 	const importedCount = counts.addedCount + counts.updatedCount;
 	const tiles = OUTCOMES.map((outcome) => ({
 		value: formatNumber(counts[`${outcome}Count`]),
@@ -93,7 +93,7 @@ function PreviewStep({ upload, ...memberImport }: MemberImport & { upload: Uploa
 					<Button
 						label={t('import.confirm', { count: importedCount })}
 						busy={isBusy}
-						disabled={importedCount === 0}
+						disabled={importedCount === 0 || encodingChoices.length > 0}
 						onPress={() => memberImport.confirmImport(upload)}
 					/>
 				</Stack>

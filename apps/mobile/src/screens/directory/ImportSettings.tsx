@@ -5,6 +5,7 @@ import { Avatar, Badge, Banner, ListRow, RowGroup, Section, SelectSheet } from '
 import { assignRole, COLUMN_ROLES, isNameRole } from './column-roles';
 import { describeMember } from './describe-member';
 import { EncodingCard } from './EncodingCard';
+import { EncodingQuestion } from './EncodingQuestion';
 
 interface ImportSettingsProps {
 	preview: ImportPreview;
@@ -17,10 +18,17 @@ export function ImportSettings({ preview, disabled, onChange }: ImportSettingsPr
 	const { t } = useTranslation('directory');
 	const [columnIndex, setColumnIndex] = useState(0);
 	const [isSheetOpen, setIsSheetOpen] = useState(false);
-	const { columns, sampleMembers } = preview;
+	const { columns, encodingChoices, sampleMembers } = preview;
 	const roles = columns.map(({ role }) => role);
 	return (
 		<>
+			{encodingChoices.length > 0 && (
+				<EncodingQuestion
+					choices={encodingChoices}
+					disabled={disabled}
+					onChoose={(encoding) => onChange({ encoding })}
+				/>
+			)}
 			{!roles.includes('email') && (
 				<Banner tone="error" message={t('errors.import_needs_email_column')} />
 			)}

@@ -89,9 +89,13 @@ export function useMemberImport(): MemberImport {
 				return file === null ? upload : sendFile(file);
 			}),
 		chooseEncoding: (file, encoding) => runStep(() => sendFile(file, encoding)),
-		changeOptions: ({ fileName, preview: { id, encoding }, chosenRoles }, changes) =>
+		changeOptions: (
+			{ fileName, preview: { id, encoding, encodingChoices }, chosenRoles },
+			changes,
+		) =>
 			runStep(async () => {
-				const importOptions = { encoding, roles: chosenRoles, ...changes };
+				const knownEncoding = encodingChoices.length === 0 ? encoding : null;
+				const importOptions = { encoding: knownEncoding, roles: chosenRoles, ...changes };
 				const preview = await requestPreview({ importId: id, importOptions }).unwrap();
 				return { fileName, preview, chosenRoles: importOptions.roles };
 			}),

@@ -7,7 +7,7 @@ from charset_normalizer import from_bytes
 from tallyseal.core.inputs import Locale
 from tallyseal.directory.errors import DirectoryError
 from tallyseal.directory.imports.file_error import UnreadableFileError
-from tallyseal.directory.imports.schemas import TextEncoding
+from tallyseal.directory.imports.schemas import EncodingChoice, TextEncoding
 
 REPLACEMENT_CHARACTER = "\ufffd"
 
@@ -32,6 +32,14 @@ _UNICODE_ENCODINGS = {
 }
 _WESTERN_CODE_PAGE = {"cp1252": TextEncoding.WINDOWS_1252}
 _CENTRAL_CODE_PAGE = {"cp1250": TextEncoding.WINDOWS_1250}
+_CODE_PAGES = (TextEncoding.WINDOWS_1252, TextEncoding.WINDOWS_1250)
+_DIFFERING_BYTES = bytes(
+    byte
+    for byte in range(256)
+    if len({bytes([byte]).decode(code_page, "replace") for code_page in _CODE_PAGES}) > 1
+)
+_MAX_WORD_PART_LENGTH = 20
+_NON_LETTER = re.compile(rb"[^A-Za-z\x80-\xff]")
 
 
 def require_text_file(content: bytes) -> None:
@@ -54,3 +62,17 @@ def detect_encoding(content: bytes, locale: Locale) -> TextEncoding:
             f"The file is in none of the encodings {', '.join(encodings)}; set `encoding`",
         )
     return encodings[match.encoding]
+
+
+def list_encoding_choices(content: bytes, detected_encoding: TextEncoding) -> list[EncodingChoice]:
+    """Return a word of `content` in both Windows code pages, unless they give the same text."""
+    difference = re.search(b"[%b]" % _DIFFERING_BYTES, content)
+    if detected_encoding not in _CODE_PAGES or difference is None:
+        return []
+    index = difference.start()
+    prefix = _NON_LETTER.split(content[max(0, index - _MAX_WORD_PART_LENGTH) : index])[-1]
+    word = prefix + _NON_LETTER.split(content[index : index + _MAX_WORD_PART_LENGTH])[0]
+    return [
+        EncodingChoice(encoding=code_page, example=word.decode(code_page, "replace"))
+        for code_page in _CODE_PAGES
+    ]

@@ -72,6 +72,11 @@ class SampleMember(ResponseSchema):
     membership_no: str | None
 
 
+class EncodingChoice(ResponseSchema):
+    encoding: TextEncoding
+    example: Annotated[str, Field(description="A word of the file, read in `encoding`.")]
+
+
 class ImportCounts(ResponseSchema):
     added_count: int
     updated_count: int
@@ -81,6 +86,10 @@ class ImportCounts(ResponseSchema):
 class ImportPreview(ResponseSchema):
     id: UUID
     encoding: TextEncoding
+    encoding_choices: Annotated[
+        list[EncodingChoice],
+        Field(description="Unless empty, `encoding` is a guess, and the organiser must choose."),
+    ]
     columns: list[ImportColumn]
     counts: ImportCounts
     sample_members: list[SampleMember]

@@ -19,7 +19,11 @@ from tallyseal.directory.changes import (
 )
 from tallyseal.directory.errors import DirectoryError
 from tallyseal.directory.imports.columns import build_columns
-from tallyseal.directory.imports.decoding import detect_encoding, require_text_file
+from tallyseal.directory.imports.decoding import (
+    detect_encoding,
+    list_encoding_choices,
+    require_text_file,
+)
 from tallyseal.directory.imports.file_error import UnreadableFileError
 from tallyseal.directory.imports.matching import ImportPlan, StoredMember, plan_import
 from tallyseal.directory.imports.rows import MemberRow, read_member_rows
@@ -147,6 +151,7 @@ def _build_preview(
     return ImportPreview(
         id=import_id,
         encoding=table.encoding,
+        encoding_choices=[] if options.encoding else list_encoding_choices(content, table.encoding),
         columns=columns,
         counts=plan.count_rows(),
         sample_members=[SampleMember.model_validate(row) for row in samples],

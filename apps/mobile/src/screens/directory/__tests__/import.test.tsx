@@ -9,6 +9,7 @@ import { assignRole } from '../column-roles';
 const PREVIEW: ImportPreview = {
 	id: 'import-1',
 	encoding: 'windows-1252',
+	encodingChoices: [],
 	columns: [
 		{ label: 'Mail', role: 'email', example: 'ann@example.org' },
 		{ label: 'Card', role: 'custom', example: '007' },
@@ -48,6 +49,45 @@ test('a file of unknown encoding is previewed once the organiser chooses one', a
 	fireEvent.press(await screen.findByRole('radio', { name: 'Western European (DOS)' }));
 
 	expect(await screen.findByText('Import 104 members')).toBeOnTheScreen();
+});
+
+async function openAmbiguousPreview() {
+	const ambiguousPreview: ImportPreview = {
+		...PREVIEW,
+		encoding: 'windows-1250',
+		encodingChoices: [
+			{ encoding: 'windows-1252', example: 'Lefèvre' },
+			{ encoding: 'windows-1250', example: 'Lefčvre' },
+		],
+	};
+	const routes = await pickFile(() => ambiguousPreview);
+	routes.previewMemberImport = ({ importOptions: { encoding, roles } }) => ({
+		...(encoding ? { ...PREVIEW, encoding } : ambiguousPreview),
+		columns: PREVIEW.columns.map((column, index) => ({
+			...column,
+			role: roles?.[index] ?? column.role,
+		})),
+	});
+	await screen.findByText('Which spelling is right?');
+}
+
+test('the chosen spelling sets the encoding and allows the import', async () => {
+	await openAmbiguousPreview();
+
+	fireEvent.press(screen.getByRole('radio', { name: /Lefèvre/ }));
+
+	await waitFor(() => expect(screen.getByRole('button', { name: /^Import 104/ })).toBeEnabled());
+	expect(screen.getByLabelText(/Text encoding.*Western European/)).toBeOnTheScreen();
+});
+
+test('the import waits for the spelling, also after a column changes', async () => {
+	await openAmbiguousPreview();
+
+	fireEvent.press(screen.getByText('Card'));
+	fireEvent.press(await screen.findByRole('radio', { name: 'Leave out' }));
+	await waitFor(() => expect(screen.queryByText('Other detail')).not.toBeOnTheScreen());
+
+	expect(screen.getByRole('button', { name: /^Import 104/ })).toBeDisabled();
 });
 
 test('the preview gives the reason for a listed row and counts the unlisted ones', async () => {
