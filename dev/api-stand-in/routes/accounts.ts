@@ -128,6 +128,16 @@ export const accountsRoutes: StandInRoutes = {
 		);
 		return { items, nextCursor: null };
 	},
+	removeTeamMember({ accountId }, context, sessionToken) {
+		const { organisation } = requireActor(context, sessionToken, 'organiser');
+		const member = getAccountsState(context).accounts.find(
+			({ details }) => details.id === accountId && details.organisation?.id === organisation.id,
+		);
+		if (member === undefined) {
+			throw new StandInError(404, 'not_found');
+		}
+		Object.assign(member.details, { organisation: null, role: null });
+	},
 	sendInvitation({ invitationRequest }, context, sessionToken) {
 		const { organisation } = requireActor(context, sessionToken, 'organiser');
 		const { accounts, invitations } = getAccountsState(context);

@@ -118,11 +118,20 @@ export const draftsSlice = createSlice({
 		draftRemoved(state, { payload }: DraftAction) {
 			delete state[payload.accountId]?.[payload.id];
 		},
+		accountDraftsRemoved(state, { payload: accountId }: PayloadAction<string>) {
+			delete state[accountId];
+		},
 	},
 });
 
-export const { draftCreated, draftReceived, draftRemoved, draftSynced, draftUpdated } =
-	draftsSlice.actions;
+export const {
+	accountDraftsRemoved,
+	draftCreated,
+	draftReceived,
+	draftRemoved,
+	draftSynced,
+	draftUpdated,
+} = draftsSlice.actions;
 
 function selectDraftsById(state: RootState): DraftsById {
 	const account = selectAccount(state);
@@ -133,10 +142,19 @@ export function selectLocalDraft(state: RootState, id: string): LocalDraft | und
 	return selectDraftsById(state)[id];
 }
 
+function listDrafts(drafts: DraftsById): LocalDraft[] {
+	return Object.values(drafts).filter((draft) => draft !== undefined);
+}
+
 export const selectLocalDrafts: (state: RootState) => LocalDraft[] = createSelector(
 	selectDraftsById,
-	(drafts) => Object.values(drafts).filter((draft) => draft !== undefined),
+	listDrafts,
 );
+
+/** Unlike `selectLocalDrafts`, this needs no session and is not memoised. */
+export function selectAccountDrafts(state: RootState, accountId: string): LocalDraft[] {
+	return listDrafts(state.drafts[accountId] ?? NO_DRAFTS);
+}
 
 export function selectUnsyncedDraftCount(state: RootState): number {
 	return selectLocalDrafts(state).filter((draft) => draft.unsyncedEditCount > 0).length;

@@ -6,6 +6,7 @@ import { draftsSlice } from './drafts-slice';
 import { languageSlice } from './language-slice';
 import { pollDeviceSlice } from './poll-device-slice';
 import { receiptsSlice } from './receipts-slice';
+import { retainedDraftsSlice } from './retained-drafts-slice';
 import { sessionSlice } from './session-slice';
 
 const PERSISTED_SLICES = [
@@ -15,6 +16,7 @@ const PERSISTED_SLICES = [
 	languageSlice,
 	pollDeviceSlice,
 	receiptsSlice,
+	retainedDraftsSlice,
 ] as const;
 
 export const PERSISTED_SLICE_NAMES = PERSISTED_SLICES.map((slice) => slice.name);

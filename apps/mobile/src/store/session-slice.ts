@@ -40,7 +40,7 @@ export const sessionSlice = createSlice({
 			state.hasExpired = false;
 			state.stored = { ...payload, pendingSignUp: null };
 		},
-		/** Also dispatched before another account signs in. */
+		/** Also dispatched when the account's membership ends, and before another account signs in. */
 		signedOut(state) {
 			state.hasExpired = false;
 			state.stored = EMPTY_SESSION;

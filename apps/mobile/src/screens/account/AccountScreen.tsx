@@ -20,8 +20,10 @@ import { useLanguage } from '../../hooks';
 import type { ScreenProps } from '../../navigation/types';
 import { useAppDispatch, useAppSelector } from '../../store';
 import { selectUnsyncedDraftCount } from '../../store/drafts-slice';
+import { selectLocalOnlyDraftCount } from '../../store/retained-drafts-slice';
 import { selectAccount } from '../../store/session-slice';
 import { LanguageSheet } from './LanguageSheet';
+import { RetainedDrafts } from './RetainedDrafts';
 import { signOut } from './session-thunks';
 import { VoterActions } from './VoterActions';
 
@@ -32,25 +34,32 @@ export function AccountScreen({ navigation }: ScreenProps<'Account'>): ReactElem
 	const language = useLanguage();
 	const account = useAppSelector(selectAccount);
 	const unsyncedDraftCount = useAppSelector(selectUnsyncedDraftCount);
+	const localOnlyDraftCount = useAppSelector(selectLocalOnlyDraftCount);
 	const [updateAccount, languageUpdate] = useUpdateAccountMutation();
 	const [isLanguageSheetOpen, setIsLanguageSheetOpen] = useState(false);
 	if (account === null) {
 		return null;
 	}
 
+	const getSignOutMessage = (): string => {
+		if (localOnlyDraftCount === 0) {
+			return t('account.signOutMessage');
+		}
+		const warning = t('account.signOutLosesDrafts', { count: localOnlyDraftCount });
+		const canSyncAll = unsyncedDraftCount === localOnlyDraftCount;
+		return canSyncAll ? `${warning} ${t('account.signOutReconnect')}` : warning;
+	};
+
 	const confirmSignOut = async (): Promise<void> => {
 		const isConfirmed = await confirm({
 			title: t('account.signOutTitle'),
-			message:
-				unsyncedDraftCount > 0
-					? t('account.signOutLosesDrafts', { count: unsyncedDraftCount })
-					: t('account.signOutMessage'),
-			destructive: unsyncedDraftCount > 0,
+			message: getSignOutMessage(),
+			destructive: localOnlyDraftCount > 0,
 			confirmLabel: t('account.signOut'),
 		});
 		if (isConfirmed) {
 			navigation.popToTop();
-			await dispatch(signOut());
+			await dispatch(signOut(account.id));
 		}
 	};
 
@@ -72,6 +81,7 @@ export function AccountScreen({ navigation }: ScreenProps<'Account'>): ReactElem
 					</Stack>
 				</Row>
 			</Card>
+			<RetainedDrafts />
 			<ErrorBanner error={languageUpdate.error} />
 			<RowGroup>
 				<ListRow

@@ -10,6 +10,7 @@ import { Button, Card, EmptyState, ErrorBanner, ListRow, PagedList } from '../..
 import { usePagedQuery } from '../../hooks';
 import { useRootNavigation } from '../../navigation/use-root-navigation';
 import { ConsoleScreen } from './ConsoleScreen';
+import { RetainedDrafts } from './RetainedDrafts';
 
 function InvitationCard({ invitation }: { invitation: ReceivedInvitation }): ReactElement {
 	const { t } = useTranslation('account');
@@ -53,6 +54,7 @@ export function ChooseOrganisationScreen({ account }: { account: AccountDetails 
 			<PagedList
 				query={invitations}
 				appearance="cards"
+				header={<RetainedDrafts />}
 				getKey={({ id }) => id}
 				getSectionTitle={() => t('chooseOrganisation.invited')}
 				renderItem={(invitation) => <InvitationCard invitation={invitation} />}

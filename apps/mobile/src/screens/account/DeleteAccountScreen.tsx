@@ -1,4 +1,5 @@
 import {
+	type AccountDetails,
 	type DeletionPlan,
 	useDeleteAccountMutation,
 	useGetDeletionPlanQuery,
@@ -19,20 +20,26 @@ import {
 import { useErrorMessage } from '../../hooks';
 import { useRootNavigation } from '../../navigation/use-root-navigation';
 import { useAppDispatch, useAppSelector } from '../../store';
+import { selectLocalOnlyDraftCount } from '../../store/retained-drafts-slice';
 import { selectAccount } from '../../store/session-slice';
 import { AccountField } from './AccountField';
 import { FormScreen } from './FormScreen';
 import { signOut } from './session-thunks';
 import { useSubmit } from './use-submit';
 
-function DeletionForm({ deletesOrganisation, obstacle }: DeletionPlan): ReactElement {
+interface DeletionFormProps extends DeletionPlan {
+	account: AccountDetails;
+}
+
+function DeletionForm({ account, deletesOrganisation, obstacle }: DeletionFormProps): ReactElement {
 	const { t } = useTranslation('account');
 	const dispatch = useAppDispatch();
 	const navigation = useRootNavigation();
 	const confirm = useConfirm();
 	const showToast = useToast();
 	const getErrorMessage = useErrorMessage();
-	const organisation = useAppSelector(selectAccount)?.organisation?.name;
+	const organisation = account.organisation?.name;
+	const localOnlyDraftCount = useAppSelector(selectLocalOnlyDraftCount);
 	const [deleteAccount] = useDeleteAccountMutation();
 	const form = useForm({ defaultValues: { password: '' } });
 
@@ -51,7 +58,7 @@ function DeletionForm({ deletesOrganisation, obstacle }: DeletionPlan): ReactEle
 				await deleteAccount({ deletionRequest: { password, deletesOrganisation } }).unwrap();
 				navigation.popToTop();
 				showToast(t('deletion.done'));
-				await dispatch(signOut());
+				await dispatch(signOut(account.id));
 			}
 		},
 		{ wrong_password: 'password' },
@@ -78,6 +85,11 @@ function DeletionForm({ deletesOrganisation, obstacle }: DeletionPlan): ReactEle
 			<Section title={t('deletion.removedHeading')}>
 				<Card>
 					<Note icon="user">{t('deletion.removedAccount')}</Note>
+					{localOnlyDraftCount > 0 && (
+						<Note icon="file-lines" tone="warning">
+							{t('deletion.removedDrafts', { count: localOnlyDraftCount })}
+						</Note>
+					)}
 					{deletesOrganisation && (
 						<>
 							<Note icon="building">{t('deletion.removedOrganisation', { organisation })}</Note>
@@ -113,9 +125,10 @@ function DeletionForm({ deletesOrganisation, obstacle }: DeletionPlan): ReactEle
 
 export function DeleteAccountScreen(): ReactElement {
 	const { t } = useTranslation('account');
+	const account = useAppSelector(selectAccount);
 	const query = useGetDeletionPlanQuery();
-	return query.currentData ? (
-		<DeletionForm {...query.currentData} />
+	return account && query.currentData ? (
+		<DeletionForm account={account} {...query.currentData} />
 	) : (
 		<Screen title={t('deletion.title')}>
 			<QueryState query={query}>{() => null}</QueryState>

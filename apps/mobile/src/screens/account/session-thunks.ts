@@ -1,51 +1,62 @@
 import { type AccountDetails, type AccountSession, invalidateServerData } from '@tallyseal/api';
 import type { AppThunk } from '../../store';
+import { selectRetainedDraftGroups } from '../../store/retained-drafts-slice';
 import { selectStoredSession, sessionStarted, signedOut } from '../../store/session-slice';
 import { discardAccountDrafts } from '../editor/draft-sync';
+import { deleteRetainedDrafts, restoreDrafts, retainDrafts } from './draft-retention';
 
-/** Clears the session and the organisation's data. Key shares and receipts stay. */
-export function signOut(): AppThunk {
+/** Clears the session, the audit head and cached files. Key shares and receipts stay. */
+function clearSession(): AppThunk {
 	return async (dispatch, _getState, { services, flushStorage }) => {
-		const draftRemoval = dispatch(discardAccountDrafts());
 		dispatch(signedOut());
-		await Promise.all([draftRemoval, flushStorage(), services.files.clearCache()]);
+		await Promise.all([flushStorage(), services.files.clearCache()]);
 	};
 }
 
-/** Starts `session`. Another account's drafts stay on the phone, hidden until it signs in again. */
+/** Also deletes every draft of the account, so the caller must have the user's confirmation. */
+export function signOut(accountId: string): AppThunk {
+	return async (dispatch, getState) => {
+		const groups = selectRetainedDraftGroups(getState());
+		await Promise.all([
+			...groups.map((group) => dispatch(deleteRetainedDrafts(accountId, group))),
+			dispatch(discardAccountDrafts()),
+			dispatch(clearSession()),
+		]);
+	};
+}
+
+function isSameMembership(first: AccountDetails, second: AccountDetails): boolean {
+	return (
+		first.id === second.id &&
+		first.organisation?.id === second.organisation?.id &&
+		first.role === second.role
+	);
+}
+
+/** Stores `session`. If it ends the stored account's membership, unsynced drafts are retained. */
 export function startSession(session: AccountSession): AppThunk {
-	return async (dispatch, getState, { services }) => {
-		const previous = selectStoredSession(getState());
-		const isAnotherAccount =
-			previous.account !== null && previous.account.id !== session.account.id;
-		if (isAnotherAccount) {
-			dispatch(signedOut());
+	return async (dispatch, getState) => {
+		const { token: previousToken, account: previousAccount } = selectStoredSession(getState());
+		let cleanup: Promise<void> | undefined;
+		if (previousAccount?.organisation && !isSameMembership(previousAccount, session.account)) {
+			dispatch(retainDrafts(previousAccount));
+			cleanup = dispatch(clearSession());
 		}
-		// The stored account comes first: it may have left its organisation while it had no session.
-		const account = isAnotherAccount ? session.account : (previous.account ?? session.account);
-		dispatch(sessionStarted({ token: session.token, account }));
-		const accountRefresh = dispatch(refreshAccount(session.account));
-		if (session.token !== previous.token) {
+		dispatch(restoreDrafts(session.account));
+		dispatch(sessionStarted(session));
+		if (session.token !== previousToken) {
 			dispatch(invalidateServerData());
 		}
-		await accountRefresh;
-		if (isAnotherAccount) {
-			await services.files.clearCache();
-		}
+		await cleanup;
 	};
 }
 
 /** Applies the server's view of the signed-in account, which may have left its organisation. */
 export function refreshAccount(account: AccountDetails): AppThunk {
 	return async (dispatch, getState) => {
-		const { token, account: previous } = selectStoredSession(getState());
-		if (token === null || previous?.id !== account.id || previous === account) {
-			return;
+		const { token, account: storedAccount } = selectStoredSession(getState());
+		if (token !== null && storedAccount?.id === account.id && storedAccount !== account) {
+			await dispatch(startSession({ token, account }));
 		}
-		const hasLeft =
-			previous.organisation !== null && previous.organisation.id !== account.organisation?.id;
-		const cleanup = hasLeft ? dispatch(signOut()) : undefined;
-		dispatch(sessionStarted({ token, account }));
-		await cleanup;
 	};
 }

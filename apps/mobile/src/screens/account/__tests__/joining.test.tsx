@@ -6,13 +6,10 @@ import {
 } from '@tallyseal/dev/scenarios/accounts';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createTestDevice, navigateTo, renderApp } from '../../../testing';
+import { pressButton } from './interactions';
 import { signInTestDevice, storeTestSession } from './sign-in-test-device';
 
 const EMAIL = 'ann@example.org';
-
-async function pressButton(name: string | RegExp) {
-	fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function submitSignUp(password: string) {
 	await pressButton(/^Sign up/);

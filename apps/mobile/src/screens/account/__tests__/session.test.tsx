@@ -5,14 +5,13 @@ import {
 	createTeamMember,
 	TEST_PASSWORD,
 } from '@tallyseal/dev/scenarios/accounts';
-import { act, cleanup, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, cleanup, screen, waitFor } from '@testing-library/react-native';
 import { navigationRef } from '../../../navigation/navigation-ref';
 import { auditHeadVerified, selectAuditHead } from '../../../store/audit-head-slice';
-import { selectLocalDrafts } from '../../../store/drafts-slice';
 import { createTestDevice, navigateTo, renderApp } from '../../../testing';
-import { startDraft } from '../../editor/draft-edits';
 import { readStoredSession } from '../session-keychain';
 import { getLastSocket } from './fake-web-socket';
+import { expireSession, pressButton, pressDialogButton, submitSignIn } from './interactions';
 import { signInTestDevice } from './sign-in-test-device';
 
 const HEAD = { seq: 3, hash: 'a'.repeat(64) };
@@ -23,18 +22,6 @@ async function renderSignedIn() {
 	const app = await renderApp(device.services);
 	await screen.findByRole('button', { name: 'Account' });
 	return { ...device, ...app, account };
-}
-
-async function submitSignIn(email: string, password = TEST_PASSWORD) {
-	fireEvent.changeText(await screen.findByLabelText('Email address'), email);
-	fireEvent.changeText(screen.getByLabelText('Password'), password);
-	fireEvent.press(screen.getByRole('button', { name: 'Sign in' }));
-}
-
-async function expireSession(standIn: Parameters<typeof getAccountsState>[0]) {
-	getAccountsState(standIn).sessions.clear();
-	act(() => getLastSocket().onclose?.({ code: 1008 }));
-	await screen.findByText('Your session has ended');
 }
 
 test('the session token is in the keychain and not in plain storage', async () => {
@@ -110,10 +97,9 @@ test('an expired session returns to Sign in, and signing in again finds the data
 	expect(selectAuditHead(store.getState())).toEqual(HEAD);
 });
 
-test("an account that changed organisation while expired loses the former one's data", async () => {
+test('an account that changed organisation while expired loses the former audit head', async () => {
 	const { standIn, store, account } = await renderSignedIn();
 	act(() => void store.dispatch(auditHeadVerified(HEAD)));
-	act(() => void store.dispatch(startDraft()));
 	await expireSession(standIn);
 	const organisation = { id: 'other', name: 'Harbour Guild', locale: 'en' as const };
 	getAccountsState(standIn).accounts[0]!.details.organisation = organisation;
@@ -122,7 +108,6 @@ test("an account that changed organisation while expired loses the former one's 
 
 	await screen.findByText('Harbour Guild');
 	expect(selectAuditHead(store.getState())).toBeNull();
-	expect(selectLocalDrafts(store.getState())).toEqual([]);
 });
 
 test('a refetch that finds the account unchanged does not write to the keychain', async () => {
@@ -154,9 +139,8 @@ test("signing out clears the organisation's data but no other secret", async () 
 	await services.keychain.setSecret('key-share', 'encrypted');
 	navigateTo('Account');
 
-	fireEvent.press(await screen.findByRole('button', { name: 'Sign out' }));
-	await screen.findByText('Sign out?');
-	fireEvent.press(screen.getAllByRole('button', { name: 'Sign out' }).at(-1)!);
+	await pressButton('Sign out');
+	await pressDialogButton('Sign out?', 'Sign out');
 
 	await screen.findByText('I have voting credentials');
 	await waitFor(() =>

@@ -1,0 +1,67 @@
+/** Keeps unsynced drafts on the phone after their account loses access to their organisation. */
+import type { AccountDetails } from '@tallyseal/api';
+import type { AppThunk } from '../../store';
+import { accountDraftsRemoved, draftCreated, selectAccountDrafts } from '../../store/drafts-slice';
+import {
+	draftsRetained,
+	type RetainedDraftGroup,
+	retainedDraftsRemoved,
+} from '../../store/retained-drafts-slice';
+import { listPhotoNames } from '../editor/draft-document';
+import { copyDraft } from '../editor/draft-edits';
+
+/** Moves the unsynced drafts of `account` out of the editor and the sync, and removes the others. */
+export function retainDrafts({ id: accountId, organisation }: AccountDetails): AppThunk<void> {
+	return (dispatch, getState) => {
+		if (organisation === null) {
+			return;
+		}
+		const drafts = selectAccountDrafts(getState(), accountId).filter(
+			({ unsyncedEditCount }) => unsyncedEditCount > 0,
+		);
+		if (drafts.length > 0) {
+			dispatch(draftsRetained({ accountId, group: { organisation, drafts } }));
+		}
+		dispatch(accountDraftsRemoved(accountId));
+	};
+}
+
+/** Reverses `retainDrafts` if `account` is an organiser of the drafts' organisation again. */
+export function restoreDrafts({
+	id: accountId,
+	organisation,
+	role,
+}: AccountDetails): AppThunk<void> {
+	return (dispatch, getState) => {
+		const group = getState().retainedDrafts[accountId]?.find(
+			(candidate) => candidate.organisation.id === organisation?.id,
+		);
+		if (group && role === 'organiser') {
+			for (const draft of group.drafts) {
+				// The loss of access may have caused either failure. The next sync detects a real one.
+				dispatch(draftCreated({ accountId, draft: { ...draft, conflict: null, syncError: null } }));
+			}
+			dispatch(retainedDraftsRemoved({ accountId, organisationId: group.organisation.id }));
+		}
+	};
+}
+
+/** Turns `group` into new drafts of the account's current organisation, with the same photo files. */
+export function moveRetainedDrafts(accountId: string, group: RetainedDraftGroup): AppThunk<void> {
+	return (dispatch) => {
+		for (const { document } of group.drafts) {
+			dispatch(copyDraft(document));
+		}
+		dispatch(retainedDraftsRemoved({ accountId, organisationId: group.organisation.id }));
+	};
+}
+
+export function deleteRetainedDrafts(accountId: string, group: RetainedDraftGroup): AppThunk {
+	return async (dispatch, _getState, { services, flushStorage }) => {
+		dispatch(retainedDraftsRemoved({ accountId, organisationId: group.organisation.id }));
+		// Otherwise a restart could restore a draft that names a deleted file.
+		await flushStorage();
+		const photoNames = new Set(group.drafts.flatMap(({ document }) => listPhotoNames(document)));
+		await Promise.all([...photoNames].map((name) => services.photos.deletePhoto(name)));
+	};
+}
