@@ -52,7 +52,7 @@ def test_reset_link_works_once(client, session):
     assert reset_password(client, token).json()["code"] == "link_invalid"
 
 
-def test_reset_takes_an_address_back_from_an_attackers_sign_up(client, session):
+def test_reset_discards_an_attackers_sign_up(client, session):
     sign_up(client)
 
     account = reset_password(client, request_reset_token(client, session)).json()["account"]

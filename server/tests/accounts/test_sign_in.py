@@ -54,7 +54,7 @@ def test_failures_from_one_ip_do_not_lock_the_owner_out(app, client, session):
     assert sign_in(TestClient(app, client=("192.0.2.1", 1))).is_success
 
 
-def test_successful_sign_ins_do_not_use_up_the_limit(client, session):
+def test_successful_sign_ins_do_not_consume_the_limit(client, session):
     create_account_with_password(session)
 
     assert all(sign_in(client).is_success for _ in range(12))

@@ -14,6 +14,7 @@ from tallyseal.audit.chain import append_audit_entry, append_system_audit_entry,
 from tallyseal.audit.models import AuditEntry
 from tallyseal.core.database import open_session
 from tests.access.factories import build_auth_headers, create_account, create_actor
+from tests.elections.factories import create_draft, create_election
 
 ACTION = AccountAction.ORGANISATION_UPDATED
 
@@ -50,13 +51,13 @@ def rehash_entries(session, first_seq, last_seq):
     session.commit()
 
 
-def test_untouched_chain_is_sound(client, actor):
+def test_untouched_chain_is_valid(client, actor):
     verification = verify_chain(client, actor)
 
     assert (verification["fault"], verification["head"]["seq"]) == (None, 5)
 
 
-def test_empty_chain_is_sound(client, session):
+def test_empty_chain_is_valid(client, session):
     assert verify_chain(client, create_actor(session)) == {"head": None, "fault": None}
 
 
@@ -91,7 +92,7 @@ def test_rehashed_entry_breaks_the_next_link(client, session, actor):
     assert verify_chain(client, actor)["fault"] == {"seq": 4, "kind": "link_broken"}
 
 
-def test_cut_off_tail_is_reported_against_the_known_head(client, session, actor):
+def test_truncated_tail_is_reported_against_the_known_head(client, session, actor):
     head = verify_chain(client, actor)["head"]
 
     commit_statement(session, delete(AuditEntry).where(AuditEntry.seq > 3))
@@ -152,7 +153,24 @@ def test_only_organisers_see_the_actors_name(client, session, actor, role, expec
     assert (entry["actorName"], entry["actorRole"]) == (expected_name, "organiser")
 
 
-def test_entry_with_a_destroyed_payload_is_still_listed(client, session, actor):
+@pytest.mark.parametrize(
+    ("role", "expected_titles"),
+    [(Role.ORGANISER, ["Published", "Draft"]), (Role.OBSERVER, ["Published", None])],
+)
+def test_only_organisers_see_the_title_of_a_draft(client, session, actor, role, expected_titles):
+    for election in (
+        create_draft(session, actor.organisation, title="Draft"),
+        create_election(session, actor.organisation, title="Published"),
+    ):
+        append_audit_entry(session, actor, ACTION, {"electionId": election.id})
+    headers = build_auth_headers(create_account(session, actor.organisation, role))
+
+    entries = client.get("/audit", params={"limit": 2}, headers=headers).json()["items"]
+
+    assert [entry["electionTitle"] for entry in entries] == expected_titles
+
+
+def test_entry_with_a_malformed_payload_is_still_listed(client, session, actor):
     commit_statement(session, update(AuditEntry).values(payload="[1"))
 
     assert len(client.get("/audit", headers=build_auth_headers(actor.account)).json()["items"]) == 5

@@ -2,7 +2,7 @@ import pytest
 from typer.testing import CliRunner
 
 from tallyseal.cli import cli
-from tests.access.factories import build_auth_headers
+from tests.access.factories import build_auth_headers, create_account
 from tests.billing.factories import INVOICE_PDF
 
 
@@ -24,6 +24,12 @@ def test_prepared_offer_has_the_exact_amount(client, organiser):
 
     [offer] = client.get("/offers", headers=build_auth_headers(organiser)).json()["items"]
     assert (offer["amount"], offer["currency"]) == ("1234567.10", "GBP")
+
+
+def test_address_is_normalised_as_at_sign_up(session):
+    organiser = create_account(session, email="ann@bücher.example.org")
+
+    assert run_prepare_offer(organiser, email="Ann@xn--bcher-kva.example.org").exit_code == 0
 
 
 def test_invoice_file_is_stored(client, organiser, tmp_path):

@@ -104,7 +104,7 @@ def test_observer_list_has_no_drafts(get_json, session, organiser):
     assert [item["state"] for item in get_json("/elections", observer)["items"]] == ["open"]
 
 
-def test_badges_add_up_what_waits_in_the_organisation(get_json, session, organiser):
+def test_badges_sum_the_pending_items_of_the_organisation(get_json, session, organiser):
     first, second = (create_election(session, organiser.organisation) for _ in range(2))
     for election in (first, second, create_election(session)):
         create_registrant(session, election)

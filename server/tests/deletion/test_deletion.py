@@ -70,7 +70,7 @@ def test_organisation_is_not_deleted_unless_the_user_confirmed_that(client, sess
     assert count_rows(session, Organisation) == 1
 
 
-def test_last_organiser_takes_all_personal_data_along(client, session, organiser):
+def test_deleting_the_last_organiser_deletes_all_personal_data(client, session, organiser):
     organisation = organiser.organisation
     invitation = {"email": "secret-invitee@example.org", "role": "board"}
     client.post("/team/invitations", json=invitation, headers=build_auth_headers(organiser))
@@ -186,7 +186,7 @@ def test_holder_of_an_unopened_share_cannot_be_removed(client, board):
     assert response.json()["code"] == "holds_key_share"
 
 
-def test_holder_leaves_no_address_behind_once_the_election_is_cancelled(client, session, board):
+def test_holders_address_is_deleted_once_the_election_is_cancelled(client, session, board):
     cancel_election(session, board.election)
 
     assert delete_account(client, board.members[0], False).is_success

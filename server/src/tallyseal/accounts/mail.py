@@ -12,15 +12,15 @@ from tallyseal.notices.content import Composer, MailAction, MailContent
 from tallyseal.notices.models import Notice, NoticeKind
 
 
-def _build_content(locale: Locale, name: str, url: str, lifetime_hours: int) -> MailContent:
+def _build_content(locale: Locale, message_key: str, url: str, lifetime_hours: int) -> MailContent:
     return MailContent(
-        subject=translate(locale, f"accounts.{name}.subject"),
-        heading=translate(locale, f"accounts.{name}.heading"),
-        paragraphs=[translate(locale, f"accounts.{name}.body")],
-        action=MailAction(translate(locale, f"accounts.{name}.action"), url),
+        subject=translate(locale, f"accounts.{message_key}.subject"),
+        heading=translate(locale, f"accounts.{message_key}.heading"),
+        paragraphs=[translate(locale, f"accounts.{message_key}.body")],
+        action=MailAction(translate(locale, f"accounts.{message_key}.action"), url),
         footnotes=[
             translate(locale, "accounts.linkLifetime", count=lifetime_hours),
-            translate(locale, f"accounts.{name}.footnote"),
+            translate(locale, f"accounts.{message_key}.footnote"),
         ],
     )
 
@@ -44,10 +44,10 @@ def _build_verification_content(locale: Locale, account: Account) -> MailContent
     return _build_content(locale, "verification", url, VERIFICATION_LINK.lifetime_hours)
 
 
-def _create_reset_link_composer(name: str) -> Composer:
+def _create_reset_link_composer(message_key: str) -> Composer:
     def build_content(locale: Locale, account: Account) -> MailContent:
         url = build_reset_password_url(PASSWORD_RESET_LINK.create_token(account))
-        return _build_content(locale, name, url, PASSWORD_RESET_LINK.lifetime_hours)
+        return _build_content(locale, message_key, url, PASSWORD_RESET_LINK.lifetime_hours)
 
     return _create_composer(build_content)
 

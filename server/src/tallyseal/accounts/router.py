@@ -31,7 +31,7 @@ from tallyseal.core.rate_limits import ClientIp
 router = APIRouter(tags=["accounts"])
 
 
-def _start_session(account: Account) -> AccountSession:
+def _create_account_session(account: Account) -> AccountSession:
     return AccountSession(
         token=create_session_token(account), account=AccountDetails.model_validate(account)
     )
@@ -50,19 +50,21 @@ def resend_verification(session: DatabaseSession, client_ip: ClientIp, body: Ema
 
 @router.post("/sign-ups/verify")
 def verify_email(session: DatabaseSession, body: VerifyEmailRequest) -> AccountSession:
-    return _start_session(sign_ups.verify_email(session, body))
+    return _create_account_session(sign_ups.verify_email(session, body))
 
 
 @router.post("/sign-ups/claim")
 def claim_session(session: DatabaseSession, body: ClaimSessionRequest) -> SessionClaim:
     """Give the device that signed up its session, once the address is verified elsewhere."""
     account = sign_ups.claim_verified_account(session, body.sign_up_token)
-    return SessionClaim(session=_start_session(account) if account else None)
+    return SessionClaim(session=_create_account_session(account) if account else None)
 
 
 @router.post("/sessions")
 def sign_in(session: DatabaseSession, client_ip: ClientIp, body: SignInRequest) -> AccountSession:
-    return _start_session(authenticate_account(session, body.email, body.password, client_ip))
+    return _create_account_session(
+        authenticate_account(session, body.email, body.password, client_ip)
+    )
 
 
 @router.post("/password-resets", status_code=HTTPStatus.NO_CONTENT)
@@ -75,7 +77,9 @@ def request_password_reset(
 
 @router.post("/password-resets/confirm")
 def reset_password(session: DatabaseSession, body: ResetPasswordRequest) -> AccountSession:
-    return _start_session(password_changes.reset_password(session, body.token, body.password))
+    return _create_account_session(
+        password_changes.reset_password(session, body.token, body.password)
+    )
 
 
 @router.get("/account")
@@ -97,7 +101,7 @@ def change_password(
 ) -> AccountSession:
     """End all sessions, and start a new one for the caller."""
     password_changes.change_password(session, account, body.current_password, body.new_password)
-    return _start_session(account)
+    return _create_account_session(account)
 
 
 @router.post("/organisation", status_code=HTTPStatus.CREATED)

@@ -18,7 +18,13 @@ from tallyseal.core.database import open_session
 from tallyseal.core.paging import Page, PageRequest, fetch_page
 
 # Declared by name, because the elections package imports this one.
-_election = table("election", column("id", Uuid), column("organisation_id", Uuid), column("title"))
+_election = table(
+    "election",
+    column("id", Uuid),
+    column("organisation_id", Uuid),
+    column("title"),
+    column("published_at"),
+)
 
 
 def list_entries(
@@ -37,7 +43,7 @@ def list_entries(
         descending=True,
         build_item=lambda row: _build_details(row, reader),
     )
-    _fill_election_titles(session, reader.organisation_id, page.items)
+    _fill_election_titles(session, reader, page.items)
     return page
 
 
@@ -61,7 +67,7 @@ def _build_details(row: Row[*tuple[Any, ...]], reader: Actor) -> AuditEntryDetai
 
 
 def _fill_election_titles(
-    session: Session, organisation_id: UUID, entries: Sequence[AuditEntryDetails]
+    session: Session, reader: Actor, entries: Sequence[AuditEntryDetails]
 ) -> None:
     election_ids: dict[int, UUID] = {}
     for entry in entries:
@@ -70,8 +76,11 @@ def _fill_election_titles(
     if not election_ids:
         return
     statement = select(_election.c.id, _election.c.title).where(
-        _election.c.organisation_id == organisation_id, _election.c.id.in_(election_ids.values())
+        _election.c.organisation_id == reader.organisation_id,
+        _election.c.id.in_(election_ids.values()),
     )
+    if reader.role is Role.OBSERVER:
+        statement = statement.where(_election.c.published_at.is_not(None))
     titles = {row.id: row.title for row in session.execute(statement)}
     for entry in entries:
         entry.election_title = titles.get(election_ids.get(entry.seq))

@@ -43,6 +43,6 @@ class ChainFault(ResponseSchema):
 
 
 class ChainVerification(ResponseSchema):
-    # The last entry that was found sound.
+    # The last entry that was verified without a fault.
     head: ChainHead | None
     fault: ChainFault | None

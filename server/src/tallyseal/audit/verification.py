@@ -46,7 +46,7 @@ def verify_chain(
 ) -> ChainVerification:
     """Report the first fault of the chain.
 
-    A chain that was cut short, or rehashed from some entry on, is sound in itself. Only
+    A chain that was truncated, or rehashed from some entry on, is self-consistent. Only
     `known_head`, which the caller remembers from an earlier verification, exposes it.
     """
     seq, entry_hash, fault_kind = 0, GENESIS_HASH, None

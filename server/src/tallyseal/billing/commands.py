@@ -9,6 +9,7 @@ from tallyseal.access.models import Account
 from tallyseal.billing import service
 from tallyseal.billing.schemas import OfferInput
 from tallyseal.core.database import open_session
+from tallyseal.core.inputs import normalise_email
 
 cli = typer.Typer()
 
@@ -16,7 +17,14 @@ cli = typer.Typer()
 @cli.command("prepare-offer")
 def prepare_offer(
     *,
-    email: Annotated[str, typer.Option(help="The address of an account in the organisation.")],
+    email: Annotated[
+        str,
+        typer.Option(
+            parser=normalise_email,
+            metavar="ADDRESS",
+            help="The address of an account in the organisation.",
+        ),
+    ],
     plan: Annotated[str, typer.Option(help="The plan's name.")],
     terms: Annotated[str, typer.Option()],
     amount: Annotated[str, typer.Option(help="A decimal with a point, such as 240.00.")],
@@ -41,9 +49,7 @@ def prepare_offer(
         raise typer.BadParameter("; ".join(problems)) from error
 
     with open_session() as session:
-        organisation_id = session.scalar(
-            select(Account.organisation_id).filter_by(email=email.strip().lower())
-        )
+        organisation_id = session.scalar(select(Account.organisation_id).filter_by(email=email))
         if organisation_id is None:
             raise typer.BadParameter(f"no organisation has the account {email}")
         offer = service.prepare_offer(session, organisation_id, offer_input)

@@ -1,1 +1,1 @@
-"""Removing a team member, and deleting an account with, at the last, its organisation."""
+"""Removing a team member, and deleting an account or the last organiser's organisation."""

@@ -11,7 +11,7 @@ from tallyseal.invitations.models import Invitation
 from tallyseal.photos.models import Photo
 from tallyseal.write_ins.models import WriteIn, WriteInStatus
 
-# Counting reads the roll, which goes with the organisation.
+# Counting reads the roll, which is deleted with the organisation.
 _UNFINISHED_STATES = (ElectionState.PUBLISHED, ElectionState.OPEN, ElectionState.CLOSED)
 
 
@@ -46,7 +46,7 @@ def delete_organisation(session: Session, organisation_id: UUID) -> None:
             ~exists().where(Candidate.photo_hash == Photo.hash),
         )
     )
-    # First the invitations, so that nobody joins after the team has been released.
+    # Invitations are deleted first, so that no account joins after the update below.
     session.execute(delete(Invitation).filter_by(organisation_id=organisation_id))
     session.execute(
         update(Account)

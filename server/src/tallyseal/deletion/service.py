@@ -17,7 +17,7 @@ from tallyseal.invitations.models import Invitation
 from tallyseal.live.events import EventKind, publish_event
 from tallyseal.notices.models import Notice
 
-_MESSAGES = {
+_ERROR_MESSAGES = {
     DeletionError.HOLDS_KEY_SHARE: "The account holds a key share of an unopened result",
     DeletionError.ELECTIONS_UNFINISHED: "An election is neither counted nor cancelled",
     DeletionError.CANNOT_REMOVE_SELF: "An organiser cannot remove their own account",
@@ -26,7 +26,7 @@ _MESSAGES = {
 
 
 def _build_error(code: DeletionError) -> ApiError:
-    return ApiError(HTTPStatus.CONFLICT, code, _MESSAGES[code])
+    return ApiError(HTTPStatus.CONFLICT, code, _ERROR_MESSAGES[code])
 
 
 def plan_deletion(session: Session, account: Account) -> DeletionPlan:
@@ -63,7 +63,7 @@ def delete_account(
         raise _build_error(DeletionError.DELETION_PLAN_CHANGED)
 
     if organisation_id is not None:
-        _release_member(session, organisation_id, account)
+        _delete_team_member_data(session, organisation_id, account)
         action, details = DeletionAction.ACCOUNT_DELETED, {"accountId": account.id}
         if deletes_organisation:
             organisations.delete_organisation(session, organisation_id)
@@ -75,7 +75,7 @@ def delete_account(
 
 
 def remove_team_member(session: Session, actor: Actor, account_id: UUID) -> None:
-    """Take an account out of the organisation. The account itself stays."""
+    """Remove `account_id` from the organisation without deleting the account."""
     _lock_team(session, actor.account)
     # Raises `forbidden` if the member has just removed the caller.
     actor = build_actor(actor.account)
@@ -85,14 +85,14 @@ def remove_team_member(session: Session, actor: Actor, account_id: UUID) -> None
     if list_elections_needing_share(session, member):
         raise _build_error(DeletionError.HOLDS_KEY_SHARE)
     details = {"accountId": member.id, "role": member.role}
-    _release_member(session, actor.organisation_id, member)
+    _delete_team_member_data(session, actor.organisation_id, member)
     member.organisation = None
     member.role = None
     append_audit_entry(session, actor, DeletionAction.TEAM_MEMBER_REMOVED, details)
 
 
 def _lock_team(session: Session, account: Account) -> None:
-    """Serialise departures, so that two at once cannot leave an organisation without organiser."""
+    """Serialise removals and deletions, so that concurrent ones cannot remove every organiser."""
     session.execute(
         select(Organisation.id)
         .filter_by(id=account.organisation_id)
@@ -101,7 +101,7 @@ def _lock_team(session: Session, account: Account) -> None:
     session.refresh(account)
 
 
-def _release_member(session: Session, organisation_id: UUID, member: Account) -> None:
+def _delete_team_member_data(session: Session, organisation_id: UUID, member: Account) -> None:
     """Delete what the organisation holds about `member` as a team member, not as a voter."""
     session.execute(
         delete(Invitation).filter_by(organisation_id=organisation_id, email=member.email)

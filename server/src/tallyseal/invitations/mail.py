@@ -20,9 +20,11 @@ def compose_invitations(session: Session, notices: Sequence[Notice]) -> list[Mai
         .where(Invitation.id.in_(invitation_ids), Invitation.status == InvitationStatus.PENDING)
         .options(joinedload(Invitation.organisation))
     )
-    pending = {invitation.id: invitation for invitation in session.scalars(statement)}
+    pending_by_id = {invitation.id: invitation for invitation in session.scalars(statement)}
     return [
-        _build_content(notice, pending[invitation_id]) if invitation_id in pending else None
+        _build_content(notice, pending_by_id[invitation_id])
+        if invitation_id in pending_by_id
+        else None
         for notice, invitation_id in zip(notices, invitation_ids, strict=True)
     ]
 

@@ -38,11 +38,11 @@ def send_invitation(session: Session, actor: Actor, email: str, role: Role) -> I
     RECIPIENT_LIMIT.consume(f"{actor.organisation_id}:{email}")
     ORGANISATION_LIMIT.consume(str(actor.organisation_id))
 
-    terms = {"role": role, "expires_at": func.now() + INVITATION_LIFETIME, "is_accepted": False}
+    values = {"role": role, "expires_at": func.now() + INVITATION_LIFETIME, "is_accepted": False}
     invitation_id = session.execute(
         insert(Invitation)
-        .values(organisation_id=actor.organisation_id, email=email, **terms)
-        .on_conflict_do_update(index_elements=["organisation_id", "email"], set_=terms)
+        .values(organisation_id=actor.organisation_id, email=email, **values)
+        .on_conflict_do_update(index_elements=["organisation_id", "email"], set_=values)
         .returning(Invitation.id)
     ).scalar_one()
     invitation = session.get_one(Invitation, invitation_id, populate_existing=True)

@@ -1,0 +1,1 @@
+"""The public web pages and the app link association documents."""

@@ -34,7 +34,7 @@ from tallyseal.polls.schemas import (
 )
 
 _SLUG_BYTE_COUNT = 6
-# High enough for a meeting hall whose phones share one address.
+# Allows for many respondents behind one NAT address.
 _VOTE_RATE_LIMIT = RateLimit("poll_vote", "1000 per 10 minutes", is_per_ip=True)
 
 
