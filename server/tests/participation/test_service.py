@@ -8,11 +8,10 @@ from tallyseal.core.errors import ApiError
 from tallyseal.participation.bitmap import read_voted_bits
 from tallyseal.participation.service import (
     close_participation,
-    count_ballots,
     mark_voted,
     require_not_closed,
 )
-from tests.elections.factories import create_draft
+from tests.participation.factories import read_ballot_count
 from tests.participation.locks import wait_until_blocked
 from tests.results.factories import reach_close_time
 from tests.voting.factories import create_open_election
@@ -34,11 +33,11 @@ def test_bitmap_grows_to_hold_exactly_the_marked_indexes(session):
 
 
 def test_turnout_counts_each_election_apart(session):
-    election, draft = create_open_election(session), create_draft(session)
+    election, other = create_open_election(session), create_open_election(session)
 
     mark_voted(session, election.id, 3)
 
-    assert count_ballots(session, [election.id, draft.id]) == {election.id: 1, draft.id: 0}
+    assert (read_ballot_count(session, election), read_ballot_count(session, other)) == (1, 0)
 
 
 def test_roll_changes_are_refused_from_the_close_time_without_a_worker(session):
@@ -83,4 +82,4 @@ def test_cast_does_not_wait_for_a_roll_change_in_progress(session):
         cast_session.execute(text("SET LOCAL lock_timeout = '5s'"))
         mark_voted(cast_session, election.id, 0)
 
-    assert count_ballots(session, [election.id]) == {election.id: 1}
+    assert read_ballot_count(session, election) == 1

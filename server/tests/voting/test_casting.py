@@ -6,11 +6,11 @@ import pytest
 from sqlalchemy import func, select, text
 
 from tallyseal.core.errors import ApiError
-from tallyseal.participation.service import count_ballots
 from tallyseal.voting.models import Ballot
 from tallyseal.voting.schemas import BallotSubmission
 from tallyseal.voting.service import cast_ballot
 from tests.elections.factories import get_time_from_now
+from tests.participation.factories import read_ballot_count
 from tests.protocol.encryption import select_candidates
 from tests.registration.factories import create_voter
 from tests.results.factories import cancel_election, end_voting, reach_close_time
@@ -110,7 +110,7 @@ def test_twenty_concurrent_casts_with_one_credential_store_one_ballot(
 
     outcomes = sorted(response.json().get("code", "stored") for response in responses)
     assert outcomes == ["already_voted"] * 19 + ["stored"]
-    assert count_stored_ballots(session) == count_ballots(session, [election.id])[election.id] == 1
+    assert count_stored_ballots(session) == read_ballot_count(session, election) == 1
 
 
 def test_cast_one_second_before_close_is_counted(session, election, credential):

@@ -50,12 +50,6 @@ class RateLimit:
             if not _get_limiter().hit(self._parse_rate(), self._hash_key(key)):
                 raise self._build_error(key)
 
-    def check(self, key: str) -> None:
-        """Raise `rate_limited` if `key` has no use left. Counts and writes nothing."""
-        with tolerate_redis_outage():
-            if not _get_limiter().test(self._parse_rate(), self._hash_key(key)):
-                raise self._build_error(key)
-
     def reset(self, key: str) -> None:
         with tolerate_redis_outage():
             _get_limiter().clear(self._parse_rate(), self._hash_key(key))

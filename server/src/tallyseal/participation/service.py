@@ -3,7 +3,6 @@
 Transactions lock in one order: the election's row, its participation row, the audit chain.
 """
 
-from collections.abc import Collection
 from http import HTTPStatus
 from uuid import UUID
 
@@ -48,16 +47,6 @@ _MARK_VOTED = _build_mark_voted_statement()
 def create_participation(session: Session, election_id: UUID) -> None:
     session.add(Participation(election_id=election_id))
     session.flush()
-
-
-def count_ballots(session: Session, election_ids: Collection[UUID]) -> dict[UUID, int]:
-    """Return the turnout of each election; 0 for a draft."""
-    rows = session.execute(
-        select(Participation.election_id, Participation.ballot_count).where(
-            Participation.election_id.in_(election_ids)
-        )
-    )
-    return dict.fromkeys(election_ids, 0) | {row.election_id: row.ballot_count for row in rows}
 
 
 def require_not_closed(session: Session, election_id: UUID) -> None:
