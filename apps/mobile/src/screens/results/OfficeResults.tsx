@@ -1,5 +1,5 @@
 import type { OfficeResult, OptionRow } from '@tallyseal/verification';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import {
@@ -17,8 +17,9 @@ import { useFormat } from '../../hooks';
 import { FactRows } from './FactRows';
 import { OptionAvatar } from './OptionAvatar';
 import { OutcomeBadge } from './OutcomeBadge';
+import { useOptionPhotos } from './use-option-photos';
 
-function ResultRow({ row }: { row: OptionRow }): ReactElement {
+function ResultRow({ row, photoUri }: { row: OptionRow; photoUri?: string }): ReactElement {
 	const { t } = useTranslation('results');
 	const { formatNumber } = useFormat();
 	const variant = row.tone === 'success' ? 'rowTitle' : 'body';
@@ -27,7 +28,7 @@ function ResultRow({ row }: { row: OptionRow }): ReactElement {
 		.join(', ');
 	return (
 		<Row accessible role="group" aria-label={label} gap="md">
-			<OptionAvatar option={row} />
+			<OptionAvatar option={row} photoUri={photoUri} />
 			<Stack fill gap="xs">
 				<Row align="flex-end" gap="md">
 					<Row fill wrap>
@@ -63,7 +64,12 @@ function LabelledDivider({ text }: { text: string }): ReactElement {
 
 function OfficeCard({ office }: { office: OfficeResult }): ReactElement {
 	const { title, caption, motion, electedRows, dividerText, remainingRows, notes } = office;
-	const renderRow = (row: OptionRow): ReactElement => <ResultRow key={row.optionId} row={row} />;
+	const photoUris = useOptionPhotos(
+		useMemo(() => [...electedRows, ...remainingRows], [electedRows, remainingRows]),
+	);
+	const renderRow = (row: OptionRow): ReactElement => (
+		<ResultRow key={row.optionId} row={row} photoUri={photoUris[row.optionId]} />
+	);
 	return (
 		<Card>
 			<Row spread wrap gap="xs">

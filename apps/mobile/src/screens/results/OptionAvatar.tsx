@@ -1,20 +1,23 @@
-import { buildPhotoUrl, type OptionRow } from '@tallyseal/verification';
+import type { OptionRow } from '@tallyseal/verification';
 import type { ReactElement } from 'react';
 import { Avatar, IconTile } from '../../components';
-import { useServices } from '../../services';
 
 interface OptionAvatarProps {
 	option: OptionRow;
+	/** From `useOptionPhotos`. */
+	photoUri: string | undefined;
 	size?: number;
 }
 
 /** A motion's answer has no picture. */
-export function OptionAvatar({ option, size = 40 }: OptionAvatarProps): ReactElement | null {
-	const { serverUrl } = useServices();
-	const { kind, name, photoHash } = option;
-	switch (kind) {
+export function OptionAvatar({
+	option,
+	photoUri,
+	size = 40,
+}: OptionAvatarProps): ReactElement | null {
+	switch (option.kind) {
 		case 'person':
-			return <Avatar name={name} photoUri={buildPhotoUrl(serverUrl, photoHash)} size={size} />;
+			return <Avatar name={option.name} photoUri={photoUri} size={size} />;
 		case 'otherWriteIn':
 			return <IconTile round icon="pen" tone="neutral" size={size} />;
 		case 'answer':

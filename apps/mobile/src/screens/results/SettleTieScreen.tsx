@@ -1,5 +1,5 @@
 import { useSettleTieMutation } from '@tallyseal/api';
-import type { ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import {
@@ -22,6 +22,7 @@ import {
 } from '../../components';
 import type { ScreenProps } from '../../navigation/types';
 import { OptionAvatar } from './OptionAvatar';
+import { useOptionPhotos } from './use-option-photos';
 import { useStoredResult } from './use-stored-result';
 
 const MAX_STATEMENT_LENGTH = 300;
@@ -42,7 +43,11 @@ export function SettleTieScreen({ route, navigation }: ScreenProps<'SettleTie'>)
 	const offices = query.currentData?.status === 'sealed' ? query.currentData.offices : [];
 	const office = offices.find((candidateOffice) => candidateOffice.officeId === officeId);
 	const seatCount = office?.unsettledSeatCount ?? 0;
-	const tiedRows = office?.remainingRows.filter(({ status }) => status === 'tied') ?? [];
+	const tiedRows = useMemo(
+		() => office?.remainingRows.filter(({ status }) => status === 'tied') ?? [],
+		[office],
+	);
+	const photoUris = useOptionPhotos(tiedRows);
 
 	const form = useForm<TieValues>({ defaultValues: { electedOptionIds: [], statement: '' } });
 	const showErrors = useServerErrors(form, { invalid_tie_selection: 'electedOptionIds' });
@@ -89,7 +94,7 @@ export function SettleTieScreen({ route, navigation }: ScreenProps<'SettleTie'>)
 		const { optionId, name, votes } = row;
 		const otherIds = selectedIds.filter((id) => id !== optionId);
 		const rowProps = {
-			leading: <OptionAvatar option={row} />,
+			leading: <OptionAvatar option={row} photoUri={photoUris[optionId]} />,
 			title: name,
 			subtitle: t('office.votes', { count: votes }),
 			checked: selectedIds.includes(optionId),
@@ -131,7 +136,12 @@ export function SettleTieScreen({ route, navigation }: ScreenProps<'SettleTie'>)
 						<>
 							<Text color="textSecondary">{t('tie.introduction')}</Text>
 							<Section title={t('tie.choose', { count: seatCount })}>
-								<RowGroup>{choices}</RowGroup>
+								<RowGroup
+									role={seatCount === 1 ? 'radiogroup' : 'group'}
+									aria-label={t('tie.choose', { count: seatCount })}
+								>
+									{choices}
+								</RowGroup>
 								{selectionError && <Banner tone="error" message={selectionError.message} />}
 							</Section>
 							<FormTextField

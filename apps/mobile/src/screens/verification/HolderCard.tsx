@@ -1,35 +1,19 @@
-import type { Office } from '@tallyseal/protocol';
 import type { CertificateHolder } from '@tallyseal/verification';
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Avatar, Card, Row, Stack, Text } from '../../components';
 import { OutcomeBadge } from '../results/OutcomeBadge';
-import { useCandidatePhotos } from '../voting/ballot/use-candidate-photos';
-
-interface HolderCardProps {
-	holder: CertificateHolder;
-	offices: Office[];
-}
+import { useOptionPhotos } from '../results/use-option-photos';
 
 /** The photo identifies the holder, so it is shown only if it has its sealed hash. */
-export function HolderCard({ holder, offices }: HolderCardProps): ReactElement {
+export function HolderCard({ holder }: { holder: CertificateHolder }): ReactElement {
 	const { t } = useTranslation('results');
-	const { optionId } = holder;
-	const photoUris = useCandidatePhotos(
-		useMemo(
-			() =>
-				offices.map((office) => ({
-					...office,
-					candidates: office.candidates.filter(({ id }) => id === optionId),
-				})),
-			[offices, optionId],
-		),
-	);
+	const photoUris = useOptionPhotos(useMemo(() => [holder], [holder]));
 	return (
 		<Card testID="certificate-holder">
 			<Row accessible gap="md">
-				<Avatar name={holder.name} photoUri={photoUris[optionId]} size={56} />
+				<Avatar name={holder.name} photoUri={photoUris[holder.optionId]} size={56} />
 				<Stack fill gap="xs">
 					<Row spread wrap gap="xs">
 						<Text variant="rowTitle" style={styles.name}>

@@ -141,9 +141,7 @@ export function VerificationScreen({
 			) : (
 				<VerdictCard {...verdict} />
 			)}
-			{record && summary?.holder && (
-				<HolderCard holder={summary.holder} offices={record.configuration.offices} />
-			)}
+			{summary?.holder && <HolderCard holder={summary.holder} />}
 			{summary?.isQuorumMissed && (
 				<Banner outlined tone="warning" message={t('results:quorum.missedNotice')} />
 			)}

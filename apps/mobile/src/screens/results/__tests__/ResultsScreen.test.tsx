@@ -48,6 +48,31 @@ test('shows the turnout and the totals of the selected office', async () => {
 	expect(screen.getByLabelText('Cat Moss, 1 vote, Tied')).toBeOnTheScreen();
 });
 
+test("a candidate's photo is downloaded against its sealed hash", async () => {
+	const photoHash = 'ab'.repeat(32);
+	const office = createTestOffice('Chair', 1, ['Ann Lee']);
+	office.candidates[0]!.photoHash = photoHash;
+	const election = await createTestElection({ offices: [office] });
+
+	const { services } = await openResults(await buildRecord({ election, votes: [[['Ann Lee']]] }));
+
+	await waitFor(() =>
+		expect(services.files.downloadFile).toHaveBeenCalledWith(
+			expect.objectContaining({ sha256: photoHash }),
+		),
+	);
+});
+
+test('a result that missed its quorum says so and is not called certified', async () => {
+	const election = await createTestElection({ quorum: { kind: 'count', value: 2 } });
+
+	await openResults(await buildRecord({ election, votes: [[['Ann Lee']]] }));
+
+	expect(await screen.findByText(/The quorum was missed/)).toBeOnTheScreen();
+	expect(screen.getByText('The count is sealed')).toBeOnTheScreen();
+	expect(screen.queryByText('Certificates of Election')).toBeNull();
+});
+
 test('shares a link that carries the results hash', async () => {
 	const record = await buildRecord();
 	const { services, electionId } = await openResults(record);

@@ -20,7 +20,9 @@ export function BallotScreen({ navigation, route }: ScreenProps<'Ballot'>): Reac
 		() => buildContests({ ...session, configuration, orderSeed: session.credential }),
 		[session, configuration],
 	);
-	const photoUris = useCandidatePhotos(configuration.offices);
+	const photoUris = useCandidatePhotos(
+		useMemo(() => configuration.offices.flatMap(({ candidates }) => candidates), [configuration]),
+	);
 	const [choices, setChoices] = useState<Choices>({});
 	const { castState, castBallot } = useCastBallot(session);
 	useScreenPrivacy();

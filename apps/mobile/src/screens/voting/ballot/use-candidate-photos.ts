@@ -1,4 +1,4 @@
-import type { Office } from '@tallyseal/protocol';
+import type { Candidate } from '@tallyseal/protocol';
 import { buildPhotoUrl } from '@tallyseal/verification';
 import { useEffect, useRef, useState } from 'react';
 
@@ -8,13 +8,16 @@ import { useServices } from '../../../services';
 const CONCURRENT_DOWNLOAD_COUNT = 4;
 
 /**
- * Downloads every candidate's photo in configuration order, so that the traffic does not show what
- * the voter looks at. A photo that fails or differs from its sealed hash is left out, and is tried
- * again on reconnection.
+ * Downloads every candidate's photo in the given order, so that the traffic does not show what the
+ * user looks at. A photo that fails or differs from its sealed hash is left out, and is tried again
+ * on reconnection.
  *
+ * @param candidates Must be memoised.
  * @returns Local URIs by candidate id.
  */
-export function useCandidatePhotos(offices: Office[]): Partial<Record<string, string>> {
+export function useCandidatePhotos(
+	candidates: Pick<Candidate, 'id' | 'photoHash'>[],
+): Partial<Record<string, string>> {
 	const { files, serverUrl } = useServices();
 	const isOnline = useIsOnline();
 	const [photoUris, setPhotoUris] = useState<Record<string, string>>({});
@@ -25,12 +28,10 @@ export function useCandidatePhotos(offices: Office[]): Partial<Record<string, st
 			return;
 		}
 		const downloadedIds = downloadedIdsRef.current;
-		const queue = offices
-			.flatMap(({ candidates }) => candidates)
-			.flatMap(({ id, photoHash }) => {
-				const url = buildPhotoUrl(serverUrl, photoHash);
-				return url && photoHash && !downloadedIds.has(id) ? [{ id, url, sha256: photoHash }] : [];
-			});
+		const queue = candidates.flatMap(({ id, photoHash }) => {
+			const url = buildPhotoUrl(serverUrl, photoHash);
+			return url && photoHash && !downloadedIds.has(id) ? [{ id, url, sha256: photoHash }] : [];
+		});
 		const drainQueue = async (): Promise<void> => {
 			for (let photo = queue.shift(); photo; photo = queue.shift()) {
 				const { id, url, sha256 } = photo;
@@ -49,7 +50,7 @@ export function useCandidatePhotos(offices: Office[]): Partial<Record<string, st
 		return () => {
 			queue.length = 0;
 		};
-	}, [offices, isOnline, files, serverUrl]);
+	}, [candidates, isOnline, files, serverUrl]);
 
 	return photoUris;
 }

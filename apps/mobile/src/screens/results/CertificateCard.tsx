@@ -1,0 +1,44 @@
+import type { CertificateItem } from '@tallyseal/api';
+import { formatVerifyCode } from '@tallyseal/protocol';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Avatar, Card, ListRow, Stack } from '../../components';
+import { useRootNavigation } from '../../navigation/use-root-navigation';
+import { FileButtons } from '../documents/FileButtons';
+import type { ServerFile } from '../documents/use-server-file';
+
+interface CertificateCardProps {
+	certificate: CertificateItem;
+	photoUri: string | undefined;
+}
+
+export function CertificateCard({ certificate, photoUri }: CertificateCardProps): ReactElement {
+	const { t } = useTranslation('results');
+	const navigation = useRootNavigation();
+	const { id, electionId, officeTitle, holderName, verifyCode } = certificate;
+	const file: ServerFile = {
+		path: `/elections/${electionId}/certificates/${id}/pdf`,
+		name: `${t('certificates.fileName', { name: holderName })}.pdf`,
+		mimeType: 'application/pdf',
+	};
+	return (
+		<Card role="group" aria-label={holderName}>
+			<Stack gap="xs">
+				<ListRow
+					leading={<Avatar name={holderName} photoUri={photoUri} size={48} />}
+					title={holderName}
+					subtitle={`${officeTitle}\n${formatVerifyCode(verifyCode)}`}
+					aria-label={t('certificates.view', { name: holderName, office: officeTitle })}
+					onPress={() =>
+						navigation.navigate('Pdf', {
+							title: t('certificates.single'),
+							subtitle: holderName,
+							file,
+						})
+					}
+				/>
+				<FileButtons compact file={file} />
+			</Stack>
+		</Card>
+	);
+}
