@@ -64,6 +64,15 @@ def test_who_voted_sorts_accented_names_with_their_letter(client, session, organ
     assert [item["name"] for item in items] == ["adam", "Łukasz", "Zoë"]
 
 
+def test_who_voted_search_ignores_accents(client, session, organiser, election):
+    cast_choices(session, election, name="Łukasz Żółć")
+    end_voting(session, election)
+
+    items = get_export(client, organiser, election, "participants", search="zolc").json()["items"]
+
+    assert [item["name"] for item in items] == ["Łukasz Żółć"]
+
+
 def test_who_voted_exports_as_csv(client, session, organiser, election):
     end_voting(session, election)
 

@@ -33,6 +33,15 @@ def test_queue_is_alphabetical_and_holds_each_name_once(client, session, electio
     assert names == ["abe Hill", "Dee Fox", "zed Young"]
 
 
+def test_search_ignores_accents(client, session, election, headers):
+    for name in ["Łukasz Żółć", "Dee Fox"]:
+        propose_name(session, election, name)
+
+    items = list_write_ins(client, headers, election, search="zolc")
+
+    assert [item["name"] for item in items] == ["Łukasz Żółć"]
+
+
 def test_rejection_keeps_its_reason(client, session, election, headers):
     propose_name(session, election, "Abe Hill")
     post_decision(

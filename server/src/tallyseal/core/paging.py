@@ -8,7 +8,7 @@ from typing import Annotated, Any, Generic, TypeVar
 from fastapi import Depends, Query
 from pydantic import TypeAdapter
 from pydantic_core import from_json, to_json
-from sqlalchemy import ColumnElement, Row, Select, SQLColumnExpression, literal, or_, true, tuple_
+from sqlalchemy import ColumnElement, Row, Select, SQLColumnExpression, literal, tuple_
 from sqlalchemy.exc import DataError
 from sqlalchemy.orm import Session
 
@@ -42,13 +42,6 @@ async def _parse_page_request(
 
 Paging = Annotated[PageRequest, Depends(_parse_page_request)]
 Search = Annotated[str, Query(max_length=200), SINGLE_LINE]
-
-
-def build_search_condition(search: str, *columns: SQLColumnExpression[Any]) -> ColumnElement[bool]:
-    """Match rows where any of `columns` contains `search` literally, ignoring case."""
-    if not search:
-        return true()
-    return or_(*(column.icontains(search, autoescape=True) for column in columns))
 
 
 def fetch_page(

@@ -8,7 +8,8 @@ from sqlalchemy.orm import Session
 
 from tallyseal.core.database import open_session
 from tallyseal.core.inputs import Locale
-from tallyseal.core.paging import Page, PageRequest, build_search_condition, fetch_page
+from tallyseal.core.paging import Page, PageRequest, fetch_page
+from tallyseal.core.search import build_word_search
 from tallyseal.core.translation import translate
 from tallyseal.elections.models import Election
 from tallyseal.participation.bitmap import read_voted_bits
@@ -35,7 +36,7 @@ def select_participants(session: Session, election: Election) -> ParticipantQuer
 def list_participants(
     session: Session, election: Election, search: str, paging: PageRequest
 ) -> Page[Participant]:
-    matches_search = build_search_condition(search, Registrant.name, Registrant.email)
+    matches_search = build_word_search(search, Registrant.search_text)
     return fetch_page(
         session,
         select_participants(session, election).where(matches_search),

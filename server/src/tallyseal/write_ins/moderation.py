@@ -10,7 +10,8 @@ from sqlalchemy.orm import Session
 from tallyseal.access.dependencies import Actor, get_scoped
 from tallyseal.audit.chain import append_audit_entry
 from tallyseal.core.errors import ApiError, NotFoundError
-from tallyseal.core.paging import Page, PageRequest, build_search_condition, fetch_page
+from tallyseal.core.paging import Page, PageRequest, fetch_page
+from tallyseal.core.search import build_folded_text, build_word_search
 from tallyseal.elections.models import Election, ElectionState, Office
 from tallyseal.elections.schemas import MAX_CANDIDATE_COUNT
 from tallyseal.live.events import EventKind, publish_event
@@ -32,10 +33,11 @@ def list_write_ins(
     paging: PageRequest,
 ) -> Page[WriteInItem]:
     """Return the names by office, then alphabetically."""
+    matches_search = build_word_search(search, build_folded_text(WriteIn.name))
     statement = (
         select(WriteIn, Office.title)
         .join(Office)
-        .where(WriteIn.election_id == election_id, build_search_condition(search, WriteIn.name))
+        .where(WriteIn.election_id == election_id, matches_search)
     )
     if status is not None:
         statement = statement.where(WriteIn.status == status)
