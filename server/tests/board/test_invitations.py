@@ -40,6 +40,14 @@ def test_removing_the_board_revokes_its_invitations(session, board):
     assert list_invited_roles(session) == []
 
 
+def test_deleting_the_draft_revokes_its_invitations(session, board):
+    add_invitee(board)
+
+    board.request_as_organiser("DELETE", "/draft").raise_for_status()
+
+    assert list_invited_roles(session) == []
+
+
 def test_an_invited_member_who_stays_keeps_the_invitation(session, board):
     add_invitee(board)
 
