@@ -2,7 +2,7 @@ import type { CertificateItem } from '@tallyseal/api';
 import { formatVerifyCode } from '@tallyseal/protocol';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Avatar, Card, ListRow, Stack } from '../../components';
+import { Avatar, Card, ListRow, Stack, Text } from '../../components';
 import { useRootNavigation } from '../../navigation/use-root-navigation';
 import { FileButtons } from '../documents/FileButtons';
 import type { ServerFile } from '../documents/use-server-file';
@@ -27,7 +27,14 @@ export function CertificateCard({ certificate, photoUri }: CertificateCardProps)
 				<ListRow
 					leading={<Avatar name={holderName} photoUri={photoUri} size={48} />}
 					title={holderName}
-					subtitle={`${officeTitle}\n${formatVerifyCode(verifyCode)}`}
+					subtitle={
+						<>
+							{`${officeTitle}\n`}
+							<Text monospace variant="supporting">
+								{formatVerifyCode(verifyCode)}
+							</Text>
+						</>
+					}
 					aria-label={t('certificates.view', { name: holderName, office: officeTitle })}
 					onPress={() =>
 						navigation.navigate('Pdf', {

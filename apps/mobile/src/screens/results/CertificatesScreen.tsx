@@ -13,7 +13,8 @@ export function CertificatesScreen({ route }: ScreenProps<'Certificates'>): Reac
 	const { electionId } = route.params;
 	const { t } = useTranslation('results');
 	const query = usePagedQuery(api.endpoints.listCertificates, { electionId });
-	const result = useStoredResult(electionId).currentData;
+	const resultQuery = useStoredResult(electionId);
+	const result = resultQuery.currentData;
 	const sealed = result?.status === 'sealed' ? result : undefined;
 	const offices = sealed?.offices ?? [];
 	const emptyKey = sealed?.certifiedAt ? 'none' : 'pending';
@@ -24,7 +25,7 @@ export function CertificatesScreen({ route }: ScreenProps<'Certificates'>): Reac
 	return (
 		<Screen title={t('certificates.title')} subtitle={result?.configuration?.title} body="list">
 			<PagedList
-				query={query}
+				query={{ ...query, refetch: () => Promise.all([query.refetch(), resultQuery.refetch()]) }}
 				appearance="cards"
 				getKey={({ id }) => id}
 				renderItem={(certificate) => (

@@ -2,7 +2,6 @@ import type { ElectionDetails } from '@tallyseal/verification';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Inset, Section, Stack, Text } from '../../components';
-import { FactRows } from './FactRows';
 
 export function DetailsCards({ details }: { details: ElectionDetails }): ReactElement {
 	const { t } = useTranslation('results');
@@ -25,7 +24,14 @@ export function DetailsCards({ details }: { details: ElectionDetails }): ReactEl
 			)}
 			<Section title={t('details.title')}>
 				<Card>
-					<FactRows facts={facts} />
+					{facts.map(({ label, value }) => (
+						<Stack key={label} accessible gap="none">
+							<Text variant="supporting" color="textSecondary">
+								{label}
+							</Text>
+							<Text>{value}</Text>
+						</Stack>
+					))}
 					{boardFingerprint && (
 						<Inset accessible>
 							<Text variant="supporting" color="textSecondary">

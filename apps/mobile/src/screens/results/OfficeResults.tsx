@@ -8,6 +8,7 @@ import {
 	Chips,
 	Divider,
 	Inset,
+	LinkButton,
 	ProgressBar,
 	Row,
 	Stack,
@@ -18,6 +19,9 @@ import { FactRows } from './FactRows';
 import { OptionAvatar } from './OptionAvatar';
 import { OutcomeBadge } from './OutcomeBadge';
 import { useOptionPhotos } from './use-option-photos';
+
+/** Keeps the office's notes and the cards below it in reach when there are many candidates. */
+const COLLAPSED_REMAINING_ROW_COUNT = 10;
 
 function ResultRow({ row, photoUri }: { row: OptionRow; photoUri?: string }): ReactElement {
 	const { t } = useTranslation('results');
@@ -31,7 +35,7 @@ function ResultRow({ row, photoUri }: { row: OptionRow; photoUri?: string }): Re
 			<OptionAvatar option={row} photoUri={photoUri} />
 			<Stack fill gap="xs">
 				<Row align="flex-end" gap="md">
-					<Row fill wrap>
+					<Row fill wrap style={styles.nameAndBadge}>
 						<Text variant={variant} style={styles.shrinkable}>
 							{row.name}
 						</Text>
@@ -63,7 +67,12 @@ function LabelledDivider({ text }: { text: string }): ReactElement {
 }
 
 function OfficeCard({ office }: { office: OfficeResult }): ReactElement {
+	const { t } = useTranslation('results');
 	const { title, caption, motion, electedRows, dividerText, remainingRows, notes } = office;
+	const [isExpanded, setIsExpanded] = useState(false);
+	const visibleRows = isExpanded
+		? remainingRows
+		: remainingRows.slice(0, COLLAPSED_REMAINING_ROW_COUNT);
 	const photoUris = useOptionPhotos(
 		useMemo(() => [...electedRows, ...remainingRows], [electedRows, remainingRows]),
 	);
@@ -88,8 +97,15 @@ function OfficeCard({ office }: { office: OfficeResult }): ReactElement {
 			<Stack gap="lg">
 				{electedRows.map(renderRow)}
 				{dividerText && <LabelledDivider text={dividerText} />}
-				{remainingRows.map(renderRow)}
+				{visibleRows.map(renderRow)}
 			</Stack>
+			{visibleRows.length < remainingRows.length && (
+				<LinkButton
+					label={t('office.showAll')}
+					trailingIcon="chevron-down"
+					onPress={() => setIsExpanded(true)}
+				/>
+			)}
 			{motion && (
 				<Inset>
 					<FactRows facts={motion.facts} />
@@ -128,5 +144,6 @@ export function OfficeResults({ offices, isQuorumMissed }: OfficeResultsProps): 
 }
 
 const styles = StyleSheet.create({
+	nameAndBadge: { rowGap: 0 },
 	shrinkable: { flexShrink: 1 },
 });

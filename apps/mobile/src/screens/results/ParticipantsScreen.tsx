@@ -21,6 +21,7 @@ export function ParticipantsScreen({ route }: ScreenProps<'Participants'>): Reac
 	const [searchText, setSearchText] = useState('');
 	const search = useDebouncedValue(searchText.trim());
 	const query = usePagedQuery(api.endpoints.listParticipants, { electionId, search });
+	const isExportable = query.items.length > 0 || search !== '';
 
 	return (
 		<Screen
@@ -28,18 +29,20 @@ export function ParticipantsScreen({ route }: ScreenProps<'Participants'>): Reac
 			subtitle={electionTitle}
 			body="list"
 			footer={
-				<>
-					<Text variant="supporting" color="textSecondary" align="center">
-						{t('voters.exportHint')}
-					</Text>
-					<FileButtons
-						file={{
-							path: `/elections/${electionId}/participants.csv`,
-							name: `${t('voters.fileName', { title: electionTitle })}.csv`,
-							mimeType: 'text/csv',
-						}}
-					/>
-				</>
+				isExportable && (
+					<>
+						<Text variant="supporting" color="textSecondary" align="center">
+							{t('voters.exportHint')}
+						</Text>
+						<FileButtons
+							file={{
+								path: `/elections/${electionId}/participants.csv`,
+								name: `${t('voters.fileName', { title: electionTitle })}.csv`,
+								mimeType: 'text/csv',
+							}}
+						/>
+					</>
+				)
 			}
 		>
 			<PagedList

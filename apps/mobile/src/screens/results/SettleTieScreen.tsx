@@ -145,6 +145,9 @@ export function SettleTieScreen({ route, navigation }: ScreenProps<'SettleTie'>)
 								{selectionError && <Banner tone="error" message={selectionError.message} />}
 							</Section>
 							<FormTextField
+								multiline
+								// The statement wraps, but the server refuses a line break in it.
+								submitBehavior="blurAndSubmit"
 								control={form.control}
 								name="statement"
 								label={t('tie.statement')}

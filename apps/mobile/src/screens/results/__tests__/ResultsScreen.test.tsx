@@ -73,6 +73,18 @@ test('a result that missed its quorum says so and is not called certified', asyn
 	expect(screen.queryByText('Certificates of Election')).toBeNull();
 });
 
+test('a long list of candidates shows its last rows on request', async () => {
+	const names = [...'ABCDEFGHIJKL'].map((letter) => `Candidate ${letter}`);
+	const election = await createTestElection({ offices: [createTestOffice('Chair', 1, names)] });
+	await openResults(await buildRecord({ election, votes: [[['Candidate A']]] }));
+	await screen.findByText('Candidate K');
+	expect(screen.queryByText('Candidate L')).toBeNull();
+
+	await pressButton('Show all candidates');
+
+	expect(screen.getByText('Candidate L')).toBeOnTheScreen();
+});
+
 test('shares a link that carries the results hash', async () => {
 	const record = await buildRecord();
 	const { services, electionId } = await openResults(record);
