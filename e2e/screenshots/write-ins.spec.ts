@@ -1,19 +1,22 @@
+import { closeVotingNow } from '@tallyseal/dev/scenarios/closing';
 import { createElectionWithVoters } from '@tallyseal/dev/scenarios/voter-election';
 import { castVotes } from '@tallyseal/dev/scenarios/voting';
-import { signIn } from '../support/accounts';
+import { getButton, getField, signIn } from '../support/accounts';
 import { expect, test } from '../support/fixtures';
 import { captureScreen } from '../support/screenshot';
 import { openWriteInQueue } from '../support/write-ins';
+
+const LONG_NAME = 'Maria Magdalena Brzęczyszczykiewicz-Żółć';
 
 test('write-in moderation', async ({ page, stack }) => {
 	const { organiser, election, voter, secondVoter } = await createElectionWithVoters(stack, {
 		allowWriteIns: true,
 	});
-	await castVotes(stack, voter.code, { Chair: ['Owen Pritchard'] });
+	await castVotes(stack, voter.code, { Chair: [LONG_NAME] });
 	await castVotes(stack, secondVoter.code, { Chair: ['Mickey Mouse'] });
 	await signIn(page, stack, organiser);
 	await openWriteInQueue(page, election.draft.title);
-	await expect(page.getByRole('button', { name: 'Approve Owen Pritchard' })).toBeVisible();
+	await expect(getButton(page, `Approve ${LONG_NAME}`)).toBeVisible();
 	await captureScreen(page, 'write-ins-queue');
 
 	await page.getByRole('tab', { name: 'Approved' }).click();
@@ -21,12 +24,23 @@ test('write-in moderation', async ({ page, stack }) => {
 	await captureScreen(page, 'write-ins-empty');
 
 	await page.getByRole('tab', { name: 'Waiting' }).click();
-	await page.getByRole('button', { name: 'Reject Mickey Mouse' }).click();
-	await page.getByRole('textbox', { name: 'Reason' }).fill('Not a member of the co-operative');
-	await captureScreen(page, 'write-ins-reject');
+	await captureScreen(page, 'write-ins-approve', {
+		open: (t) => getButton(page, t('writeIns:approve.actionFor', { name: LONG_NAME })).click(),
+		close: (t) => getButton(page, t('common:actions.cancel')).click(),
+	});
+	await getButton(page, 'Reject Mickey Mouse').click();
+	await captureScreen(page, 'write-ins-reject', {
+		open: (t) => getButton(page, t('writeIns:reject.confirm')).click(),
+	});
 
-	await page.getByRole('button', { name: 'Reject name' }).click();
+	await getField(page, 'Reason').fill('Not a member of the co-operative');
+	await getButton(page, 'Reject name').click();
 	await page.getByRole('tab', { name: 'Rejected' }).click();
 	await expect(page.getByText('Not a member of the co-operative')).toBeVisible();
 	await captureScreen(page, 'write-ins-rejected');
+
+	await closeVotingNow(stack.databaseUrl, election.id);
+	await page.getByRole('tab', { name: 'Waiting' }).click();
+	await page.getByText(/only be reviewed while voting is open/).waitFor();
+	await captureScreen(page, 'write-ins-closed');
 });
