@@ -1,6 +1,7 @@
 import NativeDateTimePicker from '@react-native-community/datetimepicker';
 import { type ReactElement, useState } from 'react';
-import { Button, Modal, PlatformColor, StyleSheet, Text, View } from 'react-native';
+import { Button, Modal, PlatformColor, ScrollView, StyleSheet, Text, View } from 'react-native';
+import { getCountry } from 'react-native-localize';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { DateTimePickerProps } from '../services';
@@ -17,10 +18,23 @@ export function IosDateTimePicker({
 	const [draft, setDraft] = useState(() => toPickerDate(value));
 	const insets = useSafeAreaInsets();
 	return (
-		<Modal transparent animationType="fade" onRequestClose={onCancel}>
+		<Modal
+			transparent
+			animationType="fade"
+			supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
+			onRequestClose={onCancel}
+		>
 			<View style={styles.backdrop}>
 				<View
-					style={[styles.sheet, { paddingBottom: insets.bottom }]}
+					style={[
+						styles.sheet,
+						{
+							marginTop: insets.top,
+							paddingBottom: insets.bottom,
+							paddingLeft: insets.left,
+							paddingRight: insets.right,
+						},
+					]}
 					onAccessibilityEscape={onCancel}
 				>
 					<View style={styles.toolbar}>
@@ -30,15 +44,19 @@ export function IosDateTimePicker({
 						</Text>
 						<Button title={labels.confirm} onPress={() => onConfirm(toWallClockTime(draft))} />
 					</View>
-					<NativeDateTimePicker
-						mode="datetime"
-						display="inline"
-						locale={languageTag}
-						timeZoneName={PICKER_TIME_ZONE}
-						value={draft}
-						onValueChange={(_event, date) => setDraft(date)}
-						style={styles.picker}
-					/>
+					{/* The calendar is taller than an iPhone in landscape. */}
+					<ScrollView alwaysBounceVertical={false}>
+						<NativeDateTimePicker
+							mode="datetime"
+							display="inline"
+							// A bare "en" would select the 12-hour clock and weeks that start on Sunday.
+							locale={`${languageTag}-${getCountry()}`}
+							timeZoneName={PICKER_TIME_ZONE}
+							value={draft}
+							onValueChange={(_event, date) => setDraft(date)}
+							style={styles.picker}
+						/>
+					</ScrollView>
 				</View>
 			</View>
 		</Modal>
@@ -48,6 +66,7 @@ export function IosDateTimePicker({
 const styles = StyleSheet.create({
 	backdrop: { flex: 1, justifyContent: 'flex-end', backgroundColor: 'rgba(0, 0, 0, 0.5)' },
 	sheet: {
+		flexShrink: 1,
 		borderTopLeftRadius: 16,
 		borderTopRightRadius: 16,
 		backgroundColor: PlatformColor('secondarySystemGroupedBackground'),

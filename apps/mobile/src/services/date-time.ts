@@ -6,7 +6,7 @@ export type WallClockTime = string;
 export interface DateTimePickerProps {
 	/** The initial selection. */
 	value: WallClockTime;
-	/** The BCP 47 tag of the app's language. */
+	/** The app's language, without a region. */
 	languageTag: string;
 	labels: { title: string; confirm: string; cancel: string };
 	onConfirm: (value: WallClockTime) => void;

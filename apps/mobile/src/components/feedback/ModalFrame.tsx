@@ -33,6 +33,8 @@ export function ModalFrame({
 			statusBarTranslucent
 			navigationBarTranslucent
 			animationType="fade"
+			// An iPhone would otherwise rotate to portrait.
+			supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
 			aria-label={title}
 			onRequestClose={onClose}
 		>

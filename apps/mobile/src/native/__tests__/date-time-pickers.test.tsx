@@ -11,12 +11,13 @@ jest.mock('@react-native-community/datetimepicker', () => ({
 	default: () => null,
 	DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
 }));
+jest.mock('react-native-localize', () => ({ getCountry: () => 'GB' }));
 jest.mock('react-native-safe-area-context', () => ({ useSafeAreaInsets: () => ({ bottom: 0 }) }));
 
 const props = {
 	// This time does not exist in Los Angeles.
 	value: '2027-03-14T02:30',
-	languageTag: 'en-GB',
+	languageTag: 'en',
 	labels: { title: 'Voting opens', confirm: 'Done', cancel: 'Cancel' },
 	onConfirm: jest.fn(),
 	onCancel: jest.fn(),
@@ -72,6 +73,12 @@ describe('iOS', () => {
 		render(<IosDateTimePicker {...props} />);
 
 		expect(getPicker().props).toMatchObject(INITIAL_OPTIONS);
+	});
+
+	test("combines the app's language with the device's region", () => {
+		render(<IosDateTimePicker {...props} />);
+
+		expect(getPicker().props.locale).toBe('en-GB');
 	});
 
 	test.each([
