@@ -43,7 +43,7 @@ export function StepNumber({ value }: { value: number }): ReactElement {
 	const { colors } = useAppTheme();
 	return (
 		<View style={[styles.tile, styles.stepNumber, { backgroundColor: colors.primaryTint }]}>
-			<Text variant="label" color="primary">
+			<Text variant="label" color="primary" maxFontSizeMultiplier={1.4}>
 				{value}
 			</Text>
 		</View>

@@ -5,6 +5,8 @@ import { type ColorName, MONOSPACE_FONT, type TextVariant, TYPOGRAPHY } from '..
 import { useSurfaceColor } from './header-surface';
 
 const MAX_FONT_SCALE = 2;
+/** Headings scale less than body text, as the platforms' own text styles do. */
+const MAX_FONT_SIZE = TYPOGRAPHY.display.fontSize;
 
 export interface TextProps extends NativeTextProps {
 	variant?: TextVariant;
@@ -25,7 +27,7 @@ export function Text({
 	const colorValue = useSurfaceColor(color);
 	return (
 		<NativeText
-			maxFontSizeMultiplier={MAX_FONT_SCALE}
+			maxFontSizeMultiplier={Math.min(MAX_FONT_SCALE, MAX_FONT_SIZE / TYPOGRAPHY[variant].fontSize)}
 			{...props}
 			style={[
 				TYPOGRAPHY[variant],

@@ -1,10 +1,13 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { useFormat } from '../../hooks';
 import { RADII, SIZES, SPACING, type Tone, TONE_COLORS, useAppTheme } from '../../theme';
 import { Text } from '../basics/Text';
 import { Touchable } from './Touchable';
+
+/** A selected chip scrolls to this distance from the left edge, which keeps its neighbour visible. */
+const SELECTED_CHIP_INSET = 64;
 
 export interface ChipOption<Value> {
 	value: Value;
@@ -27,9 +30,18 @@ export function Chips<Value extends string | number>({
 }: ChipsProps<Value>): ReactElement {
 	const { colors } = useAppTheme();
 	const { formatNumber } = useFormat();
+	const scrollRef = useRef<ScrollView>(null);
+	const chipOffsetsRef = useRef(new Map<Value, number>());
+	const selectChip = (chipValue: Value): void => {
+		const offset = chipOffsetsRef.current.get(chipValue) ?? 0;
+		scrollRef.current?.scrollTo({ x: Math.max(0, offset - SELECTED_CHIP_INSET) });
+		onChange(chipValue);
+	};
 	return (
 		<ScrollView
+			ref={scrollRef}
 			horizontal
+			scrollsToTop={false}
 			showsHorizontalScrollIndicator={false}
 			keyboardShouldPersistTaps="handled"
 			style={styles.scroller}
@@ -42,7 +54,10 @@ export function Chips<Value extends string | number>({
 							key={optionValue}
 							role="tab"
 							aria-selected={isSelected}
-							onPress={() => onChange(optionValue)}
+							onLayout={({ nativeEvent }) =>
+								chipOffsetsRef.current.set(optionValue, nativeEvent.layout.x)
+							}
+							onPress={() => selectChip(optionValue)}
 							style={styles.target}
 						>
 							<View

@@ -17,7 +17,7 @@ interface LinkButtonProps {
 	'aria-expanded'?: boolean;
 }
 
-/** An inline action that takes the room of one text line and has a full-size touch target. */
+/** An inline action that is laid out at the height of one text line and has a full-size touch target. */
 export function LinkButton({
 	label,
 	onPress,

@@ -3,8 +3,12 @@ import { StyleSheet } from 'react-native';
 
 import { RADII, SPACING } from '../../theme';
 import { Text } from '../basics/Text';
+import { useScaledWidth } from '../basics/use-scaled-width';
 import { Inset } from '../layout/Card';
-import { Row } from '../layout/Stack';
+import { Stack } from '../layout/Stack';
+
+/** Below this scaled width the tiles stack, because their labels would break inside words. */
+const MIN_WIDTH_FOR_ROW = 290;
 
 interface StatTilesProps {
 	tiles: readonly { value: string; label: string }[];
@@ -13,10 +17,15 @@ interface StatTilesProps {
 }
 
 export function StatTiles({ tiles, prominent }: StatTilesProps): ReactElement {
+	const isStacked = useScaledWidth() < MIN_WIDTH_FOR_ROW;
 	return (
-		<Row align="stretch">
+		<Stack gap="sm" style={!isStacked && styles.row}>
 			{tiles.map(({ value, label }) => (
-				<Inset key={label} accessible style={styles.tile}>
+				<Inset
+					key={label}
+					accessible
+					style={[styles.tile, isStacked ? styles.stackedTile : styles.rowTile]}
+				>
 					<Text
 						variant={prominent ? 'figure' : 'title'}
 						align="center"
@@ -30,25 +39,28 @@ export function StatTiles({ tiles, prominent }: StatTilesProps): ReactElement {
 						variant={prominent ? 'badge' : 'caption'}
 						color="textSecondary"
 						align="center"
-						maxFontSizeMultiplier={1.4}
-						style={prominent && styles.prominentLabel}
+						style={[styles.label, prominent && styles.prominentLabel]}
 					>
 						{label}
 					</Text>
 				</Inset>
 			))}
-		</Row>
+		</Stack>
 	);
 }
 
 const styles = StyleSheet.create({
-	tile: {
-		flex: 1,
-		gap: 0,
-		paddingHorizontal: SPACING.xs,
-		paddingVertical: 10,
-		borderRadius: RADII.card,
+	row: { flexDirection: 'row' },
+	tile: { gap: 0, paddingHorizontal: SPACING.xs, paddingVertical: 10, borderRadius: RADII.card },
+	rowTile: { flex: 1 },
+	stackedTile: {
+		flexDirection: 'row',
+		flexWrap: 'wrap',
+		alignItems: 'baseline',
+		columnGap: SPACING.sm,
+		paddingHorizontal: SPACING.md,
 	},
+	label: { flexShrink: 1 },
 	value: { fontVariant: ['tabular-nums'] },
 	prominentLabel: { textTransform: 'uppercase', letterSpacing: 0.8 },
 });

@@ -11,7 +11,7 @@ interface ErrorProps {
 	onRetry?: () => unknown;
 }
 
-/** Takes the place of content that could not be loaded. */
+/** Replaces content that could not be loaded. */
 export function ErrorState({
 	error,
 	onRetry,

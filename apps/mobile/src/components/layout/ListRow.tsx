@@ -6,7 +6,11 @@ import { Icon } from '../basics/Icon';
 import type { IconName } from '../basics/icons';
 import { IconTile } from '../basics/IconTile';
 import { Text } from '../basics/Text';
+import { useScaledWidth } from '../basics/use-scaled-width';
 import { Touchable } from '../controls/Touchable';
+
+/** Below this scaled width, the leading element moves above the title, so that long words fit. */
+const MIN_WIDTH_FOR_ROW = 200;
 
 export interface ListRowContentProps {
 	title: string;
@@ -35,11 +39,14 @@ export function ListRowContent({
 	trailing,
 	showsChevron,
 }: ListRowContentProps): ReactElement {
+	const isStacked = useScaledWidth() < MIN_WIDTH_FOR_ROW;
+	const leadingElement = icon ? <IconTile icon={icon} tone={iconTone} /> : leading;
 	return (
 		<View style={styles.row}>
-			{icon ? <IconTile icon={icon} tone={iconTone} /> : leading}
+			{!isStacked && leadingElement}
 			<View style={styles.content}>
 				<View style={styles.texts}>
+					{isStacked && <View style={styles.stackedLeading}>{leadingElement}</View>}
 					<Text variant="rowTitle" color={titleColor}>
 						{title}
 					</Text>
@@ -120,6 +127,7 @@ const styles = StyleSheet.create({
 		rowGap: SPACING.xs,
 	},
 	texts: { flexGrow: 1, flexShrink: 1, flexBasis: '45%', minWidth: 120 },
+	stackedLeading: { alignSelf: 'flex-start' },
 	value: { flexShrink: 1 },
 	disabled: { opacity: 0.5 },
 });

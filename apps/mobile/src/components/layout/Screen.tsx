@@ -15,6 +15,7 @@ import { SPACING, useAppTheme } from '../../theme';
 import { Text } from '../basics/Text';
 import { Banner } from '../feedback/Banner';
 import { NESTED_BODY_LAYOUT, ScreenBodyContext, ScrollBody } from './ScreenBody';
+import { ScreenFooter } from './ScreenFooter';
 import { HeaderBar, type HeaderBarProps, HeaderPanel } from './ScreenHeader';
 import { Row, Stack } from './Stack';
 
@@ -136,20 +137,7 @@ export function Screen({
 					</View>
 				)}
 			</ScreenBodyContext>
-			{footer ? (
-				<View
-					style={[
-						styles.footer,
-						{
-							backgroundColor: colors.card,
-							borderTopColor: colors.divider,
-							paddingBottom: SPACING.md + bottomInset,
-						},
-					]}
-				>
-					{footer}
-				</View>
-			) : null}
+			{footer ? <ScreenFooter bottomInset={bottomInset}>{footer}</ScreenFooter> : null}
 		</KeyboardAvoidingView>
 	);
 }
@@ -159,10 +147,4 @@ const styles = StyleSheet.create({
 	heading: { paddingHorizontal: SPACING.xs, gap: 2 },
 	description: { flexShrink: 1 },
 	offlineBanner: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.lg },
-	footer: {
-		gap: SPACING.sm,
-		paddingHorizontal: SPACING.lg,
-		paddingTop: SPACING.md,
-		borderTopWidth: 1,
-	},
 });

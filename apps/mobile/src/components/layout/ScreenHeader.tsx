@@ -43,6 +43,7 @@ export function HeaderBar({
 			<View
 				style={[
 					{ backgroundColor: colors.header, paddingTop: insets.top + SPACING.sm },
+					Boolean(subtitle) && styles.barWithSubtitle,
 					isRounded && styles.roundedBar,
 				]}
 			>
@@ -164,6 +165,7 @@ const roundedBottom = {
 
 const styles = StyleSheet.create({
 	roundedBar: { ...roundedBottom, paddingBottom: SPACING.md },
+	barWithSubtitle: { paddingBottom: SPACING.sm },
 	bar: { minHeight: SIZES.touchTarget, paddingHorizontal: 6 },
 	barSide: { minWidth: SIZES.touchTarget },
 	consoleBar: { paddingLeft: 20, paddingRight: SPACING.lg, paddingBottom: SPACING.xs },

@@ -6,7 +6,7 @@ import { SPACING } from '../../theme';
 interface StackProps extends ViewProps {
 	gap?: keyof typeof SPACING | 'none';
 	align?: ViewStyle['alignItems'];
-	/** Takes the remaining room in its parent. */
+	/** Takes the remaining space in its parent. */
 	fill?: boolean;
 }
 

@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { RADII, SPACING, useAppTheme } from '../../theme';
 import { CountBadge } from '../basics/Badge';
@@ -9,6 +9,10 @@ import { Icon } from '../basics/Icon';
 import type { IconName } from '../basics/icons';
 import { Text } from '../basics/Text';
 import { Touchable } from '../controls/Touchable';
+
+/** The window width that five labels fill at their unscaled size. */
+const UNSCALED_LABELS_WIDTH = 320;
+const MAX_LABEL_SCALE = 1.3;
 
 interface TabBarProps extends BottomTabBarProps {
 	/** By route name. */
@@ -25,6 +29,8 @@ export function TabBar({
 }: TabBarProps): ReactElement {
 	const { t } = useTranslation();
 	const { colors } = useAppTheme();
+	const { width } = useWindowDimensions();
+	const maxLabelScale = Math.min(MAX_LABEL_SCALE, Math.max(1, width / UNSCALED_LABELS_WIDTH));
 	return (
 		<View
 			role="tablist"
@@ -83,7 +89,7 @@ export function TabBar({
 							color={color}
 							numberOfLines={1}
 							adjustsFontSizeToFit
-							maxFontSizeMultiplier={1.3}
+							maxFontSizeMultiplier={maxLabelScale}
 						>
 							{title}
 						</Text>

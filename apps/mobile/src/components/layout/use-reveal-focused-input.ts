@@ -7,7 +7,7 @@ import {
 	type View,
 } from 'react-native';
 
-/** Room for the hint or error under the field. */
+/** Vertical space for the hint or error under the field. */
 const CLEARANCE = 40;
 
 interface RevealFocusedInput {
