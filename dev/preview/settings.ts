@@ -14,3 +14,7 @@ export function grantCameraPermission(): void {
 export function isPushScripted(): boolean {
 	return localStorage.getItem('preview:scriptedPush') === 'true';
 }
+
+export function getFontScale(): number {
+	return Number(localStorage.getItem('preview:fontScale') ?? 1);
+}

@@ -1,5 +1,6 @@
 import react from '@vitejs/plugin-react';
-import { defineConfig } from 'vite';
+import path from 'node:path';
+import { defineConfig, type Plugin } from 'vite';
 
 // Navigation, screens, safe-area, gesture-handler and svg keep their browser code in `.web.*` files.
 const EXTENSIONS = ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.mjs', '.js', '.json'];
@@ -7,9 +8,21 @@ const EXTENSIONS = ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.mjs', '.j
 // Some React Native libraries publish JSX in `.js` files.
 const MODULE_TYPES = { '.js': 'jsx' } as const;
 
+const APP_DIRECTORY = path.resolve(import.meta.dirname, '../../apps/mobile/src');
+
+/** Runs after the alias, and only for the app's own modules: the stand-in imports the original. */
+const reactNativeStandIn: Plugin = {
+	name: 'react-native-stand-in',
+	enforce: 'pre',
+	resolveId: (source, importer) =>
+		source === 'react-native-web' && importer?.startsWith(APP_DIRECTORY)
+			? path.join(import.meta.dirname, 'stand-ins/react-native.tsx')
+			: null,
+};
+
 export default defineConfig(({ mode }) => ({
 	root: import.meta.dirname,
-	plugins: [react()],
+	plugins: [reactNativeStandIn, react()],
 	define: { __DEV__: JSON.stringify(mode === 'development'), global: 'globalThis' },
 	resolve: { alias: { 'react-native': 'react-native-web' }, extensions: EXTENSIONS },
 	optimizeDeps: {

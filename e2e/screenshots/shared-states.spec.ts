@@ -8,15 +8,14 @@ import { openInApp, test } from '../support/fixtures';
 import { captureScreen } from '../support/screenshot';
 import { castReviewedBallot, getBallotOption, goToNextPage } from '../support/voting';
 
-/** Doubles every text, also those that `maxFontSizeMultiplier` limits further on a phone. */
-async function doubleTextSize(page: Page): Promise<void> {
-	await page.addStyleTag({ content: `[dir='auto']:not(input) { zoom: 2 }` });
+async function doubleFontScale(page: Page): Promise<void> {
+	await page.goto('/');
+	await page.evaluate(() => localStorage.setItem('preview:fontScale', '2'));
 }
 
 test('a confirmation dialog', async ({ page, stack }) => {
 	await signIn(page, stack, await createOrganiser(stack));
 	await getText(page, 'Create your first election').waitFor();
-	await captureScreen(page, 'shared/console');
 	await getButton(page, 'Account').click();
 	await getButton(page, 'Change name').click();
 	await page.getByRole('textbox').fill('Fiona Gale');
@@ -39,14 +38,11 @@ test('the voter’s path with 200% text', async ({ page, stack }) => {
 			buildMotion('Allow pets', 'A member may keep one cat or one dog.'),
 		],
 	});
-	// The browser's font scale stays 1. A short viewport makes the header scroll, as large text does.
-	await page.setViewportSize({ width: 390, height: 690 });
+	await doubleFontScale(page);
 	await page.goto('/');
-	await doubleTextSize(page);
 	await getButton(page, 'I have voting credentials').waitFor();
 	await captureScreen(page, 'shared/large-text-welcome');
 	await openInApp(page, `/c#${voter.code}`);
-	await doubleTextSize(page);
 	await getText(page, 'We found your election').waitFor();
 	await captureScreen(page, 'shared/large-text-code');
 	await getButton(page, 'Start voting').click();
@@ -59,4 +55,15 @@ test('the voter’s path with 200% text', async ({ page, stack }) => {
 	await captureScreen(page, 'shared/large-text-review');
 	await castReviewedBallot(page);
 	await captureScreen(page, 'shared/large-text-receipt');
+});
+
+test('the console with 200% text', async ({ page, stack }) => {
+	await doubleFontScale(page);
+	await signIn(page, stack, await createOrganiser(stack));
+	await getText(page, 'Create your first election').waitFor();
+	await captureScreen(page, 'shared/large-text-elections');
+	await page.getByRole('tab', { name: 'Billing' }).click();
+	await captureScreen(page, 'shared/large-text-billing');
+	await getButton(page, 'Account').click();
+	await captureScreen(page, 'shared/large-text-account');
 });

@@ -13,6 +13,9 @@ function answerWithServerError(route: Route): Promise<void> {
 /** Starts the app with a copy of the storage of `source`. None of its requests reach the server. */
 async function createIsolatedContext(source: Page): Promise<BrowserContext> {
 	const storageState = await source.context().storageState();
+	for (const origin of storageState.origins) {
+		origin.localStorage = origin.localStorage.filter(({ name }) => name !== 'preview:fontScale');
+	}
 	const context = await source.context().browser()!.newContext({ storageState });
 	await context.routeWebSocket(/./, () => undefined);
 	await context.route(`${getRunningStack().serverUrl}/**`, answerWithServerError);

@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import type { ScreenLocation } from '@tallyseal/dev/preview/screenshot-hook-types';
 import { ROOT_DIRECTORY } from '@tallyseal/dev/stack/paths';
 import type { Language, Namespaces } from '@tallyseal/i18n';
@@ -6,7 +6,7 @@ import type { TFunction } from 'i18next';
 import path from 'node:path';
 import { i18n } from './i18n';
 import { appendCaptureRecord } from './screenshot-log';
-import { CAPTURE_LANGUAGES, getVariants } from './screenshot-variants';
+import { CAPTURE_LANGUAGES, getVariants, SMALLEST_VIEWPORT } from './screenshot-variants';
 import { inspectTexts } from './text-defects';
 import { isUntranslated } from './untranslated-text';
 
@@ -22,6 +22,8 @@ export interface CaptureOptions {
 	userTexts?: string[];
 }
 
+const PDF_REPAINT_DELAY_MS = 500;
+
 export function getScreenshotPath(fileName: string): string {
 	return path.join(ROOT_DIRECTORY, 'screenshots', fileName);
 }
@@ -34,6 +36,13 @@ export function waitForRender(page: Page): Promise<void> {
 		await new Promise(requestAnimationFrame);
 		await new Promise(requestAnimationFrame);
 	});
+}
+
+/** Chromium's PDF viewer draws in frames of its own, and reports no event after a repaint. */
+async function waitForPdfViewer(page: Page): Promise<void> {
+	if (!(await page.locator('.pdf-view').isVisible())) return;
+	await expect(() => page.frames().at(-1)!.waitForSelector('#sizer', { timeout: 500 })).toPass();
+	await page.waitForTimeout(PDF_REPAINT_DELAY_MS);
 }
 
 async function setLanguage(page: Page, language: Language, isPublicPage: boolean): Promise<void> {
@@ -75,17 +84,21 @@ export async function captureVariants(
 
 	for (const language of CAPTURE_LANGUAGES) {
 		const t = i18n.getFixedT(language) as Translate;
+		// What `open` scrolls into the smallest viewport is also visible in the others.
+		await page.setViewportSize(SMALLEST_VIEWPORT);
 		await setLanguage(page, language, isPublicPage);
 		await open?.(t);
-		route = await page.evaluate(() => window.screenshotHook?.getCurrentRoute());
+		route ??= await page.evaluate(() => window.screenshotHook?.getCurrentRoute());
 		for (const variant of getVariants(language, isPublicPage)) {
 			await page.setViewportSize(variant.viewport);
 			await page.emulateMedia({ colorScheme: variant.colorScheme });
 			await waitForRender(page);
+			await waitForPdfViewer(page);
 			await page.screenshot({
 				path: getScreenshotPath(`${name}.${variant.name}.png`),
 				fullPage: isPublicPage,
 				animations: 'disabled',
+				style: '.notification { display: none }',
 			});
 			for (const defect of await findTextDefects(page, language, userTexts)) {
 				if (!variantNameByDefect.has(defect)) variantNameByDefect.set(defect, variant.name);

@@ -9,10 +9,8 @@ export interface Variant {
 
 export const CAPTURE_LANGUAGES: Language[] = ['en', 'de', 'pl'];
 
-const PHONE_VIEWPORTS = [
-	{ width: 320, height: 640 },
-	{ width: 430, height: 932 },
-];
+export const SMALLEST_VIEWPORT = { width: 320, height: 640 };
+const PHONE_VIEWPORTS = [SMALLEST_VIEWPORT, { width: 430, height: 932 }];
 const PUBLIC_PAGE_VIEWPORTS = [...PHONE_VIEWPORTS, { width: 1024, height: 900 }];
 
 const NAME_FILTER = new RegExp(process.env.SCREENSHOT_VARIANTS ?? '');

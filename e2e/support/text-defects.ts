@@ -16,9 +16,9 @@ export function inspectTexts(page: Page): Promise<TextReport> {
 			element.ariaHidden === 'true' && element.clientHeight > innerHeight / 2;
 		const isHorizontalScroller = (element: Element): boolean =>
 			['auto', 'scroll'].includes(getComputedStyle(element).overflowX);
-		const isClipped = (element: Element): boolean =>
+		const isClipped = (element: Element, textWidth: number): boolean =>
 			getComputedStyle(element).overflowX !== 'visible' &&
-			(element.scrollWidth > element.clientWidth + 1 ||
+			(textWidth > element.getBoundingClientRect().width + 0.1 ||
 				element.scrollHeight > element.clientHeight + 2);
 
 		const texts = new Set<string>();
@@ -34,12 +34,13 @@ export function inspectTexts(page: Page): Promise<TextReport> {
 			// A width of 1 px or less is text for screen readers only.
 			if (bounds.width === 0 || element.getBoundingClientRect().width <= 1) continue;
 			// The preview's stand-ins for system UI are not part of the product.
-			if (ancestors.some(isInactiveScreen) || element.closest('.sheet, .scanner')) continue;
+			if (ancestors.some(isInactiveScreen) || element.closest('.sheet, .scanner, .notification'))
+				continue;
 
 			texts.add(node.data.trim());
 			if (element.closest('[data-testid$=subtitle]')) continue;
 			const isOutside = bounds.left < -1 || bounds.right > innerWidth + 1;
-			if (isClipped(element)) {
+			if (isClipped(element, bounds.width)) {
 				defects.add(`clipped: ${node.data}`);
 			} else if (isOutside && !ancestors.some(isHorizontalScroller)) {
 				defects.add(`outside the viewport: ${node.data}`);
