@@ -1,11 +1,14 @@
-/** The three steps of dealerless key generation, on noble's FROST DKG. */
-import type { DKG_Round2, DKG_Secret } from '@noble/curves/abstract/frost.js';
+/**
+ * The three steps of FROST's dealerless key generation. Step 1 is noble's `round1`. Steps 2 and 3 make
+ * the checks of `round2` and `round3` with the verifier's functions, because noble's rounds cannot be
+ * suspended and do not name the member at fault.
+ */
 import { bytesToNumberBE } from '@noble/curves/utils.js';
-import { bytesToHex, hexToBytes } from '@noble/hashes/utils.js';
+import { bytesToHex } from '@noble/hashes/utils.js';
 
 import { hasDuplicates } from '../arrays';
 import { frost, keyAgreement } from '../crypto/curve';
-import { decodeCompressedPoint, decodeScalar, encodeScalar, scalarField } from '../crypto/group';
+import { decodeScalar, encodeScalar, scalarField } from '../crypto/group';
 import { type AbortFlag, runSliced, type Sliced } from '../slices';
 import { toCanonicalJson } from '../seals';
 import type { BoardPackage, BoardTranscript, EncryptedSubShare } from '../types/board';
@@ -17,9 +20,8 @@ import {
 	computeFingerprint,
 	computeTranscriptHash,
 	deriveIdentifier,
+	matchesCommitments,
 } from './transcript';
-
-const { DKG } = frost;
 
 export interface BoardSeat {
 	electionId: string;
@@ -46,7 +48,7 @@ function* generatePackage(seat: BoardSeat): Sliced<SetupSecrets> {
 	const transportKeys = keyAgreement.keygen();
 	yield;
 	const signers = { min: seat.threshold, max: seat.memberCount };
-	const round1 = DKG.round1(deriveIdentifier(seat, seat.accountId), signers);
+	const round1 = frost.DKG.round1(deriveIdentifier(seat, seat.accountId), signers);
 	return {
 		seat,
 		boardPackage: {
@@ -94,41 +96,12 @@ function checkTranscript(secrets: SetupSecrets, transcript: BoardTranscript): st
 	return transcriptHash;
 }
 
-function listPeers({ seat }: SetupSecrets, transcript: BoardTranscript): BoardPackage[] {
-	return transcript.members.filter(({ accountId }) => accountId !== seat.accountId);
-}
-
-/** Returns the sub-shares by identifier. */
-function* runRound2(
-	secrets: SetupSecrets,
-	transcript: BoardTranscript,
-): Sliced<Record<string, DKG_Round2>> {
-	const { seat } = secrets;
-	const dkgSecret: DKG_Secret = {
-		identifier: decodeScalar(deriveIdentifier(seat, seat.accountId)),
-		coefficients: secrets.coefficients.map(decodeScalar),
-		commitment: secrets.boardPackage.commitments.map(hexToBytes),
-		signers: { min: seat.threshold, max: seat.memberCount },
-		step: 1,
-	};
-	const peers = listPeers(secrets, transcript);
-	const peerPackages = peers.map((peer) => ({
-		identifier: deriveIdentifier(seat, peer.accountId),
-		commitment: peer.commitments.map(hexToBytes),
-		proofOfKnowledge: hexToBytes(peer.proofOfKnowledge),
-	}));
-	yield;
-	try {
-		for (const peer of peers) {
-			decodeCompressedPoint(peer.transportPublicKey);
-			yield;
-		}
-		return DKG.round2(dkgSecret, peerPackages);
-	} catch (error) {
-		// noble does not say whose package is invalid.
-		yield* assertValidPackages(transcript);
-		throw error;
-	}
+/** f(x) for this member's polynomial f and the identifier x of `accountId`, by Horner's rule. */
+function computeSubShare({ seat, coefficients }: SetupSecrets, accountId: string): bigint {
+	const identifier = decodeScalar(deriveIdentifier(seat, accountId));
+	return coefficients
+		.map(decodeScalar)
+		.reduceRight((value, coefficient) => scalarField.create(value * identifier + coefficient));
 }
 
 export interface SubShareUpload {
@@ -142,19 +115,17 @@ function* generateSubShares(
 ): Sliced<SubShareUpload> {
 	const { seat } = secrets;
 	const transcriptHash = checkTranscript(secrets, transcript);
-	const subSharesByIdentifier = yield* runRound2(secrets, transcript);
+	yield* assertValidPackages(transcript);
 	const sharedSecrets: Record<string, string> = {};
 	const subShares: EncryptedSubShare[] = [];
-	for (const { accountId, transportPublicKey } of listPeers(secrets, transcript)) {
+	for (const { accountId, transportPublicKey } of transcript.members) {
+		if (accountId === seat.accountId) continue;
 		yield;
-		const subShare = subSharesByIdentifier[deriveIdentifier(seat, accountId)];
-		if (!subShare) throw new Error(`round2 returned no sub-share for ${accountId}`);
 		const sharedSecret = computeSharedSecret(secrets.transportSecretKey, transportPublicKey);
 		sharedSecrets[accountId] = sharedSecret;
 		const parties = { senderAccountId: seat.accountId, recipientAccountId: accountId };
-		subShares.push(
-			encryptSubShare({ ...parties, sharedSecret, transcriptHash }, subShare.signingShare),
-		);
+		const subShare = scalarField.toBytes(computeSubShare(secrets, accountId));
+		subShares.push(encryptSubShare({ ...parties, sharedSecret, transcriptHash }, subShare));
 	}
 	return { secrets: { ...secrets, transcriptHash, sharedSecrets }, subShares };
 }
@@ -200,37 +171,12 @@ function openSubShare(
 		);
 	}
 	const value = decryptSubShare({ ...subShare, sharedSecret, transcriptHash }, subShare.ciphertext);
-	if (!value || !scalarField.isValid(bytesToNumberBE(value)))
+	if (!value || !scalarField.isValid(bytesToNumberBE(value))) {
 		throw createInvalidSubShareError(sender);
+	}
 	return bytesToNumberBE(value);
 }
 
-/** f(x) for this member's polynomial f and identifier x, by Horner's rule. */
-function computeOwnSubShare({ seat, coefficients }: SetupSecrets): bigint {
-	const identifier = decodeScalar(deriveIdentifier(seat, seat.accountId));
-	return coefficients
-		.map(decodeScalar)
-		.reduceRight((value, coefficient) => scalarField.create(value * identifier + coefficient));
-}
-
-/** vss_verify of RFC 9591, appendix C.2. */
-function assertValidSubShare(seat: BoardSeat, sender: BoardPackage, value: bigint): void {
-	const identifier = deriveIdentifier(seat, seat.accountId);
-	const signers = { min: seat.threshold, max: seat.memberCount };
-	try {
-		frost.validateSecret(
-			{ identifier, signingShare: hexToBytes(encodeScalar(value)) },
-			{ signers, commitments: sender.commitments.map(hexToBytes), verifyingShares: {} },
-		);
-	} catch {
-		throw createInvalidSubShareError(sender);
-	}
-}
-
-/**
- * The checks and the sum of noble's `round3`, one sender at a time. `round3` itself cannot be
- * suspended and does not name the sender of an invalid sub-share.
- */
 function* combineSubShares(
 	secrets: SetupSecrets,
 	transcript: BoardTranscript,
@@ -242,10 +188,12 @@ function* combineSubShares(
 	for (const sender of transcript.members) {
 		const value =
 			sender.accountId === seat.accountId
-				? computeOwnSubShare(secrets)
+				? computeSubShare(secrets, seat.accountId)
 				: openSubShare(secrets, sender, subShares);
-		yield;
-		assertValidSubShare(seat, sender, value);
+		// vss_verify of RFC 9591, appendix C.2.
+		if (!(yield* matchesCommitments(seat, [sender], seat.accountId, value))) {
+			throw createInvalidSubShareError(sender);
+		}
 		share = scalarField.add(share, value);
 	}
 	return encodeScalar(share);

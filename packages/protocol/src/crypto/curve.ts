@@ -13,6 +13,7 @@ const PRIME = CURVE.p;
 const MAX_UINT256 = 2n ** 256n - 1n;
 // 2^256 ≡ 2^32 + 977 (mod p).
 const OVERFLOW_FACTOR = 2n ** 256n - PRIME;
+const GENERATOR_WINDOW_BITS = 4;
 
 /** Returns `value` mod p, for an integer of any size and sign. */
 function reduceElement(value: bigint): bigint {
@@ -36,6 +37,9 @@ const fieldOverrides: Partial<IField<bigint>> = {
 export const baseField = Object.setPrototypeOf(fieldOverrides, Field(PRIME)) as IField<bigint>;
 
 export const Point = weierstrass(CURVE, { Fp: baseField });
+// noble builds the generator's table in one block, on first use. The default of 6 bits gives a table
+// of 2,080 points, which blocks Hermes for over 100 ms; this one has 776.
+Point.BASE.precompute(GENERATOR_WINDOW_BITS);
 
 export const keyAgreement = ecdh(Point);
 

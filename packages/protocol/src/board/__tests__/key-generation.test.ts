@@ -1,3 +1,5 @@
+import { secp256k1_FROST } from '@noble/curves/secp256k1.js';
+import { bytesToHex, hexToBytes } from '@noble/hashes/utils.js';
 import fc from 'fast-check';
 
 import {
@@ -13,7 +15,9 @@ import {
 	type SubShareUpload,
 	verifyKeyShare,
 } from '../..';
+import { decodeScalar } from '../../crypto/group';
 import { createRandomId, flipHexDigit, verifyPossessionProof } from '../../testing';
+import { deriveIdentifier } from '../transcript';
 
 const board = { electionId: createRandomId(), attempt: 1, threshold: 2 };
 const [annId, benId, cemId] = Array.from({ length: 3 }, createRandomId) as [string, string, string];
@@ -34,6 +38,21 @@ function replacePackage(boardPackage: BoardPackage): BoardTranscript {
 
 function completeAsAnn(subShares = uploads.flatMap((upload) => upload.subShares)) {
 	return completeKeyGeneration(uploads[0]!.secrets, transcript, subShares);
+}
+
+/** The output of noble's `round1` that `secrets` stores. */
+function toNobleRound1({ seat, boardPackage, coefficients }: SetupSecrets) {
+	const identifier = deriveIdentifier(seat, seat.accountId);
+	const commitment = boardPackage.commitments.map(hexToBytes);
+	return {
+		public: { identifier, commitment, proofOfKnowledge: hexToBytes(boardPackage.proofOfKnowledge) },
+		secret: {
+			identifier: decodeScalar(identifier),
+			coefficients: coefficients.map(decodeScalar),
+			commitment,
+			signers: { min: seat.threshold, max: seat.memberCount },
+		},
+	};
 }
 
 /** Every value goes through JSON, as it does when the app is closed between two steps. */
@@ -67,6 +86,16 @@ describe('step 2', () => {
 		await expect(createSubShares(allSecrets[0]!, altered)).rejects.toMatchObject({
 			code,
 			accountId: cemId,
+		});
+	});
+
+	test('names the member whose last commitment is not a point', async () => {
+		const ben = transcript.members[1]!;
+		const altered = replacePackage({ ...ben, commitments: [ben.commitments[0]!, '00'.repeat(33)] });
+
+		await expect(createSubShares(allSecrets[0]!, altered)).rejects.toMatchObject({
+			code: 'invalid_package',
+			accountId: benId,
 		});
 	});
 
@@ -118,6 +147,21 @@ describe('step 2', () => {
 });
 
 describe('step 3', () => {
+	test("gives the share of noble's rounds 2 and 3", async () => {
+		const { DKG } = secp256k1_FROST;
+		const members = allSecrets.map(toNobleRound1);
+		const [ann] = members as [(typeof members)[number]];
+		const listPeerPackages = (member: typeof ann) =>
+			members.filter((other) => other !== member).map((other) => other.public);
+		const subSharesForAnn = members.flatMap(
+			(member) => DKG.round2(member.secret, listPeerPackages(member))[ann.public.identifier] ?? [],
+		);
+
+		const expected = DKG.round3(ann.secret, listPeerPackages(ann), subSharesForAnn).secret;
+
+		expect((await completeAsAnn()).share).toBe(bytesToHex(expected.signingShare));
+	});
+
 	test('gives a share that proves possession for its context only', async () => {
 		const proof = await provePossession(await completeAsAnn(), transcript, 'confirm');
 
