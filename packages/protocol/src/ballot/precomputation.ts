@@ -8,7 +8,7 @@ import {
 	type FixedBaseTable,
 	getGeneratorTable,
 	multiplyFixedBase,
-} from '../crypto/multiplication';
+} from '../crypto/fixed-base';
 import type { Sliced } from '../slices';
 import type { OfficeLayout } from './layout';
 import { listStatements } from './statements';

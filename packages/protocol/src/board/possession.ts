@@ -8,7 +8,7 @@ import {
 	scalarField,
 } from '../crypto/group';
 import { TaggedHash } from '../crypto/hash';
-import { getGeneratorTable, multiplyFixedBase } from '../crypto/multiplication';
+import { getGeneratorTable, multiplyFixedBase } from '../crypto/fixed-base';
 import { runSliced, type Sliced } from '../slices';
 import type { BoardTranscript } from '../types/board';
 import { BoardError } from './errors';

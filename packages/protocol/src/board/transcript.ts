@@ -12,7 +12,8 @@ import {
 	type Point,
 } from '../crypto/group';
 import { DOMAIN_PREFIX, TaggedHash } from '../crypto/hash';
-import { getGeneratorTable, multiplyAndSum, multiplyFixedBase } from '../crypto/multiplication';
+import { getGeneratorTable, multiplyFixedBase } from '../crypto/fixed-base';
+import { multiplyAndSum } from '../crypto/multi-scalar';
 import { EncodingError } from '../errors';
 import type { Sliced } from '../slices';
 import type { BoardPackage, BoardTranscript } from '../types/board';

@@ -3,9 +3,11 @@ import { randomBytes } from '@noble/hashes/utils.js';
 
 import type { Sliced } from '../slices';
 import type { Point } from './group';
-import { multiplyAndSum } from './multiplication';
+import { multiplyAndSum } from './multi-scalar';
 
 const WEIGHT_BYTE_LENGTH = 16;
+// A call to the platform's random source costs more than its bytes.
+const WEIGHTS_PER_DRAW = 256;
 
 export type Term = readonly [scalar: bigint, point: Point];
 
@@ -15,16 +17,26 @@ export type Term = readonly [scalar: bigint, point: Point];
  */
 export class EquationBatch {
 	private readonly weightedTerms = new Map<Point, bigint>();
+	private unusedRandomBytes: Uint8Array = new Uint8Array();
 
 	/** Adds the claim that `commitment` + Σ `terms` is the identity. */
 	addEquation(commitment: Point, terms: readonly Term[]): void {
-		const weight = bytesToNumberBE(randomBytes(WEIGHT_BYTE_LENGTH));
+		const weight = this.takeWeight();
 		this.addTerm(weight, commitment);
 		for (const [scalar, point] of terms) this.addTerm(weight * scalar, point);
 	}
 
 	*verifyEquations(): Sliced<boolean> {
 		return (yield* multiplyAndSum(this.weightedTerms)).is0();
+	}
+
+	private takeWeight(): bigint {
+		if (this.unusedRandomBytes.length === 0) {
+			this.unusedRandomBytes = randomBytes(WEIGHTS_PER_DRAW * WEIGHT_BYTE_LENGTH);
+		}
+		const bytes = this.unusedRandomBytes.subarray(0, WEIGHT_BYTE_LENGTH);
+		this.unusedRandomBytes = this.unusedRandomBytes.subarray(WEIGHT_BYTE_LENGTH);
+		return bytesToNumberBE(bytes);
 	}
 
 	private addTerm(scalar: bigint, point: Point): void {

@@ -3,7 +3,7 @@ import type { WeierstrassPoint } from '@noble/curves/abstract/weierstrass.js';
 import { bytesToHex } from '@noble/hashes/utils.js';
 
 import { EncodingError } from '../errors';
-import { keyAgreement, Point as CurvePoint } from './curve';
+import { baseField, keyAgreement, Point as CurvePoint } from './curve';
 
 export type Point = WeierstrassPoint<bigint>;
 export const Point = CurvePoint;
@@ -15,6 +15,8 @@ export const scalarField = Point.Fn;
 export const POINT_HEX_LENGTH = 130;
 export const COMPRESSED_POINT_HEX_LENGTH = 66;
 export const SCALAR_HEX_LENGTH = 64;
+
+const CURVE_B = Point.CURVE().b;
 
 const POINT_PATTERN = /^04[0-9a-f]{128}$/;
 const COMPRESSED_POINT_PATTERN = /^0[23][0-9a-f]{64}$/;
@@ -40,17 +42,13 @@ export function encodeScalar(scalar: bigint): string {
 
 export function decodePoint(hex: string): Point {
 	if (!POINT_PATTERN.test(hex)) throw new EncodingError('expected an uncompressed SEC1 point');
-	try {
-		// Three times as fast as Point.fromHex, which converts to bytes and validates twice.
-		const point = Point.fromAffine({
-			x: BigInt(`0x${hex.slice(2, 66)}`),
-			y: BigInt(`0x${hex.slice(66)}`),
-		});
-		point.assertValidity();
-		return point;
-	} catch {
-		throw new EncodingError(`point ${hex} is not on the curve`);
-	}
+	const x = BigInt(`0x${hex.slice(2, 66)}`);
+	const y = BigInt(`0x${hex.slice(66)}`);
+	// The cofactor is 1, so y² = x³ + 7 is the whole check. `Point.fromHex` takes several times as long.
+	const isOnCurve =
+		baseField.isValid(x) && baseField.isValid(y) && baseField.create(y * y - x * x * x) === CURVE_B;
+	if (!isOnCurve) throw new EncodingError(`point ${hex} is not on the curve`);
+	return Point.fromAffine({ x, y });
 }
 
 export function decodeCompressedPoint(hex: string): Point {

@@ -14,7 +14,7 @@ import {
 } from '../crypto/group';
 import { TaggedHash } from '../crypto/hash';
 import { HexReader } from '../crypto/hex-reader';
-import { getGeneratorTable, multiplyFixedBase } from '../crypto/multiplication';
+import { getGeneratorTable, multiplyFixedBase } from '../crypto/fixed-base';
 import { EncodingError } from '../errors';
 import type { Sliced } from '../slices';
 import type { PartialDecryption } from '../types/board';

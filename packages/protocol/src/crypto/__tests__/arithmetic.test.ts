@@ -4,10 +4,12 @@ import fc from 'fast-check';
 import { EncodingError } from '../../errors';
 import { runSliced } from '../../slices';
 import { addPoints } from '../addition';
+import { addAffinePairs } from '../affine-addition';
 import { findDiscreteLogs } from '../discrete-log';
 import { EquationBatch } from '../equation-batch';
 import { decodePoint, encodePoint, GENERATOR, IDENTITY, Point, scalarField } from '../group';
-import { buildFixedBaseTable, multiplyAndSum, multiplyFixedBase } from '../multiplication';
+import { buildFixedBaseTable, multiplyFixedBase } from '../fixed-base';
+import { multiplyAndSum } from '../multi-scalar';
 
 const scalars = fc.oneof(
 	fc.constantFrom(0n, 1n, 32n, 33n, 2n ** 128n - 1n, 2n ** 255n, scalarField.ORDER - 1n),
@@ -26,6 +28,27 @@ test("point addition agrees with noble's, for equal and opposite points and the 
 			for (const other of [right, left, left.negate(), IDENTITY]) {
 				expect(addPoints(left, other).toAffine()).toEqual(left.add(other).toAffine());
 			}
+		}),
+		{ seed: 1 },
+	);
+});
+
+test("affine addition agrees with noble's, for equal and opposite points too", () => {
+	const nonZeroScalars = scalars.filter((scalar) => scalar !== 0n);
+	fc.assert(
+		fc.property(nonZeroScalars, nonZeroScalars, (leftScalar, rightScalar) => {
+			const left = GENERATOR.multiplyUnsafe(leftScalar);
+			const others = [left.negate(), GENERATOR.multiplyUnsafe(rightScalar), left];
+
+			const sums = addAffinePairs(
+				others.map((other) => ({ left: left.toAffine(), right: other.toAffine() })),
+			);
+
+			expect(sums).toEqual(
+				others
+					.map((other) => left.add(other))
+					.map((sum) => (sum.is0() ? undefined : sum.toAffine())),
+			);
 		}),
 		{ seed: 1 },
 	);
@@ -57,13 +80,35 @@ test.each([0, 1, 7, 300])(
 	},
 );
 
-test('a batch refuses two false equations whose errors cancel', async () => {
-	const equations = new EquationBatch();
-	equations.addEquation(multiplyGenerator(5), [[-4n, GENERATOR]]);
-	equations.addEquation(multiplyGenerator(7), [[-8n, GENERATOR]]);
+test('a sum is right when equal and opposite points share every bucket', async () => {
+	const scalar = scalarField.ORDER - 12345n;
+	const points = [1, 1, 2, 3, 3, 4].map((value) => multiplyGenerator(value).double());
+	const terms = [
+		...points,
+		...points
+			.slice(1)
+			.map((point) => point.negate())
+			.reverse(),
+	];
 
-	expect(await runSliced(equations.verifyEquations())).toBe(false);
+	const sum = await runSliced(multiplyAndSum(new Map(terms.map((point) => [point, scalar]))));
+
+	expect(sum.equals(multiplyGenerator(2).multiplyUnsafe(scalar))).toBe(true);
 });
+
+test.each([0, 255, 511])(
+	'a batch refuses two false equations whose errors cancel, with %i true ones between them',
+	async (trueEquationCount) => {
+		const equations = new EquationBatch();
+		equations.addEquation(multiplyGenerator(5), [[-4n, GENERATOR]]);
+		for (let index = 0; index < trueEquationCount; index++) {
+			equations.addEquation(GENERATOR.double(), [[-2n, GENERATOR]]);
+		}
+		equations.addEquation(multiplyGenerator(7), [[-8n, GENERATOR]]);
+
+		expect(await runSliced(equations.verifyEquations())).toBe(false);
+	},
+);
 
 test.each([0, 1, 15, 16, 250_000])(
 	'discrete logs are found from 0 to %i and not beyond',
@@ -87,6 +132,8 @@ describe('decodePoint', () => {
 		['a compressed point', GENERATOR.toHex(true)],
 		['upper-case hex', encodePoint(GENERATOR).toUpperCase()],
 		['a trailing newline', `${encodePoint(GENERATOR)}\n`],
+		['a point off the curve', `${smallPoint.slice(0, 66)}${encodePoint(GENERATOR).slice(66)}`],
+		["noble's affine form of the identity", `04${'0'.repeat(128)}`],
 		['an unreduced coordinate', `04${(Point.Fp.ORDER + 1n).toString(16)}${smallPoint.slice(66)}`],
 	])('refuses %s', (_title, hex) => {
 		expect(() => decodePoint(hex)).toThrow(EncodingError);
