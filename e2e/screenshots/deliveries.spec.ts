@@ -7,9 +7,10 @@ import {
 	createVoters,
 	registerVoter,
 } from '@tallyseal/dev/scenarios/registration';
+import { queryDatabase } from '@tallyseal/dev/stack/database';
 import { getButton, getField, signIn } from '../support/accounts';
 import { test } from '../support/fixtures';
-import { openElectionScreen } from '../support/registration';
+import { openElectionScreen, scrollToText } from '../support/registration';
 import { captureScreen, getScreenshotPath } from '../support/screenshot';
 
 const TITLE = 'Annual Election 2027';
@@ -20,6 +21,7 @@ const ADDRESSES = [
 	'k.osei@delivered.example.org',
 	'joan.mercer@example.com',
 	's.baptiste@451.example.org',
+	'malgorzata.brzeczyszczykiewicz.ferreira@example.net',
 ];
 
 test('delivery monitor', async ({ page, stack }) => {
@@ -39,9 +41,26 @@ test('delivery monitor', async ({ page, stack }) => {
 	await getButton(page, /^h\.lindqvst/).click();
 	await getField(page, 'Correct the address').fill('h.lindqvist@example.org');
 	await captureScreen(page, 'deliveries-resend');
+	await queryDatabase(
+		stack.databaseUrl,
+		`UPDATE notice SET status = 'failed', failure_reason = 'server_unreachable'
+		WHERE election_id = $1 AND recipient LIKE 'malgorzata%'`,
+		[election.id],
+	);
+	await page.reload();
+	await openElectionScreen(page, TITLE, 'Deliveries');
+	await page.getByRole('tab', { name: /^Failed/ }).click();
+	await getButton(page, /^malgorzata/).waitFor();
+	await captureScreen(page, 'deliveries-failed');
 	await getButton(page, 'Email settings').click();
 	await getField(page, 'Your message (optional)').fill('Ring the office if you need any help.');
 	await captureScreen(page, 'mail-settings');
+	await captureScreen(page, 'mail-settings-test-sent', {
+		open: async (t) => {
+			await getButton(page, t('deliveries:message.sendTest')).click();
+			await page.getByText(t('deliveries:message.testSent', { email: organiser.email })).waitFor();
+		},
+	});
 });
 
 test('reminders', async ({ page, stack }) => {
@@ -59,9 +78,23 @@ test('reminders', async ({ page, stack }) => {
 	}
 	await getButton(page, 'Cancel reminder').waitFor();
 	await captureScreen(page, 'reminders');
+	await captureScreen(page, 'reminder-cancellation', {
+		open: (t) => getButton(page, t('deliveries:reminders.cancel.button')).click(),
+		close: (t) => getButton(page, t('deliveries:reminders.cancel.keep')).click(),
+	});
 	await getButton(page, 'New reminder').click();
-	await page.getByRole('switch', { name: 'Send later' }).click();
 	await captureScreen(page, 'reminder-new');
+	await captureScreen(page, 'reminder-confirmation', {
+		open: (t) => getButton(page, t('deliveries:newReminder.sendNow')).click(),
+		close: (t) => getButton(page, t('common:actions.cancel')).click(),
+	});
+	await page.getByRole('switch', { name: 'Send later' }).click();
+	await captureScreen(page, 'reminder-new-invalid', {
+		open: async (t) => {
+			await getButton(page, t('deliveries:newReminder.schedule')).click();
+			await scrollToText(page, t('deliveries:newReminder.timeRequired'));
+		},
+	});
 });
 
 test('credential mail', async ({ page, stack }) => {

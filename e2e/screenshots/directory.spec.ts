@@ -1,4 +1,6 @@
 import { createOrganiser } from '@tallyseal/dev/scenarios/accounts';
+import { closeVotingNow } from '@tallyseal/dev/scenarios/closing';
+import { importMembers } from '@tallyseal/dev/scenarios/directory';
 import { createElection } from '@tallyseal/dev/scenarios/elections';
 import { createVoter } from '@tallyseal/dev/scenarios/registration';
 import { MEMBERS } from '@tallyseal/dev/seed/people';
@@ -10,44 +12,61 @@ import {
 	openDirectory,
 } from '../support/directory';
 import { test } from '../support/fixtures';
+import { scrollToText } from '../support/registration';
 import { captureScreen } from '../support/screenshot';
 
 const MEMBER_FILE = [
 	'Name;E-mail;Member no.;Building',
 	...MEMBERS.map((member) => Object.values(member).join(';')),
+	'Anna-Małgorzata Brzęczyszczykiewicz-Ferreira;anna.malgorzata.brzeczyszczykiewicz@example.net;AW-2027-000431;',
 	'Imogen Clarke;MEMBER1@example.org;;',
 	'Tom Halloran;tom.example.org;;',
 ].join('\n');
 
-test('directory', async ({ page, stack }) => {
-	test.slow();
-	const organiser = await createOrganiser(stack);
-	const election = await createElection(organiser.client, { title: 'Annual Election 2027' });
-	await createVoter(stack, organiser.client, election.id, { email: MEMBERS[12]?.email });
-	await signIn(page, stack, organiser);
+const TITLE = 'Annual Election 2027';
+
+test('member import', async ({ page, stack }) => {
+	await signIn(page, stack, await createOrganiser(stack));
 	await openDirectory(page);
 	await page.getByText('Bring in your members').waitFor();
 	await captureScreen(page, 'directory-empty');
-	await getButton(page, 'Add a member').click();
-	await captureScreen(page, 'directory-new-member');
-	await page.getByRole('button', { name: /^(Back|Close)$/ }).click();
 
 	await getButton(page, 'Import members').click();
-	await chooseMemberFile(page, 'members.pdf', Buffer.from('%PDF-1.7'));
-	await page.getByText('This is a PDF').waitFor();
+	await captureScreen(page, 'directory-import');
+	await chooseMemberFile(
+		page,
+		'members.csv',
+		Buffer.from(Array.from({ length: 256 }, (_, byte) => byte)),
+	);
+	await page.getByText('This file is not text').waitFor();
 	await captureScreen(page, 'directory-import-refused');
 
-	await chooseMemberFile(page, 'members-2027.csv', Buffer.from(MEMBER_FILE));
-	await getButton(page, 'Import 16 members').waitFor();
-	await captureScreen(page, 'directory-import-preview');
-	await page.getByText('Row 19').scrollIntoViewIfNeeded();
-	await captureScreen(page, 'directory-import-skipped-rows');
+	await chooseMemberFile(page, 'members.csv', Buffer.from('Zoë Lefèvre;zoe@example.org', 'latin1'));
+	await page.getByText('Which spelling is right?').waitFor();
+	await captureScreen(page, 'directory-import-spelling');
+	await getButton(page, 'Back').click();
 
-	await getButton(page, 'Import 16 members').click();
+	await getButton(page, 'Import members').click();
+	await chooseMemberFile(page, 'members-2027.csv', Buffer.from(MEMBER_FILE));
+	await getButton(page, 'Import 17 members').waitFor();
+	await captureScreen(page, 'directory-import-preview');
+	await getButton(page, /^Building/).click();
+	await captureScreen(page, 'directory-import-column');
+	await getButton(page, 'Close').click();
+	await captureScreen(page, 'directory-import-skipped-rows', {
+		open: (t) => scrollToText(page, t('directory:import.reasons.invalid_email')),
+	});
+
+	await getButton(page, 'Import 17 members').click();
 	await page.getByText('Import finished').waitFor();
 	await captureScreen(page, 'directory-import-result');
+});
 
-	await getButton(page, 'Done').click();
+test('members', async ({ page, stack }) => {
+	const organiser = await createOrganiser(stack);
+	await importMembers(organiser.client, MEMBER_FILE);
+	await signIn(page, stack, organiser);
+	await openDirectory(page);
 	await getButton(page, /Daan de Wit/).waitFor();
 	await captureScreen(page, 'directory-list');
 
@@ -55,13 +74,36 @@ test('directory', async ({ page, stack }) => {
 	await captureScreen(page, 'directory-export');
 	await getButton(page, 'Back').click();
 
-	await getButton(page, /Daan de Wit/).click();
-	await page.getByText('Other details').waitFor();
-	await captureScreen(page, 'directory-member');
+	await getButton(page, 'Add a member').click();
+	await captureScreen(page, 'directory-new-member', {
+		open: async (t) => {
+			await getButton(page, t('common:actions.save')).click();
+			await page.getByText(t('common:form.required')).first().waitFor();
+		},
+	});
 	await getButton(page, 'Back').click();
 
-	await openAddVoters(page, 'Annual Election 2027');
-	await getButton(page, 'Add 15 voters').waitFor();
+	await getButton(page, /Brzęczyszczykiewicz/).click();
+	await page.getByText('Other details').waitFor();
+	await captureScreen(page, 'directory-member');
+	await getButton(page, 'Add a detail').click();
+	await captureScreen(page, 'directory-member-details', {
+		open: (t) => scrollToText(page, t('directory:editor.delete')),
+	});
+	await captureScreen(page, 'directory-member-deletion', {
+		open: (t) => getButton(page, t('directory:editor.delete')).click(),
+		close: (t) => getButton(page, t('common:actions.cancel')).click(),
+	});
+});
+
+test('add voters', async ({ page, stack }) => {
+	const organiser = await createOrganiser(stack);
+	const election = await createElection(organiser.client, { title: TITLE });
+	await createVoter(stack, organiser.client, election.id, { email: MEMBERS[12]?.email });
+	await importMembers(organiser.client, MEMBER_FILE);
+	await signIn(page, stack, organiser);
+	await openAddVoters(page, TITLE);
+	await getButton(page, 'Add 16 voters').waitFor();
 	await captureScreen(page, 'add-voters-all');
 
 	await page.getByRole('tab', { name: 'Choose' }).click();
@@ -71,7 +113,12 @@ test('directory', async ({ page, stack }) => {
 	await chooseFilterValue(page, 'Building', 'Block B');
 	await getButton(page, 'Add 5 voters').waitFor();
 	await captureScreen(page, 'add-voters-filter');
+	await captureScreen(page, 'add-voters-confirmation', {
+		open: (t) => getButton(page, t('directory:voters.add', { count: 5 })).click(),
+		close: (t) => getButton(page, t('common:actions.cancel')).click(),
+	});
 
-	await getButton(page, 'Add 5 voters').click();
-	await captureScreen(page, 'add-voters-confirmation');
+	await closeVotingNow(stack.databaseUrl, election.id);
+	await page.getByText('no voters can be added').waitFor();
+	await captureScreen(page, 'add-voters-closed');
 });

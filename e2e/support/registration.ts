@@ -29,3 +29,10 @@ export async function approveAllInApp(page: Page): Promise<void> {
 	await getButton(page, /^Approve (all )?\d/).click();
 	await getButton(page, 'Approve and send codes').click();
 }
+
+export function scrollToText(page: Page, text: string): Promise<void> {
+	return page
+		.getByText(text)
+		.first()
+		.evaluate((element) => element.scrollIntoView({ block: 'center' }));
+}

@@ -29,8 +29,8 @@ async def authenticate_mail_server(
     authorization: Annotated[HTTPAuthorizationCredentials | None, Depends(_report_scheme)],
 ) -> None:
     secret = get_settings().delivery_report_secret.get_secret_value()
-    given = authorization.credentials if authorization else ""
-    if not hmac.compare_digest(given.encode(), secret.encode()):
+    token = authorization.credentials if authorization else ""
+    if not hmac.compare_digest(token.encode(), secret.encode()):
         raise ApiError(
             HTTPStatus.UNAUTHORIZED,
             DeliveryError.REPORT_NOT_AUTHORISED,

@@ -83,16 +83,16 @@ def resend_notice(
     action: AuditAction = DeliveryAction.NOTICE_RESENT
     if registrant is not None and new_email is not None:
         lock_roll(session, election.id)
-        resent = change_address(session, registrant, new_email)
+        new_notice = change_address(session, registrant, new_email)
         action = RegistrationAction.VOTER_ADDRESS_CHANGED
         if notice.kind is NoticeKind.AMENDMENT:
             queue_copy(session, notice, new_email)
     elif registrant is not None and notice.kind is NoticeKind.CREDENTIAL:
         lock_roll(session, election.id)
-        resent = replace_credential(session, registrant, CredentialChangeKind.RESEND)
+        new_notice = replace_credential(session, registrant, CredentialChangeKind.RESEND)
     else:
-        resent = queue_copy(session, notice, options.email)
-    resent.is_resend = True
+        new_notice = queue_copy(session, notice, options.email)
+    new_notice.is_resend = True
     notice.is_resolved = True
     if notice.status is NoticeStatus.QUEUED:
         notice.status = NoticeStatus.CANCELLED

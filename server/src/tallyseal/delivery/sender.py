@@ -31,10 +31,10 @@ logger = structlog.get_logger()
 
 
 def send_due_notices(timeout_seconds: float) -> bool:
-    """Send batches for up to `timeout_seconds`. Return whether the timeout cut the work short."""
+    """Send batches for up to `timeout_seconds`. Return whether notices remain at timeout."""
     deadline = time.monotonic() + timeout_seconds
     with closing(SmtpPool()) as pool:
-        # Checked after each release of the lock, for notices whose own task found it taken.
+        # Checked after each release of the lock, for notices whose own task could not acquire it.
         while has_due_notices():
             if time.monotonic() >= deadline:
                 return True

@@ -65,9 +65,12 @@ def build_credential_content(
 def build_schedule_details(election: Election, locale: Locale) -> list[tuple[str, str]]:
     times = {"opensAt": election.opens_at, "closesAt": election.closes_at}
     return [
-        (translate(locale, f"registration.{key}"), format_date_time(locale, at, election.time_zone))
-        for key, at in times.items()
-        if at is not None
+        (
+            translate(locale, f"registration.{key}"),
+            format_date_time(locale, time, election.time_zone),
+        )
+        for key, time in times.items()
+        if time is not None
     ]
 
 
@@ -120,7 +123,7 @@ def create_announcement_composer(key: str, status: RegistrantStatus | None = Non
 def fetch_registrants(
     session: Session, notices: Sequence[Notice], status: RegistrantStatus
 ) -> dict[UUID, Registrant]:
-    """Map notice ids to registrants, omitting notices that a later change has overtaken."""
+    """Map notice ids to registrants, omitting notices that a later change made obsolete."""
     rows = session.execute(
         select(Notice.id, Notice.status, Registrant)
         .join(Registrant, Registrant.id == Notice.registrant_id)

@@ -38,9 +38,9 @@ def change_address(session: Session, registrant: Registrant, email: str) -> Noti
     """Tell the old address, and queue a new credential to `email`. The caller holds the lock."""
     if is_address_registered(session, registrant.election_id, email):
         raise InvalidInputError({"email": FieldError(RegistrationError.ADDRESS_IN_USE)})
-    warning = queue_registrant_notice(session, registrant, NoticeKind.ADDRESS_CHANGE)
+    old_address_notice = queue_registrant_notice(session, registrant, NoticeKind.ADDRESS_CHANGE)
     # The old address has usually bounced already, and a second bounce needs no attention.
-    warning.is_resolved = True
+    old_address_notice.is_resolved = True
     store_aliases(session, select(Registrant.id, Registrant.email).filter_by(id=registrant.id))
     registrant.email = email
     return replace_credential(session, registrant, CredentialChangeKind.ADDRESS_CHANGE)

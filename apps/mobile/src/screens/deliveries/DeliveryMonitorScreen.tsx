@@ -71,7 +71,7 @@ export function DeliveryMonitorScreen({
 			countTone: counts?.failed ? 'warning' : undefined,
 		},
 	];
-	const settledTitle = t(filter === 'all' ? 'monitor.latest' : 'monitor.resolved');
+	const defaultSectionTitle = t(filter === 'all' ? 'monitor.latest' : 'monitor.resolved');
 
 	return (
 		<Screen
@@ -90,7 +90,7 @@ export function DeliveryMonitorScreen({
 				query={{ ...query, refetch: () => Promise.all([query.refetch(), summaryQuery.refetch()]) }}
 				getKey={(notice) => notice.id}
 				getSectionTitle={(notice) =>
-					notice.needsAttention ? t('monitor.attention') : settledTitle
+					notice.needsAttention ? t('monitor.attention') : defaultSectionTitle
 				}
 				renderItem={(notice) => (
 					<>

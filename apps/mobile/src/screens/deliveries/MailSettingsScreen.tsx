@@ -54,11 +54,13 @@ export function MailSettingsScreen({
 			title={t('settings.title')}
 			footer={
 				query.currentData && (
-					<Button label={t('common:actions.save')} busy={isLoading} onPress={submitForm} />
+					<>
+						<FormError control={form.control} />
+						<Button label={t('common:actions.save')} busy={isLoading} onPress={submitForm} />
+					</>
 				)
 			}
 		>
-			<FormError control={form.control} />
 			<QueryState query={query}>
 				{() => (
 					<>

@@ -73,16 +73,18 @@ export function NewReminderScreen({ navigation, route }: ScreenProps<'NewReminde
 			leading="close"
 			footer={
 				overview && (
-					<Button
-						icon={isScheduled ? 'clock' : 'paper-plane'}
-						label={t(isScheduled ? 'newReminder.schedule' : 'newReminder.sendNow')}
-						busy={isLoading}
-						onPress={submitForm}
-					/>
+					<>
+						<FormError control={control} />
+						<Button
+							icon={isScheduled ? 'clock' : 'paper-plane'}
+							label={t(isScheduled ? 'newReminder.schedule' : 'newReminder.sendNow')}
+							busy={isLoading}
+							onPress={submitForm}
+						/>
+					</>
 				)
 			}
 		>
-			<FormError control={control} />
 			<QueryState query={query}>
 				{({ timeZone }) => (
 					<>

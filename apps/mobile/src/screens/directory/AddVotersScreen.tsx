@@ -44,10 +44,10 @@ export function AddVotersScreen({ route, navigation }: ScreenProps<'AddVoters'>)
 		state: ElectionState,
 	): Promise<void> => {
 		const count = addVotersRequest.expectedCount;
-		const stage = state === 'draft' || state === 'published' ? state : 'open';
+		const messageKey = state === 'draft' || state === 'published' ? state : 'open';
 		const isConfirmed = await confirm({
 			title: t('voters.confirmTitle', { count }),
-			message: t(`voters.confirmMessages.${stage}`),
+			message: t(`voters.confirmMessages.${messageKey}`),
 			confirmLabel: t('voters.title'),
 		});
 		if (!isConfirmed) {

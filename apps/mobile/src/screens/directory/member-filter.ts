@@ -10,7 +10,7 @@ export function needsValue(operator: FilterOperator): boolean {
 }
 
 /** Returns null while `draft` lacks its column or a value that its operator needs. */
-export function completeFilter({ field, ...draft }: FilterDraft): MemberFilter | null {
+export function buildFilter({ field, ...draft }: FilterDraft): MemberFilter | null {
 	const lacksValue = needsValue(draft.operator) && draft.value.trim() === '';
 	return field === undefined || lacksValue ? null : { field, ...draft };
 }

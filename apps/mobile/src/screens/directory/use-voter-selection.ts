@@ -7,7 +7,7 @@ import {
 } from '@tallyseal/api';
 import { useState } from 'react';
 import { type PagedQuery, useDebouncedValue, usePagedQuery } from '../../hooks';
-import { completeFilter, EMPTY_FILTER, type FilterDraft } from './member-filter';
+import { buildFilter, EMPTY_FILTER, type FilterDraft } from './member-filter';
 
 export type SelectionKind = AddVotersRequest['selection']['kind'];
 
@@ -37,7 +37,7 @@ export function useVoterSelection(electionId: string): VoterSelection {
 	const [chosenIds, setChosenIds] = useState<string[]>([]);
 	const debouncedSearch = useDebouncedValue(search);
 	const debouncedDraft = useDebouncedValue(filterDraft);
-	const filter = kind === 'filter' ? completeFilter(debouncedDraft) : null;
+	const filter = kind === 'filter' ? buildFilter(debouncedDraft) : null;
 
 	const members = usePagedQuery(api.endpoints.listRollMembers, {
 		electionId,

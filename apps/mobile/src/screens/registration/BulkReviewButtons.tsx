@@ -23,7 +23,7 @@ export function BulkReviewButtons({ electionId, summary }: BulkReviewButtonsProp
 	const { pendingCount: count, registrantCount } = summary;
 
 	// The closure keeps the counts of the press, so whoever registers during the dialog is left out.
-	async function decideAll(decision: 'approveAll' | 'rejectAll'): Promise<void> {
+	async function confirmDecision(decision: 'approveAll' | 'rejectAll'): Promise<void> {
 		const isConfirmed = await confirm({
 			title: t(`review.${decision}.title`, { count }),
 			message: t(`review.${decision}.message`),
@@ -46,13 +46,13 @@ export function BulkReviewButtons({ electionId, summary }: BulkReviewButtonsProp
 				label={t('review.rejectAll.button')}
 				busy={rejection.isLoading}
 				disabled={approval.isLoading}
-				onPress={() => decideAll('rejectAll')}
+				onPress={() => confirmDecision('rejectAll')}
 			/>
 			<Button
 				label={t('review.approveAll.button', { count })}
 				busy={approval.isLoading}
 				disabled={rejection.isLoading}
-				onPress={() => decideAll('approveAll')}
+				onPress={() => confirmDecision('approveAll')}
 				style={styles.mainButton}
 			/>
 		</Row>

@@ -28,7 +28,7 @@ export function RegistrantCard({
 	const { id: registrantId, name } = registrant;
 
 	// Cards move up as others leave the list, so a second tap could land on someone else.
-	async function decide(decision: 'approve' | 'reject'): Promise<void> {
+	async function confirmDecision(decision: 'approve' | 'reject'): Promise<void> {
 		const isConfirmed = await confirm({
 			title: t(`review.${decision}.title`, { name }),
 			message: t(`review.${decision}.message`),
@@ -57,7 +57,7 @@ export function RegistrantCard({
 							aria-label={t('review.reject.label', { name })}
 							busy={rejection.isLoading}
 							disabled={approval.isLoading}
-							onPress={() => decide('reject')}
+							onPress={() => confirmDecision('reject')}
 						/>
 					)}
 					<Button
@@ -68,7 +68,7 @@ export function RegistrantCard({
 						aria-label={t('review.approve.label', { name })}
 						busy={approval.isLoading}
 						disabled={rejection.isLoading}
-						onPress={() => decide('approve')}
+						onPress={() => confirmDecision('approve')}
 					/>
 				</ButtonRow>
 			)}

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Avatar, Note, Row, Stack, Text } from '../../components';
 
-const REASSURING_HINTS: MatchKind[] = ['address_matches_member', 'number_matches_member'];
+const POSITIVE_MATCH_KINDS: MatchKind[] = ['address_matches_member', 'number_matches_member'];
 
 export function RegistrantDetails({ registrant }: { registrant: RegistrantItem }): ReactElement {
 	const { t } = useTranslation('registration');
@@ -37,8 +37,8 @@ export function RegistrantDetails({ registrant }: { registrant: RegistrantItem }
 					{registrant.hints.map(({ kind, name }) => (
 						<Note
 							key={kind}
-							icon={REASSURING_HINTS.includes(kind) ? 'circle-check' : 'triangle-exclamation'}
-							tone={REASSURING_HINTS.includes(kind) ? 'success' : 'warning'}
+							icon={POSITIVE_MATCH_KINDS.includes(kind) ? 'circle-check' : 'triangle-exclamation'}
+							tone={POSITIVE_MATCH_KINDS.includes(kind) ? 'success' : 'warning'}
 						>
 							{t(`review.hints.${kind}`, { name })}
 						</Note>

@@ -33,8 +33,8 @@ function VoterRegistration({ navigation, route }: ScreenProps<'VoterRegistration
 	if (registeredEmail !== undefined) {
 		return <AwaitingApproval election={election} email={registeredEmail} />;
 	}
-	const isRunning = isRegistrationPeriod(election.state);
-	if (isRunning && election.allowSelfRegistration) {
+	const isInPeriod = isRegistrationPeriod(election.state);
+	if (isInPeriod && election.allowSelfRegistration) {
 		return (
 			<RegistrationFormPage
 				electionId={electionId}
@@ -44,8 +44,8 @@ function VoterRegistration({ navigation, route }: ScreenProps<'VoterRegistration
 		);
 	}
 	const endReason = election.state === 'cancelled' ? 'cancelled' : 'closed';
-	const reason = isRunning ? 'off' : endReason;
-	const enterCode = {
+	const reason = isInPeriod ? 'off' : endReason;
+	const enterCodeAction = {
 		label: t('enterCode'),
 		onPress: () => navigation.navigate('CredentialEntry'),
 	};
@@ -59,7 +59,7 @@ function VoterRegistration({ navigation, route }: ScreenProps<'VoterRegistration
 				icon="lock"
 				title={t(`register.${reason}.title`)}
 				message={t(`register.${reason}.message`)}
-				action={isRunning ? enterCode : undefined}
+				action={isInPeriod ? enterCodeAction : undefined}
 			/>
 		</Screen>
 	);
