@@ -76,6 +76,28 @@ def test_bulk_decision_leaves_a_registrant_who_was_not_shown(session, api, decis
     ]
 
 
+@pytest.mark.parametrize(("number", "expected_count"), [("aw-1", 0), ("aw-2", 1)])
+def test_approve_all_skips_the_number_of_a_voter(session, api, number, expected_count):
+    create_voter(session, api.election, membership_key="aw-1")
+    create_registrant(session, api.election, membership_key=number)
+
+    assert api.post("registrants/approve", registrantCount=2).json() == {"count": expected_count}
+
+
+@pytest.mark.parametrize(
+    ("label", "expected_count"), [("Membership number", 0), ("Number of household members", 2)]
+)
+def test_approve_all_skips_equal_answers_only_for_a_membership_number(
+    session, client, label, expected_count
+):
+    field = build_registration_field(label=label)
+    api = create_election_api(session, client, registration_fields=[field])
+    for email in ("ann@example.org", "bo@example.org"):
+        api.post("registrants", name="Ann Lee", email=email, answers={str(field.id): "2"})
+
+    assert api.post("registrants/approve", registrantCount=2).json() == {"count": expected_count}
+
+
 def test_approve_all_does_not_reverse_a_rejection(session, api):
     create_registrant(session, api.election, status=RegistrantStatus.REJECTED)
 

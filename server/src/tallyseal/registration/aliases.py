@@ -27,12 +27,19 @@ def select_addresses(*conditions: ColumnElement[bool]) -> Subquery:
     ).subquery()
 
 
-def build_duplicate_condition(election_id: UUID) -> ColumnElement[bool]:
-    """Match registrants who share an address with another one who is pending or approved."""
+def build_uniqueness_condition(election_id: UUID) -> ColumnElement[bool]:
+    """Match registrants who share no address or number with another pending or approved one."""
     is_in_election = Registrant.election_id == election_id
     own, other = select_addresses(is_in_election), select_addresses(is_in_election, IS_ACTIVE)
-    return exists().where(
+    shares_address = exists().where(
         own.c.registrant_id == Registrant.id,
         own.c.email == other.c.email,
         own.c.registrant_id != other.c.registrant_id,
     )
+    keys = (
+        select(Registrant.id, Registrant.membership_key).where(is_in_election, IS_ACTIVE).subquery()
+    )
+    shares_number = exists().where(
+        keys.c.membership_key == Registrant.membership_key, keys.c.id != Registrant.id
+    )
+    return ~shares_address & ~shares_number

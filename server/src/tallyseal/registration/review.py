@@ -16,7 +16,7 @@ from tallyseal.directory.models import Member
 from tallyseal.elections.models import Election, ElectionState
 from tallyseal.live.events import EventKind, publish_event
 from tallyseal.notices.models import NoticeKind
-from tallyseal.registration.aliases import build_duplicate_condition
+from tallyseal.registration.aliases import build_uniqueness_condition
 from tallyseal.registration.audit_actions import RegistrationAction
 from tallyseal.registration.credentials import build_placeholder_hash
 from tallyseal.registration.errors import RegistrationError
@@ -61,13 +61,13 @@ def reject_registrant(
 def approve_pending(session: Session, actor: Actor, election_id: UUID, shown_count: int) -> int:
     """Approve whoever is pending among the first `shown_count` registrants.
 
-    A registrant who shares an address with another one stays pending, for a decision of its own.
+    A registrant who shares an address or membership number with another one stays pending.
     """
     lock_directory(session, actor.organisation_id)
     election = lock_roll(session, election_id)
-    has_duplicate = build_duplicate_condition(election.id)
+    is_unique = build_uniqueness_condition(election.id)
     is_shown = Registrant.position < shown_count
-    count = approve_matching(session, election, IS_PENDING & is_shown & ~has_duplicate)
+    count = approve_matching(session, election, IS_PENDING & is_shown & is_unique)
     action = RegistrationAction.REGISTRANTS_APPROVED
     record_roll_change(session, actor, election, action, {"count": count})
     return count

@@ -53,8 +53,6 @@ _KEYS_BY_ROLE = {
         "language, locale, preferred language, langue, idioma, lengua, Sprache, lingua, taal, język"
     ),
 }
-# "Number of members" and "Member phone number" pass `is_membership_number_label`.
-_OTHER_NUMBER_WORDS = re.compile(r"phon|fon|\btel|mobi|handy|hous|hau?s|huis|post|bank|members\b")
 
 
 def find_exact_role(header: str) -> ColumnRole | None:
@@ -63,13 +61,11 @@ def find_exact_role(header: str) -> ColumnRole | None:
 
 
 def find_approximate_role(header: str) -> ColumnRole | None:
-    folded_header = fold_text(header)
     if "@" in header:
         return None
-    if re.search("e.?mail|courriel|correo", folded_header):
+    if re.search("e.?mail|courriel|correo", fold_text(header)):
         return ColumnRole.EMAIL
-    is_number = is_membership_number_label(header.replace("_", " "))
-    if is_number and not _OTHER_NUMBER_WORDS.search(folded_header):
+    if is_membership_number_label(header.replace("_", " ")):
         return ColumnRole.MEMBERSHIP_NUMBER
     return None
 
