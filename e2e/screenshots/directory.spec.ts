@@ -35,13 +35,13 @@ test('member import', async ({ page, stack }) => {
 	await captureScreen(page, 'directory-import');
 	await chooseMemberFile(
 		page,
-		'members.csv',
+		'list.csv',
 		Buffer.from(Array.from({ length: 256 }, (_, byte) => byte)),
 	);
 	await page.getByText('This file is not text').waitFor();
 	await captureScreen(page, 'directory-import-refused');
 
-	await chooseMemberFile(page, 'members.csv', Buffer.from('Zoë Lefèvre;zoe@example.org', 'latin1'));
+	await chooseMemberFile(page, 'list.csv', Buffer.from('Zoë Lefèvre;zoe@example.org', 'latin1'));
 	await page.getByText('Which spelling is right?').waitFor();
 	await captureScreen(page, 'directory-import-spelling');
 	await getButton(page, 'Back').click();
@@ -119,6 +119,8 @@ test('add voters', async ({ page, stack }) => {
 	});
 
 	await closeVotingNow(stack.databaseUrl, election.id);
+	await page.getByText('The result is in').waitFor();
+	await page.getByText('The result is in').waitFor({ state: 'hidden' });
 	await page.getByText('no voters can be added').waitFor();
 	await captureScreen(page, 'add-voters-closed');
 });

@@ -111,6 +111,8 @@ test('registration review', async ({ page, stack }) => {
 	await captureScreen(page, 'registration-share');
 	await getButton(page, 'Back').click();
 	await approveAllInApp(page);
+	await getButton(page, `Approve ${longName}`).click();
+	await getButton(page, 'Approve and send a code').click();
 	await page.getByText('Approved', { exact: true }).click();
 	await getButton(page, /Imogen Clarke/).waitFor();
 	await captureScreen(page, 'registration-approved');

@@ -9,6 +9,7 @@ import {
 	FormError,
 	Note,
 	QueryState,
+	RowGroup,
 	Screen,
 	SwitchRow,
 	useConfirm,
@@ -96,13 +97,15 @@ export function NewReminderScreen({ navigation, route }: ScreenProps<'NewReminde
 								name="message"
 							/>
 						</Card>
-						<Card>
+						<RowGroup>
 							<SwitchRow
 								title={t('newReminder.sendLater')}
 								value={isScheduled}
 								onChange={(value) => form.setValue('isScheduled', value)}
 							/>
-							{isScheduled && (
+						</RowGroup>
+						{isScheduled && (
+							<Card>
 								<Controller
 									control={control}
 									name="localSendAt"
@@ -119,8 +122,8 @@ export function NewReminderScreen({ navigation, route }: ScreenProps<'NewReminde
 										/>
 									)}
 								/>
-							)}
-						</Card>
+							</Card>
+						)}
 						<Note icon="shield-halved">{t('reminders.wholeRoll')}</Note>
 					</>
 				)}

@@ -59,7 +59,7 @@ export function DirectoryScreen(): ReactElement {
 					<Button
 						compact
 						icon="plus"
-						label={t('common:actions.add')}
+						label={t('new')}
 						aria-label={t('addMember')}
 						onPress={() => navigation.navigate('NewMember')}
 					/>

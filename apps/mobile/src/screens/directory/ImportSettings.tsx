@@ -1,8 +1,9 @@
 import type { ImportOptions, ImportPreview } from '@tallyseal/api';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Avatar, Badge, Banner, ListRow, RowGroup, Section, SelectSheet } from '../../components';
+import { Avatar, Banner, ListRow, RowGroup, Section, SelectSheet } from '../../components';
 import { assignRole, COLUMN_ROLES, isNameRole } from './column-roles';
+import { ColumnRow } from './ColumnRow';
 import { describeMember } from './describe-member';
 import { EncodingCard } from './EncodingCard';
 import { EncodingQuestion } from './EncodingQuestion';
@@ -35,19 +36,11 @@ export function ImportSettings({ preview, disabled, onChange }: ImportSettingsPr
 			{!roles.some(isNameRole) && <Banner tone="warning" message={t('import.noName')} />}
 			<Section title={t('import.columns')}>
 				<RowGroup>
-					{columns.map(({ label, example, role }, index) => (
-						<ListRow
+					{columns.map((column, index) => (
+						<ColumnRow
 							key={index}
-							title={label}
-							subtitle={example}
+							column={column}
 							disabled={disabled}
-							trailing={
-								<Badge
-									label={t(`columns.${role}`)}
-									tone={role === 'custom' || role === 'ignored' ? 'neutral' : 'primary'}
-									icon={role === 'ignored' ? 'ban' : undefined}
-								/>
-							}
 							onPress={() => {
 								setColumnIndex(index);
 								setIsSheetOpen(true);

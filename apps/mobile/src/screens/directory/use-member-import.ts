@@ -45,25 +45,30 @@ export function useMemberImport(): MemberImport {
 	const [requestPreview] = usePreviewMemberImportMutation();
 	const [requestImport] = useConfirmMemberImportMutation();
 	const [upload, setUpload] = useState<Upload | null>(null);
-	const [errorMessage, setErrorMessage] = useState<string | null>(null);
+	const [error, setError] = useState<unknown>(null);
 	const [isBusy, setIsBusy] = useState(false);
 	const [undecodedFile, setUndecodedFile] = useState<LocalFile | null>(null);
 
 	const runStep = async (step: () => Promise<Upload | null>): Promise<void> => {
-		setErrorMessage(null);
+		setError(null);
 		setIsBusy(true);
 		try {
 			setUpload(await step());
-		} catch (error) {
-			if (hasErrorCode(error, 'not_found')) {
+		} catch (stepError) {
+			setError(stepError);
+			if (hasErrorCode(stepError, 'not_found')) {
 				setUpload(null);
-				setErrorMessage(t('import.expired'));
-			} else {
-				setErrorMessage(isRequestError(error) ? getErrorMessage(error) : t('import.openFailed'));
 			}
 		} finally {
 			setIsBusy(false);
 		}
+	};
+
+	const describeError = (): string => {
+		if (hasErrorCode(error, 'not_found')) {
+			return t('import.expired');
+		}
+		return isRequestError(error) ? getErrorMessage(error) : t('import.openFailed');
 	};
 
 	const sendFile = async (file: LocalFile, encoding?: TextEncoding): Promise<Upload> => {
@@ -79,7 +84,7 @@ export function useMemberImport(): MemberImport {
 
 	return {
 		upload,
-		errorMessage,
+		errorMessage: error === null ? null : describeError(),
 		isBusy,
 		undecodedFile,
 		pickFile: () =>
