@@ -35,7 +35,7 @@ function ResultRow({ row, photoUri }: { row: OptionRow; photoUri?: string }): Re
 			<OptionAvatar option={row} photoUri={photoUri} />
 			<Stack fill gap="xs">
 				<Row align="flex-end" gap="md">
-					<Row fill wrap style={styles.nameAndBadge}>
+					<Row fill wrap>
 						<Text variant={variant} style={styles.shrinkable}>
 							{row.name}
 						</Text>
@@ -144,6 +144,5 @@ export function OfficeResults({ offices, isQuorumMissed }: OfficeResultsProps): 
 }
 
 const styles = StyleSheet.create({
-	nameAndBadge: { rowGap: 0 },
 	shrinkable: { flexShrink: 1 },
 });

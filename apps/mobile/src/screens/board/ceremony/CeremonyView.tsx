@@ -49,7 +49,6 @@ export function CeremonyView({
 				<UnlockButton form={form} icon="key" label={t('ceremony.submit')} disabled={!totals} />
 			}
 		>
-			<MemberList board={board} />
 			{totals ? (
 				<Card>
 					<ListRow
@@ -73,6 +72,7 @@ export function CeremonyView({
 					)}
 				</>
 			)}
+			<MemberList board={board} />
 			<RowGroup>
 				<MoveKeyRow electionId={electionId} />
 			</RowGroup>

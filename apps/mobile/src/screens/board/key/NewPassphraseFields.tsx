@@ -16,6 +16,7 @@ export function NewPassphraseFields({ control, onSubmit }: NewPassphraseFieldsPr
 	const count = MIN_PASSPHRASE_LENGTH;
 	return (
 		<>
+			<Banner tone="warning" message={t('passphrase.noRecovery')} />
 			<FormTextField
 				control={control}
 				name="passphrase"
@@ -39,7 +40,6 @@ export function NewPassphraseFields({ control, onSubmit }: NewPassphraseFieldsPr
 				label={t('passphrase.repeatLabel')}
 				onSubmitEditing={() => onSubmit()}
 			/>
-			<Banner tone="warning" message={t('passphrase.noRecovery')} />
 		</>
 	);
 }

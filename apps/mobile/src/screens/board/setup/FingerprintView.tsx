@@ -78,6 +78,13 @@ export function FingerprintView({
 						busy={confirmation.isRunning}
 						onPress={confirmation.run}
 					/>
+					<Button
+						compact
+						variant="dangerText"
+						label={t('fingerprint.differ')}
+						disabled={confirmation.isRunning}
+						onPress={() => setComparison('different')}
+					/>
 				</>
 			}
 		>
@@ -97,12 +104,6 @@ export function FingerprintView({
 						error={comparison && t('fingerprint.foreign')}
 					/>
 				)}
-				<Button
-					compact
-					variant="dangerText"
-					label={t('fingerprint.differ')}
-					onPress={() => setComparison('different')}
-				/>
 			</Card>
 		</SetupScreen>
 	);
