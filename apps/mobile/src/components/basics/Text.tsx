@@ -4,7 +4,7 @@ import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } fro
 import { type ColorName, MONOSPACE_FONT, type TextVariant, TYPOGRAPHY } from '../../theme';
 import { useSurfaceColor } from './header-surface';
 
-const MAX_FONT_SCALE = 2;
+export const MAX_FONT_SCALE = 2;
 /** Headings scale less than body text, as the platforms' own text styles do. */
 const MAX_FONT_SIZE = TYPOGRAPHY.display.fontSize;
 

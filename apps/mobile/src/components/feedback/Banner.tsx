@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { RADII, SPACING, type Tone, TONE_COLORS, useAppTheme } from '../../theme';
 import { useAnnouncement } from '../basics/accessibility';
-import { Icon } from '../basics/Icon';
 import type { IconName } from '../basics/icons';
+import { LineIcon } from '../basics/LineIcon';
 import { Text } from '../basics/Text';
 import { LinkButton } from '../controls/LinkButton';
 
@@ -50,9 +50,7 @@ export function Banner({
 				outlined && styles.outlined,
 			]}
 		>
-			<View style={styles.icon}>
-				<Icon name={icon} size={15} color={foreground} />
-			</View>
+			<LineIcon name={icon} size={15} color={foreground} />
 			<View style={styles.content}>
 				<View style={styles.texts}>
 					{title ? (
@@ -75,7 +73,6 @@ export function Banner({
 const styles = StyleSheet.create({
 	banner: { flexDirection: 'row', gap: 10, padding: SPACING.md, borderRadius: RADII.inset },
 	outlined: { borderWidth: 1, borderRadius: RADII.card, paddingHorizontal: SPACING.lg },
-	icon: { paddingTop: 2 },
 	content: {
 		flex: 1,
 		flexDirection: 'row',

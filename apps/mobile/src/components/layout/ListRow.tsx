@@ -45,7 +45,7 @@ export function ListRowContent({
 		<View style={styles.row}>
 			{!isStacked && leadingElement}
 			<View style={styles.content}>
-				<View style={styles.texts}>
+				<View style={[styles.texts, isStacked && styles.stackedTexts]}>
 					{isStacked && <View style={styles.stackedLeading}>{leadingElement}</View>}
 					<Text variant="rowTitle" color={titleColor}>
 						{title}
@@ -127,6 +127,7 @@ const styles = StyleSheet.create({
 		rowGap: SPACING.xs,
 	},
 	texts: { flexGrow: 1, flexShrink: 1, flexBasis: '45%', minWidth: 120 },
+	stackedTexts: { flexBasis: '80%' },
 	stackedLeading: { alignSelf: 'flex-start' },
 	value: { flexShrink: 1 },
 	disabled: { opacity: 0.5 },

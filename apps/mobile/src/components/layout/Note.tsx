@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { type Tone, TONE_COLORS } from '../../theme';
-import { Icon } from '../basics/Icon';
 import type { IconName } from '../basics/icons';
+import { LineIcon } from '../basics/LineIcon';
 import { Text } from '../basics/Text';
 import { Row } from './Stack';
 
@@ -19,9 +19,7 @@ export function Note({ icon, tone = 'neutral', children }: NoteProps): ReactElem
 	const color = TONE_COLORS[tone].foreground;
 	return (
 		<Row align="flex-start" gap={tone === 'neutral' ? 'sm' : 'xs'}>
-			<View style={styles.icon}>
-				<Icon name={icon} size={14} color={color} />
-			</View>
+			<LineIcon name={icon} size={14} color={color} />
 			<Text variant={tone === 'neutral' ? 'supporting' : 'label'} color={color} style={styles.text}>
 				{children}
 			</Text>
@@ -30,6 +28,5 @@ export function Note({ icon, tone = 'neutral', children }: NoteProps): ReactElem
 }
 
 const styles = StyleSheet.create({
-	icon: { paddingTop: 2, paddingRight: 2 },
-	text: { flexShrink: 1 },
+	text: { flexShrink: 1, marginLeft: 2 },
 });

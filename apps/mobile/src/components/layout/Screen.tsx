@@ -89,7 +89,7 @@ export function Screen({
 				</HeaderPanel>
 			)}
 			{!isOnline && offlineNotice !== false && (
-				<View style={styles.offlineBanner}>
+				<View style={[styles.offlineBanner, !panelScrolls && styles.pinnedBanner]}>
 					<Banner
 						tone="error"
 						icon="plug-circle-xmark"
@@ -147,4 +147,5 @@ const styles = StyleSheet.create({
 	heading: { paddingHorizontal: SPACING.xs, gap: 2 },
 	description: { flexShrink: 1 },
 	offlineBanner: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.lg },
+	pinnedBanner: { paddingBottom: SPACING.sm },
 });

@@ -168,7 +168,12 @@ const styles = StyleSheet.create({
 	barWithSubtitle: { paddingBottom: SPACING.sm },
 	bar: { minHeight: SIZES.touchTarget, paddingHorizontal: 6 },
 	barSide: { minWidth: SIZES.touchTarget },
-	consoleBar: { paddingLeft: 20, paddingRight: SPACING.lg, paddingBottom: SPACING.xs },
+	consoleBar: {
+		justifyContent: 'flex-end',
+		paddingLeft: 20,
+		paddingRight: SPACING.lg,
+		paddingBottom: SPACING.xs,
+	},
 	consoleTitles: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
 	panel: { ...roundedBottom, gap: SPACING.md, padding: SPACING.lg, paddingTop: SPACING.sm },
 	overscroll: { position: 'absolute', left: 0, right: 0, top: -600, height: 601 },
