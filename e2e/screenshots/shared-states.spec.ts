@@ -45,6 +45,9 @@ test('the voter’s path with 200% text', async ({ page, stack }) => {
 	await openInApp(page, `/c#${voter.code}`);
 	await getText(page, 'We found your election').waitFor();
 	await captureScreen(page, 'shared/large-text-code');
+	await captureScreen(page, 'shared/large-text-countdown', {
+		open: (t) => getText(page, t('common:countdown.hours', { count: 23 })).scrollIntoViewIfNeeded(),
+	});
 	await getButton(page, 'Start voting').click();
 	await getBallotOption(page, 'Miriam Adeyemi').click();
 	await captureScreen(page, 'shared/large-text-office');

@@ -114,6 +114,7 @@ export async function captureVariants(
 		([defect, variantName]) => `${name}.${variantName}: ${defect}`,
 	);
 	for (const defect of textDefects) console.warn(`DEFECT ${defect}`);
-	await appendCaptureRecord({ name, routeName: route?.name, textDefects });
+	const paramNames = Object.keys(route?.params ?? {}).join();
+	await appendCaptureRecord({ name, routeName: route?.name, paramNames, textDefects });
 	return route;
 }

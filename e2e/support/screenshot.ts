@@ -17,6 +17,16 @@ async function waitForServerData(page: Page): Promise<void> {
 		.catch(() => undefined);
 }
 
+/** A route may send a request only with certain parameters, so each set of them is tried once. */
+async function needsDataStates(routeName: string, captureName: string): Promise<boolean> {
+	const records = (await readCaptureRecords()).filter((record) => record.routeName === routeName);
+	const { paramNames } = records.find((record) => record.name === captureName)!;
+	return (
+		!records.some((record) => record.name.startsWith('states/')) &&
+		records.find((record) => record.paramNames === paramNames)!.name === captureName
+	);
+}
+
 /**
  * Captures every variant of `page`. The first capture of a route in a run also captures its
  * loading, error and offline states.
@@ -30,10 +40,7 @@ export async function captureScreen(
 	// A toast from an earlier step would stay in English.
 	await page.getByTestId('toast').waitFor({ state: 'detached' });
 	const route = await captureVariants(page, name, options);
-
-	const records = await readCaptureRecords();
-	const firstRecord = records.find((record) => record.routeName === route?.name);
-	if (route && firstRecord?.name === name) {
+	if (route && (await needsDataStates(route.name, name))) {
 		await captureDataStates(page, route);
 	}
 }

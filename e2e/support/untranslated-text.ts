@@ -22,7 +22,8 @@ function buildTemplatePattern(template: string): string {
 
 /** Builds a pattern that matches a whole resource string of `language`, with any values. */
 function buildResourcePattern(language: Language): RegExp {
-	const alternatives = collectStrings(i18n.getDataByLanguage(language)!)
+	// A language omits the cities whose name equals the English one.
+	const alternatives = collectStrings({ ...i18n.getDataByLanguage(language), cities: {} })
 		.filter((text) => !text.includes('{{') || countLetters(text) >= MIN_TEMPLATE_LETTER_COUNT)
 		.map(buildTemplatePattern);
 	return new RegExp(`^(?:${alternatives.join('|')})$`);

@@ -1,5 +1,5 @@
-// What the app imports as `react-native`: react-native-web, plus the font scale that it lacks.
-import type { ReactElement } from 'react';
+// What the app imports as `react-native`: react-native-web, with the system's display settings.
+import { type ReactElement, useSyncExternalStore } from 'react';
 import {
 	type ScaledSize,
 	StyleSheet,
@@ -13,6 +13,20 @@ import { getFontScale } from '../settings';
 export * from 'react-native';
 
 const FONT_SCALE = getFontScale();
+const DARK_SCHEME_QUERY = matchMedia('(prefers-color-scheme: dark)');
+
+let isDark = DARK_SCHEME_QUERY.matches;
+DARK_SCHEME_QUERY.addEventListener('change', (event) => (isDark = event.matches));
+
+function subscribeToColorScheme(onChange: () => void): () => void {
+	DARK_SCHEME_QUERY.addEventListener('change', onChange);
+	return () => DARK_SCHEME_QUERY.removeEventListener('change', onChange);
+}
+
+/** The original reads `matches` on each render, which makes Chromium drop a pending change event. */
+export function useColorScheme(): 'light' | 'dark' {
+	return useSyncExternalStore(subscribeToColorScheme, () => (isDark ? 'dark' : 'light'));
+}
 
 export function useWindowDimensions(): ScaledSize {
 	return { ...useBrowserDimensions(), fontScale: FONT_SCALE };
