@@ -8,6 +8,7 @@ import { useRootNavigation } from '../../navigation/use-root-navigation';
 import { useAppDispatch, useAppSelector } from '../../store';
 import { selectLocalDrafts } from '../../store/drafts-slice';
 import { ConsoleScreen } from '../account/ConsoleScreen';
+import { RetainedDrafts } from '../account/RetainedDrafts';
 import { OfferBanner } from '../billing/OfferBanner';
 import { BoardTaskBanner } from '../board';
 import { startDraft } from '../editor/draft-edits';
@@ -69,6 +70,7 @@ export function ElectionsScreen(): ReactElement {
 				header={
 					isOrganiser && (
 						<>
+							<RetainedDrafts />
 							<OfferBanner />
 							<BoardTaskBanner />
 						</>

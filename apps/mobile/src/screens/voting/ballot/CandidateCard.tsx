@@ -143,7 +143,7 @@ const styles = StyleSheet.create({
 		gap: 2,
 		paddingVertical: SPACING.sm,
 	},
-	nameAboveLink: { justifyContent: 'flex-end', paddingBottom: 0 },
+	nameAboveLink: { justifyContent: 'flex-end', paddingTop: SPACING.lg, paddingBottom: 0 },
 	link: {
 		minHeight: SIZES.touchTarget,
 		alignSelf: 'flex-start',

@@ -1,12 +1,15 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { type ReactElement, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { Banner, Button, ErrorBanner, Strong, Text, useAnnouncement } from '../../../components';
 import { useIsOnline } from '../../../hooks';
 import { type CastState, isPermanentlyRefused, isUnconfirmed } from './cast-state';
 
 const CAST_ENABLE_DELAY_MS = 500;
+/** Above it, the warning's second sentence would make the pinned footer cover the review. */
+const MAX_FONT_SCALE_FOR_FULL_WARNING = 1.3;
 
 /** Cast appears where the previous page's button was, so a double tap there must not reach it. */
 function useIsCastEnabled(): boolean {
@@ -34,6 +37,7 @@ export function CastFooter({ castState, isValid, onCast, onClose }: CastFooterPr
 	const { t } = useTranslation(['voting', 'common']);
 	const isOnline = useIsOnline();
 	const isCastEnabled = useIsCastEnabled();
+	const { fontScale } = useWindowDimensions();
 	const { status } = castState;
 	const progressLabel =
 		status === 'encrypting' || status === 'sending' ? t(`cast.${status}`) : undefined;
@@ -55,7 +59,8 @@ export function CastFooter({ castState, isValid, onCast, onClose }: CastFooterPr
 		}
 		return (
 			<Text variant="supporting" color="textSecondary" align="center">
-				<Strong>{t('cast.finalTitle')}</Strong> {t('cast.finalMessage')}
+				<Strong>{t('cast.finalTitle')}</Strong>{' '}
+				{fontScale <= MAX_FONT_SCALE_FOR_FULL_WARNING && t('cast.finalMessage')}
 			</Text>
 		);
 	};

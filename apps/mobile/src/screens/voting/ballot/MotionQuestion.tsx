@@ -4,8 +4,6 @@ import type { ReactElement } from 'react';
 
 import { Card, Inset, RadioRow, RowGroup, Text } from '../../../components';
 
-export const ANSWER_ICONS = { yes: 'check', no: 'xmark', abstain: 'minus' } as const;
-
 interface MotionQuestionProps {
 	title: string;
 	motion: Motion;
@@ -36,7 +34,6 @@ export function MotionQuestion({
 				{MOTION_OPTION_IDS.map((answer) => (
 					<RadioRow
 						key={answer}
-						icon={ANSWER_ICONS[answer]}
 						title={t(`results:motion.answers.${answer}`)}
 						checked={selectedOptionIds.includes(answer)}
 						onSelect={() => onToggle(answer)}

@@ -7,7 +7,8 @@ import { Avatar, Badge, Banner, Card, IconTile, LinkButton, Row, Text } from '..
 import { useBallot } from './ballot-context';
 import type { Contest } from './ballot-form';
 import type { ResolvedChoice } from './choices';
-import { ANSWER_ICONS } from './MotionQuestion';
+
+const ANSWER_ICONS = { yes: 'check', no: 'xmark', abstain: 'minus' } as const;
 
 function ChosenRow({
 	leading,

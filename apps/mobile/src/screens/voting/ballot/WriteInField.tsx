@@ -24,8 +24,9 @@ export function WriteInField({
 	const hint = matchedCandidate
 		? t('writeIn.matched', { name: matchedCandidate.name })
 		: t(resolved.writeIn?.kind === 'rejected' ? 'writeIn.notes.rejected' : 'writeIn.hint');
+	const isSelected = resolved.writeIn !== null && resolved.problem === null;
 	return (
-		<Card>
+		<Card tinted tone={isSelected ? 'primary' : undefined}>
 			<TextField
 				kind="name"
 				icon="pen"

@@ -19,7 +19,7 @@ import {
 	Strong,
 	useAnnouncement,
 } from '../../../components';
-import { useErrorMessage } from '../../../hooks';
+import { useErrorMessage, useIsOnline } from '../../../hooks';
 import type { ScreenProps } from '../../../navigation/types';
 import { useRootNavigation } from '../../../navigation/use-root-navigation';
 import { useScreenPrivacy } from '../../../services';
@@ -83,6 +83,7 @@ export function CredentialEntryScreen({
 }: ScreenProps<'CredentialEntry'>): ReactElement {
 	const { t } = useTranslation('voting');
 	const getErrorMessage = useErrorMessage();
+	const isOnline = useIsOnline();
 	const linkedCode = route.params?.code;
 	const [credential, setCredential] = useState(() =>
 		sanitiseCodeInput(linkedCode ?? '', CREDENTIAL_LENGTH),
@@ -135,7 +136,7 @@ export function CredentialEntryScreen({
 					message={t('entry.sealMismatch.message')}
 				/>
 			)}
-			{!isUnknown && <ErrorBanner error={error} onRetry={refresh} />}
+			{isOnline && !isUnknown && <ErrorBanner error={error} onRetry={refresh} />}
 			{session && (
 				<>
 					<RefusalBanner session={session} />

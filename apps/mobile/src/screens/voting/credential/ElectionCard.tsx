@@ -40,9 +40,12 @@ export function ElectionCard({ session, onPhaseEnd }: ElectionCardProps): ReactE
 	return (
 		<Card>
 			<Stack gap="xs">
+				<Text role="heading" variant="cardTitle">
+					{title}
+				</Text>
 				<Row spread wrap gap="xs">
-					<Text role="heading" variant="cardTitle" style={styles.title}>
-						{title}
+					<Text variant="supporting" color="textSecondary" style={styles.organisation}>
+						{organisationName}
 					</Text>
 					<Badge
 						dot={phase === 'open'}
@@ -50,9 +53,6 @@ export function ElectionCard({ session, onPhaseEnd }: ElectionCardProps): ReactE
 						label={t(`election.phases.${phase}`)}
 					/>
 				</Row>
-				<Text variant="supporting" color="textSecondary">
-					{organisationName}
-				</Text>
 			</Stack>
 			{canVote && (
 				<Stack gap="sm">
@@ -91,4 +91,4 @@ export function ElectionCard({ session, onPhaseEnd }: ElectionCardProps): ReactE
 	);
 }
 
-const styles = StyleSheet.create({ title: { flexShrink: 1 } });
+const styles = StyleSheet.create({ organisation: { flexGrow: 1, flexBasis: '55%' } });

@@ -96,6 +96,7 @@ export function ReceiptScreen({ navigation, route }: ScreenProps<'Receipt'>): Re
 			title={receipt.electionTitle}
 			subtitle={receipt.organisationName}
 			actions={<IconButton icon="trash" label={t('receipt.delete')} onPress={deleteReceipt} />}
+			offlineNotice={false}
 			onRefresh={check.checkAgain}
 			footer={
 				hasRecord && (

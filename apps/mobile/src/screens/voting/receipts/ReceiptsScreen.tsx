@@ -35,7 +35,7 @@ export function ReceiptsScreen({ navigation }: ScreenProps<'Receipts'>): ReactEl
 						title={t('receipts.emptyTitle')}
 						message={t('receipts.emptyMessage')}
 						action={{
-							label: t('entry.title'),
+							label: t('receipts.emptyAction'),
 							onPress: () => navigation.navigate('CredentialEntry'),
 						}}
 					/>
