@@ -1,8 +1,7 @@
 import { tz } from '@date-fns/tz';
-import type { Duration, Locale } from 'date-fns';
+import type { Locale } from 'date-fns';
 import { format } from 'date-fns/format';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
-import { formatDuration } from 'date-fns/formatDuration';
 import { de } from 'date-fns/locale/de';
 import { enGB } from 'date-fns/locale/en-GB';
 import { es } from 'date-fns/locale/es';
@@ -17,6 +16,7 @@ import type { Namespaces } from './namespaces';
 import { findTimeZoneCity, formatUtcOffset } from './time-zones';
 
 const DATE_LOCALES: Record<Language, Locale> = { en: enGB, fr, es, de, it, pt, nl, pl };
+const DURATION_UNITS = ['days', 'hours', 'minutes'] as const;
 const MINUTES_PER_HOUR = 60;
 const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
 
@@ -43,7 +43,7 @@ export interface Formatter {
 	formatPercent: (part: number, total: number) => string;
 }
 
-function splitDuration(durationMs: number): Duration {
+function splitDuration(durationMs: number): Record<(typeof DURATION_UNITS)[number], number> {
 	const totalMinutes = Math.round(durationMs / 60_000);
 	return {
 		days: Math.floor(totalMinutes / MINUTES_PER_DAY),
@@ -75,7 +75,13 @@ export function createFormatter(instance: i18n, language: Language): Formatter {
 		},
 		formatRelativeTime: (instant, now) =>
 			formatDistanceStrict(instant, now, { locale, addSuffix: true }),
-		formatDuration: (durationMs) => formatDuration(splitDuration(durationMs), { locale }),
+		// Not date-fns's `formatDuration`, which omits the number 1 in Polish.
+		formatDuration: (durationMs) => {
+			const counts = splitDuration(durationMs);
+			return DURATION_UNITS.filter((unit) => counts[unit] > 0)
+				.map((unit) => t(`duration.${unit}`, { count: counts[unit] }))
+				.join(' ');
+		},
 		formatNumber: (value) => numberFormat.format(value),
 		formatAmount: (amount, currency) => {
 			const digitCount = amount.split('.')[1]?.length ?? 0;

@@ -29,6 +29,12 @@ test('a duration is spelled out to the minute', () => {
 	);
 });
 
+test('a Polish duration keeps the number 1', () => {
+	expect(createFormatter(createI18n('pl'), 'pl').formatDuration(25 * 3_600_000)).toBe(
+		'1 dzień 1 godz.',
+	);
+});
+
 test('a percentage of an empty total is zero', () => {
 	expect(formatter.formatPercent(0, 0)).toBe('0%');
 });
