@@ -54,7 +54,7 @@ function ElectionForm({ editor }: { editor: DraftEditor }): ReactElement {
 			title={t('title')}
 			offlineNotice={{
 				title: t('voting:offline.title'),
-				message: `${t('publish.needsConnection')} ${t('status.offline')}`,
+				message: t('publish.offline'),
 			}}
 			footer={<PublishFooter draft={editor} />}
 		>

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Avatar, LinkButton, ListRow, Row, RowGroup, Section, Text } from '../../components';
 import { useRootNavigation } from '../../navigation/use-root-navigation';
 import type { LocalCandidate, LocalOffice } from '../../store/drafts-slice';
@@ -13,10 +13,16 @@ import { usePhotoUri } from './use-photo-uri';
 
 const MAX_AVATAR_COUNT = 3;
 const AVATAR_SIZE = 28;
+/** Window width, divided by the font scale, below which the office's title needs the room. */
+const MIN_WIDTH_FOR_AVATARS = 360;
 
-function CandidateAvatars({ candidates }: { candidates: LocalCandidate[] }): ReactElement {
+function CandidateAvatars({ candidates }: { candidates: LocalCandidate[] }): ReactElement | null {
 	const { colors } = useAppTheme();
 	const getPhotoUri = usePhotoUri();
+	const { width, fontScale } = useWindowDimensions();
+	if (width / fontScale < MIN_WIDTH_FOR_AVATARS) {
+		return null;
+	}
 	return (
 		<Row gap="none" aria-hidden>
 			{candidates.slice(0, MAX_AVATAR_COUNT).map((candidate, index) => (

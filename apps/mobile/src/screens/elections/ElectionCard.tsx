@@ -128,10 +128,10 @@ export function ElectionCard({
 	const rows = {
 		published: {
 			icon: 'calendar-day',
-			subtitle: joinDetails(
+			subtitle: [
 				t('opens', { time: formatZonedTime(opensAt, timeZone) }),
 				t('voterCount', { count: voterCount }),
-			),
+			].join('\n'),
 		},
 		closed: { icon: 'hourglass-half', iconTone: 'warning', subtitle: outcome },
 		tallied: { icon: 'chart-simple', subtitle: outcome },

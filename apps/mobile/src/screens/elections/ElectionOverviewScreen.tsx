@@ -24,6 +24,9 @@ import { OverviewHero } from './OverviewHero';
 import { buildTimelineSteps } from './timeline-steps';
 import { TURNOUT_POLLING_INTERVAL_MS, TurnoutCard } from './Turnout';
 
+/** What the header bar's two lines hold on the narrowest phone. A longer title goes in the hero. */
+const MAX_BAR_TITLE_LENGTH = 40;
+
 function OverviewBody({ election }: { election: Published<ElectionOverview> }): ReactElement {
 	const { t } = useTranslation('console');
 	const navigation = useRootNavigation();
@@ -98,6 +101,7 @@ export function ElectionOverviewScreen({
 		},
 	);
 	const election = query.currentData;
+	const hasBarTitle = election !== undefined && election.title.length <= MAX_BAR_TITLE_LENGTH;
 
 	const renderFooter = (): ReactElement | null => {
 		if (election?.state === 'tallied' || election?.state === 'certified') {
@@ -122,12 +126,13 @@ export function ElectionOverviewScreen({
 
 	return (
 		<Screen
-			title={election?.title ?? t('overview.title')}
+			title={hasBarTitle ? election.title : t('overview.title')}
 			hero={
 				election &&
 				isPublished(election) && (
 					<OverviewHero
 						election={election}
+						showsTitle={!hasBarTitle}
 						receivedAt={query.fulfilledTimeStamp ?? 0}
 						onElapsed={() => void query.refetch()}
 					/>

@@ -1,22 +1,24 @@
-import { useExtendElectionMutation, useGetElectionOverviewQuery } from '@tallyseal/api';
+import {
+	type ElectionOverview,
+	useExtendElectionMutation,
+	useGetElectionOverviewQuery,
+} from '@tallyseal/api';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { QueryState } from '../../components';
 import { useFormat } from '../../hooks';
 import type { ScreenProps } from '../../navigation/types';
 import { DAY_MS, resolveLocalTime, toLocalTime } from '../editor/local-time';
 import { LocalTimeField } from '../editor/LocalTimeField';
 import { AmendmentForm, EMPTY_AMENDMENT } from './AmendmentForm';
+import { AmendmentLoader } from './AmendmentLoader';
 
-export function ExtendVotingScreen({ route }: ScreenProps<'ExtendVoting'>): ReactElement {
+function ExtensionForm({ election }: { election: ElectionOverview }): ReactElement {
 	const { t } = useTranslation(['console', 'editor']);
-	const { electionId } = route.params;
+	const { id: electionId, timeZone } = election;
 	const { formatZonedTime, formatDuration } = useFormat();
 	const [extendElection] = useExtendElectionMutation();
-	const query = useGetElectionOverviewQuery({ electionId });
-	const timeZone = query.currentData?.timeZone ?? 'UTC';
-	const closesAt = Date.parse(query.currentData?.closesAt ?? '');
+	const closesAt = Date.parse(election.closesAt ?? '');
 	const resolveTime = (localTime: string): number => resolveLocalTime(localTime, timeZone) ?? NaN;
 
 	const form = useForm({ defaultValues: EMPTY_AMENDMENT });
@@ -43,21 +45,26 @@ export function ExtendVotingScreen({ route }: ScreenProps<'ExtendVoting'>): Reac
 				extendElection({ electionId, extensionRequest: { reason, localClosesAt } }).unwrap()
 			}
 		>
-			<QueryState query={query}>
-				{() => (
-					<LocalTimeField
-						label={t('amendments.extension.newTime')}
-						hint={t('amendments.extension.currentTime', {
-							time: formatZonedTime(closesAt, timeZone),
-						})}
-						value={field.value || null}
-						suggestedValue={toLocalTime(closesAt + DAY_MS, timeZone)}
-						timeZone={timeZone}
-						error={fieldState.error?.message}
-						onChange={field.onChange}
-					/>
-				)}
-			</QueryState>
+			<LocalTimeField
+				label={t('amendments.extension.newTime')}
+				hint={t('amendments.extension.currentTime', {
+					time: formatZonedTime(closesAt, timeZone),
+				})}
+				value={field.value || null}
+				suggestedValue={toLocalTime(closesAt + DAY_MS, timeZone)}
+				timeZone={timeZone}
+				error={fieldState.error?.message}
+				onChange={field.onChange}
+			/>
 		</AmendmentForm>
+	);
+}
+
+export function ExtendVotingScreen({ route }: ScreenProps<'ExtendVoting'>): ReactElement {
+	const query = useGetElectionOverviewQuery(route.params);
+	return query.currentData ? (
+		<ExtensionForm election={query.currentData} />
+	) : (
+		<AmendmentLoader kind="extension" query={query} />
 	);
 }

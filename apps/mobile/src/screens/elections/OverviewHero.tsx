@@ -28,18 +28,29 @@ const SENTENCE_KEYS = {
 
 interface OverviewHeroProps {
 	election: Published<ElectionOverview>;
+	showsTitle: boolean;
 	/** The device's time when `election` arrived, which relates its clock to the server's. */
 	receivedAt: number;
 	onElapsed: () => void;
 }
 
-export function OverviewHero({ election, receivedAt, onElapsed }: OverviewHeroProps): ReactElement {
+export function OverviewHero({
+	election,
+	showsTitle,
+	receivedAt,
+	onElapsed,
+}: OverviewHeroProps): ReactElement {
 	const { t } = useTranslation('console');
 	const { formatZonedTime } = useFormat();
 	const { state, timeZone, opensAt, closesAt, cancelledAt, serverTime } = election;
 	const time = state === 'published' ? opensAt : (cancelledAt ?? closesAt);
 	return (
 		<Stack>
+			{showsTitle && (
+				<Text role="heading" variant="cardTitle">
+					{election.title}
+				</Text>
+			)}
 			{isBeforeClose(state) && (
 				<Countdown
 					key={time}

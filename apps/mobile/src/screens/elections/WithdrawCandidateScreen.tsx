@@ -6,18 +6,22 @@ import {
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { QueryState, SelectField } from '../../components';
+import { SelectField } from '../../components';
 import type { ScreenProps } from '../../navigation/types';
 import { AmendmentForm, EMPTY_AMENDMENT } from './AmendmentForm';
+import { AmendmentLoader } from './AmendmentLoader';
 
-export function WithdrawCandidateScreen({ route }: ScreenProps<'WithdrawCandidate'>): ReactElement {
+interface WithdrawalFormProps {
+	electionId: string;
+	standingCandidates: BallotCandidate[];
+}
+
+function WithdrawalForm({ electionId, standingCandidates }: WithdrawalFormProps): ReactElement {
 	const { t } = useTranslation('console');
-	const { electionId } = route.params;
 	const [withdrawCandidate] = useWithdrawCandidateMutation();
-	const query = useGetAmendmentsQuery({ electionId });
 	const form = useForm({ defaultValues: EMPTY_AMENDMENT });
 	const findCandidate = (id: string): BallotCandidate | undefined =>
-		query.currentData?.standingCandidates.find(({ optionId }) => optionId === id);
+		standingCandidates.find(({ optionId }) => optionId === id);
 	const { field, fieldState } = useController({
 		control: form.control,
 		name: 'optionId',
@@ -42,22 +46,27 @@ export function WithdrawCandidateScreen({ route }: ScreenProps<'WithdrawCandidat
 				}).unwrap()
 			}
 		>
-			<QueryState query={query}>
-				{({ standingCandidates }) => (
-					<SelectField
-						label={t('amendments.withdrawal.candidate')}
-						options={standingCandidates.map(({ optionId, name, officeTitle }) => ({
-							value: optionId,
-							label: name,
-							description: officeTitle,
-						}))}
-						hint={candidate?.officeTitle}
-						value={field.value}
-						error={fieldState.error?.message}
-						onChange={field.onChange}
-					/>
-				)}
-			</QueryState>
+			<SelectField
+				label={t('amendments.withdrawal.candidate')}
+				options={standingCandidates.map(({ optionId, name, officeTitle }) => ({
+					value: optionId,
+					label: name,
+					description: officeTitle,
+				}))}
+				hint={candidate?.officeTitle}
+				value={field.value}
+				error={fieldState.error?.message}
+				onChange={field.onChange}
+			/>
 		</AmendmentForm>
+	);
+}
+
+export function WithdrawCandidateScreen({ route }: ScreenProps<'WithdrawCandidate'>): ReactElement {
+	const query = useGetAmendmentsQuery(route.params);
+	return query.currentData ? (
+		<WithdrawalForm {...route.params} standingCandidates={query.currentData.standingCandidates} />
+	) : (
+		<AmendmentLoader kind="withdrawal" query={query} />
 	);
 }
