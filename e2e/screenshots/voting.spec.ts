@@ -4,6 +4,7 @@ import { buildMotion, buildOffice, createElection } from '@tallyseal/dev/scenari
 import { createVoter } from '@tallyseal/dev/scenarios/registration';
 import { createElectionWithVoters } from '@tallyseal/dev/scenarios/voter-election';
 import { buildIllustratedOffice } from '@tallyseal/dev/seed/people';
+import { getButton } from '../support/accounts';
 import { expect, openInApp, test } from '../support/fixtures';
 import { captureScreen } from '../support/screenshot';
 import { castReviewedBallot, getBallotOption, goToNextPage, openBallot } from '../support/voting';
@@ -59,12 +60,20 @@ test('ballot, from the code to the counted receipt', async ({ page, context, sta
 	await context.setOffline(true);
 	await captureScreen(page, 'voting-offline-at-limit');
 	await context.setOffline(false);
+	await page.getByRole('textbox').fill('Owen Pritchard');
+	await captureScreen(page, 'voting-write-in-error');
+	await page.getByRole('textbox').clear();
 	await getBallotOption(page, 'Callum Reid').click();
 	await goToNextPage(page);
 	await getBallotOption(page, 'Yes').click();
 	await captureScreen(page, 'voting-motion');
 	await goToNextPage(page);
+	await expect(getButton(page, 'Cast ballot')).toBeEnabled();
 	await captureScreen(page, 'voting-review');
+	await captureScreen(page, 'voting-leave', {
+		open: (t) => getButton(page, t('voting:leave.action')).click(),
+		close: (t) => getButton(page, t('voting:leave.cancel')).click(),
+	});
 
 	await page.route('**/ballots', (route) => route.abort(), { times: 1 });
 	await page.getByRole('button', { name: 'Cast ballot' }).click();
@@ -82,12 +91,24 @@ test('ballot, from the code to the counted receipt', async ({ page, context, sta
 	await page.getByRole('button', { name: 'Annual Election 2027' }).click();
 	await expect(page.getByText('Your ballot was counted', { exact: true })).toBeVisible();
 	await captureScreen(page, 'voting-receipt-counted');
-	await page.getByRole('button', { name: 'Back' }).click();
+	await captureScreen(page, 'voting-receipt-deletion', {
+		open: (t) => getButton(page, t('voting:receipt.delete')).click(),
+		close: (t) => getButton(page, t('common:actions.cancel')).click(),
+	});
+	await getButton(page, 'Back').click();
 	await captureScreen(page, 'voting-receipts');
+	await page.getByRole('button', { name: 'Annual Election 2027' }).click();
+	await getButton(page, 'Delete receipt').click();
+	await getButton(page, 'Delete').click();
+	await expect(page.getByText('No receipts yet')).toBeVisible();
+	await captureScreen(page, 'voting-receipts-empty');
 });
 
 test('code entry refusals', async ({ page, stack }) => {
 	const { voter } = await createElectionWithVoters(stack, { opensAt: Date.now() + 5 * HOUR_MS });
+	await page.goto('/');
+	await getButton(page, 'I have voting credentials').click();
+	await captureScreen(page, 'voting-code-empty');
 	await openInApp(page, '/c#AAAA-BBBB-CCCC');
 	await expect(page.getByText('We do not recognise this code')).toBeVisible();
 	await captureScreen(page, 'voting-code-unknown');
@@ -96,35 +117,38 @@ test('code entry refusals', async ({ page, stack }) => {
 	await captureScreen(page, 'voting-code-early');
 });
 
-test('long names on a small phone', async ({ page, stack }) => {
+test('long names', async ({ page, stack }) => {
 	const longName = 'Małgorzata Wiśniewska-Żółkiewska von Hohenberg';
 	const office = buildOffice('Representative of the Retired and Honorary Members', 2, [
 		{ name: longName, statement: 'I will listen.' },
 		'Al Wu',
+		'Grzegorz Brzęczyszczykiewicz',
 	]);
 	const { voter } = await createElectionWithVoters(stack, {
 		title: 'Extraordinary General Meeting of the Northern Branch',
 		offices: [office],
 	});
-	await page.setViewportSize({ width: 320, height: 568 });
 	await openInApp(page, `/c#${voter.code}`);
 	await expect(page.getByText('We found your election')).toBeVisible();
-	await captureScreen(page, 'voting-small-code');
-	await openBallot(page, voter.code);
+	await captureScreen(page, 'voting-long-code');
+	await getButton(page, 'Start voting').click();
 	await getBallotOption(page, longName).click();
-	await captureScreen(page, 'voting-small-office');
+	await captureScreen(page, 'voting-long-office');
 	await goToNextPage(page);
-	await captureScreen(page, 'voting-small-review');
+	await expect(getButton(page, 'Cast ballot')).toBeEnabled();
+	await captureScreen(page, 'voting-long-review');
 	await castReviewedBallot(page);
-	await captureScreen(page, 'voting-small-receipt');
+	await captureScreen(page, 'voting-long-receipt');
 });
 
 test('an office with 100 candidates', async ({ page, stack }) => {
-	const names = Array.from({ length: 100 }, (_, index) => `Delegate number ${index + 1}`);
+	const names = Array.from({ length: 100 }, (_, index) => `Maria Wojciechowska ${index + 1}`);
 	const { voter } = await createElectionWithVoters(stack, {
 		offices: [buildOffice('Conference delegates', 12, names)],
 	});
 	await openBallot(page, voter.code);
 	await page.getByRole('checkbox').first().click();
 	await captureScreen(page, 'voting-100-candidates');
+	await page.getByRole('searchbox').fill('Nowak');
+	await captureScreen(page, 'voting-100-candidates-no-match');
 });
