@@ -57,7 +57,7 @@ const styles = StyleSheet.create({
 		flexDirection: 'row',
 		flexWrap: 'wrap',
 		alignItems: 'baseline',
-		columnGap: SPACING.sm,
+		gap: SPACING.sm,
 		paddingHorizontal: SPACING.md,
 	},
 	label: { flexShrink: 1 },
