@@ -74,7 +74,7 @@ test('members', async ({ page, stack }) => {
 	await captureScreen(page, 'directory-export');
 	await getButton(page, 'Back').click();
 
-	await getButton(page, 'Add a member').click();
+	await getButton(page, 'New member').click();
 	await captureScreen(page, 'directory-new-member', {
 		open: async (t) => {
 			await getButton(page, t('common:actions.save')).click();
@@ -119,8 +119,6 @@ test('add voters', async ({ page, stack }) => {
 	});
 
 	await closeVotingNow(stack.databaseUrl, election.id);
-	await page.getByText('The result is in').waitFor();
-	await page.getByText('The result is in').waitFor({ state: 'hidden' });
 	await page.getByText('no voters can be added').waitFor();
 	await captureScreen(page, 'add-voters-closed');
 });

@@ -60,7 +60,7 @@ export function DirectoryScreen(): ReactElement {
 						compact
 						icon="plus"
 						label={t('new')}
-						aria-label={t('addMember')}
+						aria-label={t('editor.newTitle')}
 						onPress={() => navigation.navigate('NewMember')}
 					/>
 				)

@@ -19,7 +19,7 @@ async function openDirectory() {
 }
 
 async function submitNewMember(email: string) {
-	fireEvent.press(screen.getByLabelText('Add a member'));
+	fireEvent.press(screen.getByLabelText('New member'));
 	fireEvent.changeText(await screen.findByLabelText('Full name'), 'Cy Park');
 	fireEvent.changeText(screen.getByLabelText('Email address'), email);
 	fireEvent.press(screen.getByText('Save'));
