@@ -1,6 +1,7 @@
 import { createOrganiser } from '@tallyseal/dev/scenarios/accounts';
 import { prepareOffer } from '@tallyseal/dev/scenarios/billing';
 import { getButton, signIn } from '../support/accounts';
+import { captureConfirmation } from '../support/dialogs';
 import { test } from '../support/fixtures';
 import { captureScreen } from '../support/screenshot';
 
@@ -9,20 +10,23 @@ test('billing', async ({ page, stack }) => {
 	await signIn(page, stack, organiser);
 	await page.getByRole('tab', { name: 'Billing' }).click();
 	await page.getByText('No offers yet').waitFor();
-	await captureScreen(page, 'billing-empty');
+	await captureScreen(page, 'billing/empty');
 
 	await prepareOffer(stack.environment, organiser.email);
 	await getButton(page, 'Accept offer').waitFor();
-	await captureScreen(page, 'billing-offer');
+	await captureScreen(page, 'billing/offer');
+
+	await captureConfirmation(page, 'billing/confirm', (t) =>
+		getButton(page, t('billing:accept.action')),
+	);
 
 	await getButton(page, 'Accept offer').click();
-	await captureScreen(page, 'billing-confirm');
-
+	await page.getByText('Accept this offer?').waitFor();
 	await getButton(page, 'Accept offer').last().click();
 	await page.getByText('Active').waitFor();
-	await captureScreen(page, 'billing-plan');
+	await captureScreen(page, 'billing/plan');
 
 	await getButton(page, /^Invoice/).click();
 	await page.getByTitle('Invoice').waitFor();
-	await captureScreen(page, 'billing-invoice');
+	await captureScreen(page, 'billing/invoice');
 });

@@ -28,10 +28,10 @@ function usePushNotifications(token: string): void {
 	});
 
 	useEffect(() => {
-		const shownTimes = new Map<string, number>();
+		const lastShownMsById = new Map<string, number>();
 		const removeHandler = push.onMessage((message) => {
-			if (Date.now() - (shownTimes.get(message.id) ?? 0) >= MIN_NOTIFICATION_INTERVAL_MS) {
-				shownTimes.set(message.id, Date.now());
+			if (Date.now() - (lastShownMsById.get(message.id) ?? 0) >= MIN_NOTIFICATION_INTERVAL_MS) {
+				lastShownMsById.set(message.id, Date.now());
 				void showMessage(message);
 			}
 		});

@@ -1,15 +1,26 @@
 import { type TeamMember, useRemoveTeamMemberMutation } from '@tallyseal/api';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Avatar, Badge, IconButton, ListRow, useConfirm, useOutcomeToast } from '../../components';
+import { StyleSheet } from 'react-native';
+import {
+	Avatar,
+	Badge,
+	LinkButton,
+	Row,
+	Stack,
+	Text,
+	useConfirm,
+	useOutcomeToast,
+} from '../../components';
 import { useAppSelector } from '../../store';
 import { selectAccount } from '../../store/session-slice';
+import { SPACING } from '../../theme';
 
 export function TeamMemberRow({ member }: { member: TeamMember }): ReactElement {
 	const { t } = useTranslation(['account', 'common']);
 	const confirm = useConfirm();
 	const showOutcome = useOutcomeToast();
-	const [removeTeamMember, { isLoading }] = useRemoveTeamMemberMutation();
+	const [removeTeamMember] = useRemoveTeamMemberMutation();
 	const { id, name, email, role } = member;
 	const isOwnAccount = useAppSelector(selectAccount)?.id === id;
 
@@ -27,24 +38,33 @@ export function TeamMemberRow({ member }: { member: TeamMember }): ReactElement 
 		}
 	};
 
+	// The action is under the name, so that a long surname has the row's full width.
 	return (
-		<ListRow
-			leading={<Avatar name={name} size={40} />}
-			title={name}
-			subtitle={`${t(`roles.${role}.name`)}\n${email}`}
-			trailing={
-				isOwnAccount ? (
-					<Badge label={t('team.you')} />
-				) : (
-					<IconButton
-						icon="user-minus"
-						color="textSecondary"
-						label={t('team.removeLabel', { name })}
-						disabled={isLoading}
-						onPress={confirmRemoval}
-					/>
-				)
-			}
-		/>
+		<Row gap="md" align="flex-start" style={styles.row}>
+			<Avatar name={name} size={40} />
+			<Stack fill gap="sm">
+				<Stack gap="none">
+					<Text variant="rowTitle">{name}</Text>
+					<Text variant="supporting" color="textSecondary">
+						{email}
+					</Text>
+				</Stack>
+				<Row spread wrap>
+					<Badge tone="primary" label={t(`roles.${role}.name`)} />
+					{isOwnAccount ? (
+						<Badge label={t('team.you')} />
+					) : (
+						<LinkButton
+							color="error"
+							label={t('common:actions.remove')}
+							aria-label={t('team.removeLabel', { name })}
+							onPress={confirmRemoval}
+						/>
+					)}
+				</Row>
+			</Stack>
+		</Row>
 	);
 }
+
+const styles = StyleSheet.create({ row: { paddingVertical: SPACING.md } });

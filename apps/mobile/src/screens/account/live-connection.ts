@@ -1,7 +1,7 @@
 const INITIAL_RETRY_DELAY_MS = 1_000;
 const MAX_RETRY_DELAY_MS = 30_000;
 /** The server sends a heartbeat every 25 seconds. */
-const SILENCE_TIMEOUT_MS = 60_000;
+const IDLE_TIMEOUT_MS = 60_000;
 const POLICY_VIOLATION_CLOSE_CODE = 1008;
 
 export interface LiveEvent {
@@ -39,7 +39,7 @@ export function openLiveConnection({
 		socket.close();
 	}
 
-	function reconnectLater(): void {
+	function scheduleReconnect(): void {
 		disconnect();
 		// The jitter spreads out the reconnections after a server restart.
 		setTimer(connect, retryDelayMs * (0.5 + Math.random() / 2));
@@ -48,10 +48,10 @@ export function openLiveConnection({
 
 	function connect(): void {
 		socket = new WebSocket(`${serverUrl.replace(/^http/, 'ws')}/live`);
-		setTimer(reconnectLater, SILENCE_TIMEOUT_MS);
+		setTimer(scheduleReconnect, IDLE_TIMEOUT_MS);
 		socket.onopen = () => socket.send(JSON.stringify({ token }));
 		socket.onmessage = ({ data }) => {
-			setTimer(reconnectLater, SILENCE_TIMEOUT_MS);
+			setTimer(scheduleReconnect, IDLE_TIMEOUT_MS);
 			const message = JSON.parse(data as string) as LiveEvent;
 			if (message.kind === 'ready') {
 				retryDelayMs = INITIAL_RETRY_DELAY_MS;
@@ -61,7 +61,7 @@ export function openLiveConnection({
 			}
 		};
 		socket.onclose = ({ code }) => {
-			reconnectLater();
+			scheduleReconnect();
 			if (code === POLICY_VIOLATION_CLOSE_CODE) {
 				onGap();
 			}

@@ -15,14 +15,14 @@ export interface RefetchScheduler {
 export function createRefetchScheduler(refetch: () => void): RefetchScheduler {
 	let timer: ReturnType<typeof setTimeout> | undefined;
 	let delayMs = INITIAL_DELAY_MS;
-	let lastRequestTime = -Infinity;
+	let lastRequestMs = -Infinity;
 
 	return {
 		schedule() {
-			if (Date.now() - lastRequestTime >= BURST_GAP_MS) {
+			if (Date.now() - lastRequestMs >= BURST_GAP_MS) {
 				delayMs = INITIAL_DELAY_MS;
 			}
-			lastRequestTime = Date.now();
+			lastRequestMs = Date.now();
 			timer ??= setTimeout(() => {
 				timer = undefined;
 				delayMs = Math.min(delayMs * 2, MAX_DELAY_MS);

@@ -61,7 +61,12 @@ export function AuditEntryRow({
 				isLast={isLastOfDay}
 			>
 				{entry.electionTitle ? (
-					<Text variant="supporting" color="textSecondary" numberOfLines={1}>
+					<Text
+						variant="supporting"
+						color="textSecondary"
+						numberOfLines={1}
+						testID="audit-entry-subtitle"
+					>
 						{entry.electionTitle}
 					</Text>
 				) : null}
@@ -82,7 +87,7 @@ export function AuditEntryRow({
 }
 
 const styles = StyleSheet.create({
-	// Reaches over the card's padding, so that a fault's tint runs from edge to edge.
+	// Extends into the card's padding, so that a fault's tint runs from edge to edge.
 	row: { marginHorizontal: -SPACING.lg, paddingHorizontal: SPACING.lg },
 	firstRow: { marginTop: SPACING.sm },
 	lastRow: { marginBottom: SPACING.sm },

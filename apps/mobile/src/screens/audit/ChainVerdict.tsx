@@ -16,7 +16,7 @@ export function ChainVerdict({ head, fault }: ChainVerification): ReactElement {
 			/>
 		);
 	}
-	// A rewritten chain is sound in itself, so the entries before the fault prove nothing.
+	// A rewritten chain is self-consistent, so the entries before the fault prove nothing.
 	const showsIntactCount = count > 0 && fault.kind !== 'history_rewritten';
 	const sentences = [
 		t(`faults.${fault.kind}`),

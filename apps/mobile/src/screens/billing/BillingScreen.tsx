@@ -1,7 +1,7 @@
 import { api, useGetPlanQuery } from '@tallyseal/api';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Note, PagedList } from '../../components';
+import { ErrorBanner, Note, PagedList } from '../../components';
 import { usePagedQuery } from '../../hooks';
 import { ConsoleScreen } from '../account/ConsoleScreen';
 import { OfferCard } from './OfferCard';
@@ -10,20 +10,27 @@ import { PlanSection } from './PlanSection';
 export function BillingScreen(): ReactElement {
 	const { t } = useTranslation('billing');
 	const offers = usePagedQuery(api.endpoints.listOffers, {});
-	const { data: plan } = useGetPlanQuery();
+	const plan = useGetPlanQuery();
 	const pendingOffers = offers.items.filter(({ status }) => status === 'pending');
 	const decidedOffers = offers.items.filter(({ status }) => status !== 'pending');
 	return (
 		<ConsoleScreen title={t('title')} body="list">
 			<PagedList
-				query={{ ...offers, items: decidedOffers }}
+				query={{
+					...offers,
+					items: decidedOffers,
+					refetch: () => Promise.all([offers.refetch(), plan.refetch()]),
+				}}
 				appearance="cards"
 				header={
 					<>
 						{pendingOffers.map((offer) => (
 							<OfferCard key={offer.id} offer={offer} />
 						))}
-						{plan && <PlanSection plan={plan} />}
+						{plan.data && <PlanSection plan={plan.data} />}
+						{!plan.data && !offers.error && (
+							<ErrorBanner error={plan.error} onRetry={plan.refetch} />
+						)}
 					</>
 				}
 				getKey={(offer) => offer.id}

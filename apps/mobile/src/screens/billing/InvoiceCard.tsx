@@ -1,9 +1,11 @@
 import type { OfferView } from '@tallyseal/api';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, Icon, IconTile, Row, Stack, Text, Touchable } from '../../components';
+import { StyleSheet } from 'react-native';
+import { Card, ListRow } from '../../components';
 import { useFormat } from '../../hooks';
 import { useRootNavigation } from '../../navigation/use-root-navigation';
+import { SPACING } from '../../theme';
 import { FileButtons } from '../documents/FileButtons';
 import type { ServerFile } from '../documents/use-server-file';
 
@@ -24,25 +26,17 @@ export function InvoiceCard({
 		mimeType: 'application/pdf',
 	};
 	return (
-		<Card>
-			<Stack>
-				<Touchable
-					role="button"
-					onPress={() => navigation.navigate('Pdf', { title, subtitle: offer.planName, file })}
-				>
-					<Row>
-						<IconTile icon="file-pdf" />
-						<Stack fill gap="none">
-							<Text variant="rowTitle">{title}</Text>
-							<Text variant="supporting" color="textSecondary">
-								{t('invoice.subtitle', { amount: formatAmount(offer.amount, offer.currency) })}
-							</Text>
-						</Stack>
-						<Icon name="chevron-right" size={14} color="textSecondary" />
-					</Row>
-				</Touchable>
-				<FileButtons file={file} compact />
-			</Stack>
+		<Card style={styles.card}>
+			<ListRow
+				icon="file-pdf"
+				title={title}
+				subtitle={t('invoice.subtitle', { amount: formatAmount(offer.amount, offer.currency) })}
+				onPress={() => navigation.navigate('Pdf', { title, subtitle: offer.planName, file })}
+			/>
+			<FileButtons file={file} compact />
 		</Card>
 	);
 }
+
+// ListRow has its own vertical padding.
+const styles = StyleSheet.create({ card: { paddingTop: SPACING.xs, gap: SPACING.xs } });

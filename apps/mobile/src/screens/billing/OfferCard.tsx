@@ -68,34 +68,30 @@ export function OfferCard({ offer }: { offer: OfferView }): ReactElement {
 	return (
 		<Stack>
 			<Card tone={isPending ? 'primary' : undefined}>
-				<Stack>
-					<Row spread wrap>
-						<Text variant="rowTitle" role="heading">
-							{offer.planName}
-						</Text>
-						<Badge label={t(`status.${offer.status}`)} {...STATUS_BADGES[offer.status]} />
-					</Row>
-					<Text variant={isPending ? 'display' : 'figure'}>
-						{formatAmount(offer.amount, offer.currency)}
+				<Row spread wrap>
+					<Text variant="rowTitle" role="heading">
+						{offer.planName}
 					</Text>
-					<Inset>
-						<Stack gap="xs">
-							<Text variant="badge" color="textSecondary">
-								{t('terms')}
-							</Text>
-							<Text variant="supporting" selectable>
-								{offer.terms}
-							</Text>
-						</Stack>
-					</Inset>
-					{offer.decidedAt === null ? (
-						<OfferDecision offer={offer} />
-					) : (
-						<Text variant="supporting" color="textSecondary">
-							{t('decidedAt', { date: formatDate(offer.decidedAt, 'date') })}
-						</Text>
-					)}
-				</Stack>
+					<Badge label={t(`status.${offer.status}`)} {...STATUS_BADGES[offer.status]} />
+				</Row>
+				<Text variant={isPending ? 'display' : 'figure'}>
+					{formatAmount(offer.amount, offer.currency)}
+				</Text>
+				<Inset>
+					<Text variant="badge" color="textSecondary">
+						{t('terms')}
+					</Text>
+					<Text variant="supporting" selectable>
+						{offer.terms}
+					</Text>
+				</Inset>
+				{offer.decidedAt === null ? (
+					<OfferDecision offer={offer} />
+				) : (
+					<Text variant="supporting" color="textSecondary">
+						{t('decidedAt', { date: formatDate(offer.decidedAt, 'date') })}
+					</Text>
+				)}
 			</Card>
 			{offer.invoicePdfUrl && <InvoiceCard offer={offer} invoicePdfUrl={offer.invoicePdfUrl} />}
 		</Stack>

@@ -5,20 +5,18 @@ import { type ReactElement, useState } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import {
-	Button,
 	Card,
-	FormError,
 	FormTextField,
 	IconButton,
 	LinkButton,
 	Note,
-	Screen,
 	Section,
 	Stack,
 	useLeaveConfirmation,
-	useServerErrors,
 } from '../../components';
 import type { ScreenProps } from '../../navigation/types';
+import { FormScreen } from '../account/FormScreen';
+import { useSubmit } from '../account/use-submit';
 import { CloseTimeField } from './CloseTimeField';
 
 const MIN_OPTION_COUNT = 2;
@@ -37,7 +35,6 @@ export function NewPollScreen({ navigation }: ScreenProps<'NewPoll'>): ReactElem
 	const [defaultValues] = useState(createDefaultValues);
 	const form = useForm({ defaultValues });
 	const options = useWatch({ control: form.control, name: 'options' });
-	const showErrors = useServerErrors(form);
 	const { allowLeaving } = useLeaveConfirmation(form.formState.isDirty);
 	const [createPoll] = useCreatePollMutation();
 
@@ -45,25 +42,19 @@ export function NewPollScreen({ navigation }: ScreenProps<'NewPoll'>): ReactElem
 	const replaceOptions = (nextOptions: string[]): void =>
 		form.reset({ ...form.getValues(), options: nextOptions }, { keepDefaultValues: true });
 
-	const submitPoll = form.handleSubmit(async (pollInput) => {
-		const { data: poll, error } = await createPoll({ pollInput });
-		if (poll) {
-			allowLeaving();
-			navigation.replace('PollDetails', { slug: poll.slug });
-		} else {
-			showErrors(error);
-		}
+	const submit = useSubmit(form, async (pollInput) => {
+		const { slug } = await createPoll({ pollInput }).unwrap();
+		allowLeaving();
+		navigation.replace('PollDetails', { slug });
 	});
 
 	return (
-		<Screen
+		<FormScreen
 			title={t('newPoll')}
 			leading="close"
-			footer={
-				<Button label={t('form.create')} busy={form.formState.isSubmitting} onPress={submitPoll} />
-			}
+			control={form.control}
+			submitButton={{ label: t('form.create'), onPress: submit }}
 		>
-			<FormError control={form.control} />
 			<Card>
 				<Stack gap="lg">
 					<FormTextField
@@ -124,6 +115,6 @@ export function NewPollScreen({ navigation }: ScreenProps<'NewPoll'>): ReactElem
 				</Card>
 			</Section>
 			<Note icon="circle-info">{t('form.note')}</Note>
-		</Screen>
+		</FormScreen>
 	);
 }

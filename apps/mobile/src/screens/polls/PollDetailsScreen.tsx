@@ -18,9 +18,8 @@ import {
 	Stack,
 	Text,
 	useConfirm,
-	useToast,
+	useOutcomeToast,
 } from '../../components';
-import { useErrorMessage } from '../../hooks';
 import type { ScreenProps } from '../../navigation/types';
 import { useRootNavigation } from '../../navigation/use-root-navigation';
 import { useServices } from '../../services';
@@ -31,8 +30,7 @@ function PollActions({ poll: { slug, isOpen } }: { poll: PollView }): ReactEleme
 	const { t } = useTranslation('polls');
 	const navigation = useRootNavigation();
 	const confirm = useConfirm();
-	const showToast = useToast();
-	const getErrorMessage = useErrorMessage();
+	const showOutcome = useOutcomeToast();
 	const [closePoll] = useClosePollMutation();
 	const [deletePoll] = useDeletePollMutation();
 
@@ -43,29 +41,32 @@ function PollActions({ poll: { slug, isOpen } }: { poll: PollView }): ReactEleme
 			confirmLabel: t(`${action}.action`),
 			destructive: true,
 		});
-		if (!isConfirmed) {
-			return;
-		}
-		const { error } = await (action === 'close' ? closePoll({ slug }) : deletePoll({ slug }));
-		if (error) {
-			showToast(getErrorMessage(error), 'error');
-			return;
-		}
-		showToast(t(`${action}.done`));
-		if (action === 'delete') {
-			navigation.goBack();
+		if (isConfirmed) {
+			const request: Promise<unknown> =
+				action === 'close'
+					? closePoll({ slug }).unwrap()
+					: deletePoll({ slug })
+							.unwrap()
+							.then(() => navigation.goBack());
+			await showOutcome(request, () => t(`${action}.done`));
 		}
 	};
 
 	return (
 		<RowGroup>
 			{isOpen && (
-				<ListRow icon="lock" title={t('close.action')} onPress={() => confirmAction('close')} />
+				<ListRow
+					showsChevron={false}
+					icon="lock"
+					title={t('close.action')}
+					onPress={() => confirmAction('close')}
+				/>
 			)}
 			<ListRow
 				icon="trash"
 				iconTone="error"
 				titleColor="error"
+				showsChevron={false}
 				title={t('delete.action')}
 				onPress={() => confirmAction('delete')}
 			/>

@@ -11,12 +11,16 @@ function PollRow({ poll }: { poll: PollView }): ReactElement {
 	const { formatDate } = useFormat();
 	const navigation = useRootNavigation();
 	const time = formatDate(poll.closesAt, 'shortDateTime');
+	const subtitleParts = [
+		t('answerCount', { count: poll.voteCount }),
+		t(poll.isOpen ? 'closesAt' : 'closedAt', { time }),
+	];
 	return (
 		<ListRow
 			icon="square-poll-vertical"
 			iconTone={poll.isOpen ? 'primary' : 'neutral'}
 			title={poll.question}
-			subtitle={`${t('answerCount', { count: poll.voteCount })} · ${t(poll.isOpen ? 'closesAt' : 'closedAt', { time })}`}
+			subtitle={subtitleParts.join(' · ')}
 			trailing={poll.isOpen && <Badge label={t('open')} tone="success" dot />}
 			onPress={() => navigation.navigate('PollDetails', { slug: poll.slug })}
 		/>
@@ -46,7 +50,6 @@ export function PollsScreen(): ReactElement {
 		>
 			<PagedList
 				query={polls}
-				appearance="grouped"
 				getKey={(poll) => poll.slug}
 				renderItem={(poll) => <PollRow poll={poll} />}
 				empty={

@@ -66,13 +66,13 @@ test('a reconnection reports the gap and resets the delay', () => {
 	expect(dropConnection()).toBe(1000);
 });
 
-test('a silent socket is replaced', () => {
+test('an idle socket is replaced', () => {
 	openConnection();
-	const silentSocket = getLastSocket();
+	const idleSocket = getLastSocket();
 
 	jest.advanceTimersByTime(61_000);
 
-	expect(silentSocket.close).toHaveBeenCalled();
+	expect(idleSocket.close).toHaveBeenCalled();
 	expect(FakeWebSocket.instances).toHaveLength(2);
 });
 

@@ -67,7 +67,7 @@ test('the list moves to a broken entry far from the newest', async () => {
 	expect(screen.getByText('Show the latest entries')).toBeOnTheScreen();
 });
 
-test('a cut-off tail stays reported when the chain is verified again', async () => {
+test('a truncated tail stays reported when the chain is verified again', async () => {
 	const entries = await renderChain([{}, {}, {}]);
 	await verifyChain();
 	await screen.findByText('Chain intact');

@@ -1,3 +1,4 @@
+import { StandInError } from '@tallyseal/dev/api-stand-in/route';
 import { addOffer } from '@tallyseal/dev/api-stand-in/routes/billing';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createTestDevice, navigateTo, renderApp } from '../../../testing';
@@ -26,6 +27,23 @@ test('an offer stays pending until the decision is confirmed', async () => {
 
 	await screen.findByText('Waiting for you');
 	expect(offer.status).toBe('pending');
+});
+
+test('a plan that failed to load can be retried', async () => {
+	const device = await createTestDevice();
+	const { getPlan } = device.standIn.routes;
+	device.standIn.routes.getPlan = () =>
+		Promise.reject(new StandInError(503, 'service_unavailable'));
+	await signInTestDevice(device);
+	await renderApp(device.services);
+	navigateTo('Console', { screen: 'Billing' });
+	await screen.findByText(/^No offers yet/);
+	const retryButton = await screen.findByRole('button', { name: 'Retry' });
+	device.standIn.routes.getPlan = getPlan;
+
+	fireEvent.press(retryButton);
+
+	expect(await screen.findByText('No plan yet')).toBeOnTheScreen();
 });
 
 test('an accepted offer becomes the plan', async () => {
