@@ -66,20 +66,22 @@ export function AccountScreen({ navigation }: ScreenProps<'Account'>): ReactElem
 	return (
 		<Screen title={t('account.title')}>
 			<Card>
-				<Row gap="lg">
+				<Stack align="center" gap="sm">
 					<Avatar name={account.name} size={56} />
-					<Stack fill gap="xs">
-						<Text variant="cardTitle">{account.name}</Text>
-						<Text variant="supporting" color="textSecondary">
+					<Stack gap="none">
+						<Text variant="cardTitle" align="center">
+							{account.name}
+						</Text>
+						<Text variant="supporting" color="textSecondary" align="center">
 							{account.email}
 						</Text>
-						{account.role && (
-							<Row>
-								<Badge tone="primary" label={t(`roles.${account.role}.name`)} />
-							</Row>
-						)}
 					</Stack>
-				</Row>
+					{account.role && (
+						<Row>
+							<Badge tone="primary" label={t(`roles.${account.role}.name`)} />
+						</Row>
+					)}
+				</Stack>
 			</Card>
 			<RetainedDrafts />
 			<ErrorBanner error={languageUpdate.error} />
@@ -106,8 +108,8 @@ export function AccountScreen({ navigation }: ScreenProps<'Account'>): ReactElem
 					<RowGroup>
 						<ListRow
 							icon="building"
-							title={account.organisation.name}
-							subtitle={t('account.organisationHint')}
+							title={t('account.editOrganisation')}
+							subtitle={account.organisation.name}
 							onPress={() => navigation.navigate('OrganisationForm')}
 						/>
 						<ListRow

@@ -41,7 +41,7 @@ export function CheckMailScreen({
 				</>
 			}
 		>
-			<EmptyState icon="envelope-open-text" title={t('checkMail.title')} message={message} />
+			<EmptyState icon="envelope" title={t('checkMail.title')} message={message} />
 		</Screen>
 	);
 }

@@ -6,7 +6,7 @@ import {
 } from '@tallyseal/api';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, EmptyState, ErrorBanner, ListRow, PagedList } from '../../components';
+import { Button, Card, EmptyState, ErrorBanner, PagedList, Stack, Text } from '../../components';
 import { usePagedQuery } from '../../hooks';
 import { useRootNavigation } from '../../navigation/use-root-navigation';
 import { ConsoleScreen } from './ConsoleScreen';
@@ -17,11 +17,14 @@ function InvitationCard({ invitation }: { invitation: ReceivedInvitation }): Rea
 	const [acceptInvitation, { error, isLoading, isSuccess }] = useAcceptInvitationMutation();
 	return (
 		<Card tone="primary">
-			<ListRow
-				icon="building"
-				title={invitation.organisationName}
-				subtitle={t(`roles.${invitation.role}.invitation`)}
-			/>
+			<Stack gap="xs">
+				<Text role="heading" variant="rowTitle">
+					{invitation.organisationName}
+				</Text>
+				<Text variant="supporting" color="textSecondary">
+					{t(`roles.${invitation.role}.invitation`)}
+				</Text>
+			</Stack>
 			<ErrorBanner error={error} />
 			<Button
 				label={t('chooseOrganisation.join', { organisation: invitation.organisationName })}

@@ -47,9 +47,7 @@ function DeletionForm({ account, deletesOrganisation, obstacle }: DeletionFormPr
 		form,
 		async ({ password }) => {
 			const isConfirmed = await confirm({
-				title: deletesOrganisation
-					? t('deletion.confirmOrganisation', { organisation })
-					: t('deletion.confirmAccount'),
+				title: t(deletesOrganisation ? 'deletion.confirmOrganisation' : 'deletion.confirmAccount'),
 				message: t('deletion.irreversible'),
 				confirmLabel: t('deletion.confirm'),
 				destructive: true,
@@ -85,16 +83,17 @@ function DeletionForm({ account, deletesOrganisation, obstacle }: DeletionFormPr
 			<Section title={t('deletion.removedHeading')}>
 				<Card>
 					<Note icon="user">{t('deletion.removedAccount')}</Note>
-					{localOnlyDraftCount > 0 && (
-						<Note icon="file-lines" tone="warning">
-							{t('deletion.removedDrafts', { count: localOnlyDraftCount })}
-						</Note>
-					)}
 					{deletesOrganisation && (
 						<>
 							<Note icon="building">{t('deletion.removedOrganisation', { organisation })}</Note>
 							<Note icon="address-book">{t('deletion.removedData')}</Note>
 						</>
+					)}
+					{localOnlyDraftCount > 0 && (
+						<Banner
+							tone="warning"
+							message={t('deletion.removedDrafts', { count: localOnlyDraftCount })}
+						/>
 					)}
 				</Card>
 			</Section>

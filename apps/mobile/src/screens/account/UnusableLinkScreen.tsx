@@ -22,7 +22,7 @@ export function UnusableLinkScreen({
 	const isSignedIn = useAppSelector(selectRole) !== null;
 	const { nextRoute, ...appearance } = SCREENS_BY_REASON[reason];
 	return (
-		<Screen leading="close">
+		<Screen leading="close" title={t('welcome.appName')}>
 			<EmptyState
 				{...appearance}
 				title={t(`link.${reason}.title`)}

@@ -9,6 +9,7 @@ import {
 	PagedList,
 	Row,
 	Sheet,
+	Stack,
 	Text,
 } from '../../components';
 import { useFormat, usePagedQuery } from '../../hooks';
@@ -73,18 +74,20 @@ export function AuditScreen(): ReactElement {
 					<>
 						<ErrorBanner error={verificationError} onRetry={runVerification} />
 						{verification && <ChainVerdict {...verification} />}
-						<Row spread wrap>
-							{hidesNewerEntries ? (
-								<LinkButton
-									icon="arrow-up"
-									label={t('showLatest')}
-									onPress={() => setMaxSeq(undefined)}
-								/>
-							) : (
-								<Text variant="supporting" color="textSecondary">
-									{t('order')}
-								</Text>
-							)}
+						<Row gap="lg">
+							<Stack fill align="flex-start">
+								{hidesNewerEntries ? (
+									<LinkButton
+										icon="arrow-up"
+										label={t('showLatest')}
+										onPress={() => setMaxSeq(undefined)}
+									/>
+								) : (
+									<Text variant="supporting" color="textSecondary">
+										{t('order')}
+									</Text>
+								)}
+							</Stack>
 							<LinkButton
 								icon="download"
 								label={t('export.action')}

@@ -13,6 +13,7 @@ export function BillingScreen(): ReactElement {
 	const plan = useGetPlanQuery();
 	const pendingOffers = offers.items.filter(({ status }) => status === 'pending');
 	const decidedOffers = offers.items.filter(({ status }) => status !== 'pending');
+	const showsPlanError = !plan.data && !plan.isFetching && !offers.error;
 	return (
 		<ConsoleScreen title={t('title')} body="list">
 			<PagedList
@@ -28,9 +29,7 @@ export function BillingScreen(): ReactElement {
 							<OfferCard key={offer.id} offer={offer} />
 						))}
 						{plan.data && <PlanSection plan={plan.data} />}
-						{!plan.data && !offers.error && (
-							<ErrorBanner error={plan.error} onRetry={plan.refetch} />
-						)}
+						{showsPlanError && <ErrorBanner error={plan.error} onRetry={plan.refetch} />}
 					</>
 				}
 				getKey={(offer) => offer.id}

@@ -5,10 +5,10 @@ import { type ReactElement, useState } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import {
+	Button,
 	Card,
 	FormTextField,
 	IconButton,
-	LinkButton,
 	Note,
 	Section,
 	Stack,
@@ -76,18 +76,7 @@ export function NewPollScreen({ navigation }: ScreenProps<'NewPoll'>): ReactElem
 					/>
 				</Stack>
 			</Card>
-			<Section
-				title={t('form.options')}
-				action={
-					options.length < MAX_OPTION_COUNT && (
-						<LinkButton
-							icon="plus"
-							label={t('form.addOption')}
-							onPress={() => replaceOptions([...options, ''])}
-						/>
-					)
-				}
-			>
+			<Section title={t('form.options')}>
 				<Card>
 					<Stack gap="lg">
 						{options.map((_option, index) => (
@@ -111,6 +100,15 @@ export function NewPollScreen({ navigation }: ScreenProps<'NewPoll'>): ReactElem
 								}
 							/>
 						))}
+						{options.length < MAX_OPTION_COUNT && (
+							<Button
+								compact
+								variant="tonal"
+								icon="plus"
+								label={t('form.addOption')}
+								onPress={() => replaceOptions([...options, ''])}
+							/>
+						)}
 					</Stack>
 				</Card>
 			</Section>

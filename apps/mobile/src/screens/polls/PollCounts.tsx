@@ -1,7 +1,7 @@
 import type { PollView } from '@tallyseal/api';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Badge, Card, ProgressBar, Row, Section, Stack, Text } from '../../components';
+import { Card, Note, ProgressBar, Row, Section, Stack, Text } from '../../components';
 import { useFormat } from '../../hooks';
 
 interface PollCountsProps {
@@ -19,12 +19,9 @@ export function PollCounts({ poll, ownOptionIndex }: PollCountsProps): ReactElem
 				<Stack gap="lg">
 					{poll.options.map(({ label, voteCount }, index) => (
 						<Stack key={label} gap="xs" testID="poll-option">
-							<Row gap="sm">
-								<Stack fill align="flex-start" gap="xs">
+							<Row gap="sm" align="baseline">
+								<Stack fill>
 									<Text variant="rowTitle">{label}</Text>
-									{index === ownOptionIndex && (
-										<Badge label={t('yourAnswer')} tone="primary" icon="check" />
-									)}
 								</Stack>
 								<Text variant="supporting" color="textSecondary">
 									{formatPercent(voteCount, poll.voteCount)}
@@ -36,6 +33,11 @@ export function PollCounts({ poll, ownOptionIndex }: PollCountsProps): ReactElem
 								total={poll.voteCount}
 								tone={voteCount === highestCount ? 'primary' : 'neutral'}
 							/>
+							{index === ownOptionIndex && (
+								<Note icon="circle-check" tone="primary">
+									{t('yourAnswer')}
+								</Note>
+							)}
 						</Stack>
 					))}
 					<Text variant="supporting" color="textSecondary">

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge, Row, Stack, Text } from '../../components';
 import { useFormat } from '../../hooks';
+import { PollStateBadge } from './PollStateBadge';
 
 export function PollHeading({ poll }: { poll: PollView }): ReactElement {
 	const { t } = useTranslation('polls');
@@ -11,11 +12,7 @@ export function PollHeading({ poll }: { poll: PollView }): ReactElement {
 	return (
 		<Stack gap="sm">
 			<Row gap="sm" wrap>
-				{poll.isOpen ? (
-					<Badge label={t('open')} tone="success" dot />
-				) : (
-					<Badge label={t('closed')} />
-				)}
+				<PollStateBadge isOpen={poll.isOpen} />
 				<Badge label={t('nonBinding')} tone="warning" />
 			</Row>
 			<Text variant="cardTitle" role="heading">

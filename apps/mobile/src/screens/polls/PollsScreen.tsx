@@ -1,29 +1,30 @@
 import { api, type PollView } from '@tallyseal/api';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Badge, Button, EmptyState, ListRow, PagedList } from '../../components';
+import { Button, Card, EmptyState, PagedList, Row, Stack, Text } from '../../components';
 import { useFormat, usePagedQuery } from '../../hooks';
 import { useRootNavigation } from '../../navigation/use-root-navigation';
 import { ConsoleScreen } from '../account/ConsoleScreen';
+import { PollStateBadge } from './PollStateBadge';
 
-function PollRow({ poll }: { poll: PollView }): ReactElement {
+function PollCard({ poll }: { poll: PollView }): ReactElement {
 	const { t } = useTranslation('polls');
 	const { formatDate } = useFormat();
 	const navigation = useRootNavigation();
 	const time = formatDate(poll.closesAt, 'shortDateTime');
-	const subtitleParts = [
-		t('answerCount', { count: poll.voteCount }),
-		t(poll.isOpen ? 'closesAt' : 'closedAt', { time }),
-	];
 	return (
-		<ListRow
-			icon="square-poll-vertical"
-			iconTone={poll.isOpen ? 'primary' : 'neutral'}
-			title={poll.question}
-			subtitle={subtitleParts.join(' · ')}
-			trailing={poll.isOpen && <Badge label={t('open')} tone="success" dot />}
-			onPress={() => navigation.navigate('PollDetails', { slug: poll.slug })}
-		/>
+		<Card onPress={() => navigation.navigate('PollDetails', { slug: poll.slug })}>
+			<Stack gap="xs">
+				<Text variant="rowTitle">{poll.question}</Text>
+				<Text variant="supporting" color="textSecondary">
+					{t(poll.isOpen ? 'closesAt' : 'closedAt', { time })}
+				</Text>
+			</Stack>
+			<Row spread wrap>
+				<PollStateBadge isOpen={poll.isOpen} />
+				<Text variant="label">{t('answerCount', { count: poll.voteCount })}</Text>
+			</Row>
+		</Card>
 	);
 }
 
@@ -50,8 +51,9 @@ export function PollsScreen(): ReactElement {
 		>
 			<PagedList
 				query={polls}
+				appearance="cards"
 				getKey={(poll) => poll.slug}
-				renderItem={(poll) => <PollRow poll={poll} />}
+				renderItem={(poll) => <PollCard poll={poll} />}
 				empty={
 					<EmptyState
 						icon="square-poll-vertical"
