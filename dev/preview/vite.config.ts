@@ -10,7 +10,7 @@ const MODULE_TYPES = { '.js': 'jsx' } as const;
 
 const APP_DIRECTORY = path.resolve(import.meta.dirname, '../../apps/mobile/src');
 
-/** Runs after the alias, and only for the app's own modules: the stand-in imports the original. */
+/** Applies to the app's own modules in `vite build`. The development server bypasses it. */
 const reactNativeStandIn: Plugin = {
 	name: 'react-native-stand-in',
 	enforce: 'pre',
