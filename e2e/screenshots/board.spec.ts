@@ -26,6 +26,7 @@ import {
 import { getRow } from '../support/elections';
 import { test } from '../support/fixtures';
 import { captureScreen, type Translate } from '../support/screenshot';
+import { CAPTURE_LANGUAGES } from '../support/screenshot-variants';
 
 // A share's QR code is too dense to decode from one pixel per point.
 test.use({ deviceScaleFactor: 2 });
@@ -147,11 +148,22 @@ test('key setup', async ({ page, stack }) => {
 	await captureScreen(page, 'board-key-checked');
 	await getButton(page, 'Done').click();
 	await getButton(page, 'Check my key').click();
-	for (let failureCount = 0; failureCount < 5; failureCount += 1) {
+	await captureScreen(page, 'board-key-wrong-passphrase', {
+		async open(t) {
+			await getField(page, t('board:passphrase.label')).fill('wrong passphrase');
+			await getButton(page, t('board:check.submit')).click();
+			await getFirstText(page, t('board:refusals.wrong_passphrase')).waitFor();
+		},
+	});
+	// The capture made one attempt for each language.
+	for (let failureCount = CAPTURE_LANGUAGES.length; failureCount < 5; failureCount += 1) {
 		await enterPassphrase(page, 'Check now', `wrong passphrase ${failureCount}`);
 		await getFirstText(page, 'That passphrase is wrong.').waitFor();
 	}
 	await getFirstText(page, /Try again in/).waitFor();
+	// Reopening clears the English field error.
+	await getButton(page, 'Close').click();
+	await getButton(page, 'Check my key').click();
 	await captureScreen(page, 'board-key-lockout');
 
 	await organiser.client.cancelElection({
@@ -206,6 +218,17 @@ test('moving a key', async ({ page, stack, openDevice }) => {
 		open: (t) => getButton(page, t('board:move.finish')).click(),
 		close: (t) => getButton(page, t('board:move.keep')).click(),
 	});
+
+	const membership = await holders[1].client.getBoardMembership({ electionId });
+	await page.route(`${stack.serverUrl}/board-memberships/${electionId}`, (route) =>
+		route.fulfill({
+			headers: { 'Access-Control-Allow-Origin': '*' },
+			json: { ...membership, publication: null },
+		}),
+	);
+	await openBoardElection(page, electionId);
+	await getFirstText(page, 'Something does not add up').waitFor();
+	await captureScreen(page, 'board-key-conflict');
 });
 
 test('the ceremony', async ({ page, stack, openDevice }) => {
@@ -248,4 +271,8 @@ test('the ceremony of a large election', async ({ page, stack }) => {
 	await captureScrolled(page, 'board-ceremony-scan', (t) =>
 		getFirstText(page, t('board:totals.ownComputer')),
 	);
+	await getButton(page, 'Type the totals hash instead').click();
+	await captureScreen(page, 'board-ceremony-invalid-hash', {
+		open: (t) => getButton(page, t('board:totals.useHash')).click(),
+	});
 });
