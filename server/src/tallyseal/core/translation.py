@@ -66,7 +66,7 @@ def load_catalogue(locale: Locale) -> Mapping[str, str]:
     directory = files("tallyseal") / "locales" / locale.value
     domains = {
         file.name.removesuffix(".json"): json.loads(file.read_bytes())
-        for file in (directory.iterdir() if directory.is_dir() else [])
+        for file in directory.iterdir()
     }
     return dict(_flatten_strings(domains))
 

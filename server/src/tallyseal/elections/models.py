@@ -29,6 +29,9 @@ class ElectionState(StrEnum):
     CANCELLED = auto()
 
 
+STATES_BEFORE_CLOSE = (ElectionState.DRAFT, ElectionState.PUBLISHED, ElectionState.OPEN)
+
+
 class RegistrationFieldType(StrEnum):
     TEXT = auto()
     NUMBER = auto()

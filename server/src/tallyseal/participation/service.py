@@ -10,12 +10,10 @@ from sqlalchemy import Integer, LargeBinary, Update, bindparam, false, func, sel
 from sqlalchemy.orm import Session
 
 from tallyseal.core.errors import ApiError
-from tallyseal.elections.models import Election, ElectionState
+from tallyseal.elections.models import STATES_BEFORE_CLOSE, Election, ElectionState
 from tallyseal.participation.bitmap import read_voted_bits
 from tallyseal.participation.errors import ParticipationError
 from tallyseal.participation.models import Participation
-
-_STATES_BEFORE_CLOSE = (ElectionState.DRAFT, ElectionState.PUBLISHED, ElectionState.OPEN)
 
 
 def _build_mark_voted_statement() -> Update:
@@ -60,7 +58,7 @@ def require_not_closed(session: Session, election_id: UUID) -> None:
         .with_for_update(read=True, key_share=True)
     )
     state = _read_state(session, election_id)
-    if state not in _STATES_BEFORE_CLOSE:
+    if state not in STATES_BEFORE_CLOSE:
         raise _build_state_error(state)
 
 
@@ -97,13 +95,13 @@ def _read_state(session: Session, election_id: UUID) -> ElectionState:
         .where(Election.id == election_id)
     ).one()
     # The flag decides if the database clock was set back after close.
-    return ElectionState.CLOSED if is_closed and state in _STATES_BEFORE_CLOSE else state
+    return ElectionState.CLOSED if is_closed and state in STATES_BEFORE_CLOSE else state
 
 
 def _build_state_error(state: ElectionState) -> ApiError:
     if state is ElectionState.CANCELLED:
         code, message = ParticipationError.ELECTION_CANCELLED, "The election was cancelled"
-    elif state in _STATES_BEFORE_CLOSE:
+    elif state in STATES_BEFORE_CLOSE:
         code, message = ParticipationError.ELECTION_NOT_OPEN, "Voting has not opened"
     else:
         code, message = ParticipationError.ELECTION_CLOSED, "Voting has closed"

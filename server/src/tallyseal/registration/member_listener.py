@@ -10,11 +10,9 @@ from sqlalchemy.orm import Session
 
 from tallyseal.core.database import discard_cached_plans
 from tallyseal.directory.models import Member
-from tallyseal.elections.models import Election, ElectionState
+from tallyseal.elections.models import STATES_BEFORE_CLOSE, Election
 from tallyseal.registration.aliases import select_addresses, store_aliases
 from tallyseal.registration.models import Registrant
-
-_STATES_BEFORE_CLOSE = (ElectionState.DRAFT, ElectionState.PUBLISHED, ElectionState.OPEN)
 
 
 def handle_address_changes(session: Session, organisation_id: UUID, changes: Subquery) -> None:
@@ -41,6 +39,6 @@ def handle_deletion(session: Session, member: Member) -> None:
 
 def _select_addresses_before_close(organisation_id: UUID) -> Subquery:
     election_ids = select(Election.id).where(
-        Election.organisation_id == organisation_id, Election.state.in_(_STATES_BEFORE_CLOSE)
+        Election.organisation_id == organisation_id, Election.state.in_(STATES_BEFORE_CLOSE)
     )
     return select_addresses(Registrant.election_id.in_(election_ids))
