@@ -53,7 +53,7 @@ function startSession(context: StandInContext, account: StoredAccount): AccountS
 	return { token, account: account.details };
 }
 
-function normaliseEmail(email: string): string {
+function normalizeEmail(email: string): string {
 	return email.trim().toLowerCase();
 }
 
@@ -69,7 +69,7 @@ export const accountsRoutes: StandInRoutes = {
 			const password = { code: 'too_short', params: { limit: MIN_PASSWORD_LENGTH } };
 			throw new StandInError(422, 'invalid_input', { fields: { password } });
 		}
-		const email = normaliseEmail(signUpRequest.email);
+		const email = normalizeEmail(signUpRequest.email);
 		const [signUpToken, linkToken] = [randomUUID(), randomUUID()];
 		getAccountsState(context).signUps.push({ ...signUpRequest, email, signUpToken, linkToken });
 		const text = `${context.serverUrl}/l/verify-email#${linkToken}`;
@@ -103,7 +103,7 @@ export const accountsRoutes: StandInRoutes = {
 	signIn({ signInRequest: { email, password } }, context) {
 		const { accounts, signUps } = getAccountsState(context);
 		const isMatch = (storedEmail: string, storedPassword: string): boolean =>
-			storedEmail === normaliseEmail(email) && storedPassword === password;
+			storedEmail === normalizeEmail(email) && storedPassword === password;
 		const account = accounts.find((stored) => isMatch(stored.details.email, stored.password));
 		if (account === undefined) {
 			const isPending = signUps.some((signUp) => isMatch(signUp.email, signUp.password));
@@ -141,7 +141,7 @@ export const accountsRoutes: StandInRoutes = {
 	sendInvitation({ invitationRequest }, context, sessionToken) {
 		const { organisation } = requireActor(context, sessionToken, 'organiser');
 		const { accounts, invitations } = getAccountsState(context);
-		const email = normaliseEmail(invitationRequest.email);
+		const email = normalizeEmail(invitationRequest.email);
 		const invitee = accounts.find(({ details }) => details.email === email);
 		if (invitee?.details.organisation?.id === organisation.id) {
 			throw new StandInError(409, 'already_on_team');
@@ -171,10 +171,10 @@ export const accountsRoutes: StandInRoutes = {
 		state.invitations = state.invitations.filter(({ id }) => id !== invitationId);
 	},
 	listReceivedInvitations({ email }, context, sessionToken) {
-		if (requireAccount(context, sessionToken).details.email !== normaliseEmail(email)) {
+		if (requireAccount(context, sessionToken).details.email !== normalizeEmail(email)) {
 			throw new StandInError(403, 'forbidden');
 		}
-		const items = listPendingInvitations(context, normaliseEmail(email)).map(
+		const items = listPendingInvitations(context, normalizeEmail(email)).map(
 			({ id, role, expiresAt, organisation }) => ({
 				id,
 				role,

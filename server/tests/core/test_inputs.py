@@ -1,7 +1,7 @@
 import pytest
 
 from tallyseal.core.errors import FieldError
-from tallyseal.core.inputs import normalise_email, normalise_line, normalise_multiline_text
+from tallyseal.core.inputs import normalize_email, normalize_line, normalize_multiline_text
 
 
 @pytest.mark.parametrize(
@@ -15,11 +15,11 @@ from tallyseal.core.inputs import normalise_email, normalise_line, normalise_mul
     ids=["trimmed", "composed", "header injection", "separators"],
 )
 def test_line_is_normalised(text, expected):
-    assert normalise_line(text) == expected
+    assert normalize_line(text) == expected
 
 
 def test_multiline_text_keeps_its_line_breaks():
-    assert normalise_multiline_text("One\r\n\r\nTwo\n") == "One\n\nTwo"
+    assert normalize_multiline_text("One\r\n\r\nTwo\n") == "One\n\nTwo"
 
 
 @pytest.mark.parametrize(
@@ -27,11 +27,11 @@ def test_multiline_text_keeps_its_line_breaks():
 )
 def test_unprintable_text_is_refused(text):
     with pytest.raises(FieldError):
-        normalise_line(text)
+        normalize_line(text)
 
 
 def test_address_is_trimmed_and_lower_cased():
-    assert normalise_email(" Ann@Example.ORG ") == "ann@example.org"
+    assert normalize_email(" Ann@Example.ORG ") == "ann@example.org"
 
 
 @pytest.mark.parametrize(
@@ -39,4 +39,4 @@ def test_address_is_trimmed_and_lower_cased():
 )
 def test_malformed_address_is_refused(address):
     with pytest.raises(FieldError):
-        normalise_email(address)
+        normalize_email(address)

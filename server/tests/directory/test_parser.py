@@ -6,7 +6,7 @@ from hypothesis import given
 from hypothesis import strategies as st
 
 from tallyseal.core.errors import ApiError, FieldError
-from tallyseal.core.inputs import Locale, normalise_email
+from tallyseal.core.inputs import Locale, normalize_email
 from tallyseal.directory.imports.rows import MemberRow
 from tallyseal.directory.imports.values import parse_email
 from tests.directory.factories import parse_file
@@ -165,7 +165,7 @@ def get_outcome(parse, address):
 def test_cached_address_validation_agrees_with_the_full_one(local_part, domain):
     address = f"{local_part}@{domain}"
 
-    assert get_outcome(parse_email, address) == get_outcome(normalise_email, address)
+    assert get_outcome(parse_email, address) == get_outcome(normalize_email, address)
 
 
 cells = st.text("abÉł,;|\"' \t\n", max_size=12).map(lambda text: f"x{text}x")
@@ -197,6 +197,6 @@ def test_any_bytes_give_valid_rows_or_a_file_error(content):
         outcome = error.code
     else:
         emails = [row.email for row in rows if isinstance(row, MemberRow)]
-        outcome = "valid" if emails == list(map(normalise_email, emails)) else "invalid"
+        outcome = "valid" if emails == list(map(normalize_email, emails)) else "invalid"
 
     assert outcome == "valid" or outcome.startswith("file_")

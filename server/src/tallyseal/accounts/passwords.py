@@ -17,18 +17,18 @@ password_context = CryptContext(
 CONFIRMATION_LIMIT = RateLimit("password_confirmation", "10 per 15 minutes")
 
 
-def _normalise_password(password: str) -> str:
+def _normalize_password(password: str) -> str:
     # Keyboards differ in how they encode the same accented letter.
     return unicodedata.normalize("NFKC", password)
 
 
 def hash_password(password: str) -> str:
-    return password_context.hash(_normalise_password(password))
+    return password_context.hash(_normalize_password(password))
 
 
 def is_password_correct(password: str, password_hash: str | None) -> bool:
     """Without a hash, passlib verifies a dummy one, so the time taken reveals nothing."""
-    return password_context.verify(_normalise_password(password), password_hash)
+    return password_context.verify(_normalize_password(password), password_hash)
 
 
 def confirm_password(email: str, password: str, password_hash: str | None) -> None:

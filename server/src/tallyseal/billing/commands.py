@@ -9,7 +9,7 @@ from tallyseal.access.models import Account
 from tallyseal.billing import service
 from tallyseal.billing.schemas import OfferInput
 from tallyseal.core.database import open_session
-from tallyseal.core.inputs import normalise_email
+from tallyseal.core.inputs import normalize_email
 
 cli = typer.Typer()
 
@@ -20,7 +20,7 @@ def prepare_offer(
     email: Annotated[
         str,
         typer.Option(
-            parser=normalise_email,
+            parser=normalize_email,
             metavar="ADDRESS",
             help="The address of an account in the organisation.",
         ),

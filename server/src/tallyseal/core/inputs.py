@@ -29,7 +29,7 @@ class Locale(StrEnum):
     PL = auto()
 
 
-def normalise_multiline_text(text: str) -> str:
+def normalize_multiline_text(text: str) -> str:
     """Trim `text`, compose it to NFC and unify its line breaks. Raises FieldError."""
     text = _LINE_BREAKS.sub("\n", text).strip()
     if _FORBIDDEN_CHARACTERS.search(text):
@@ -37,12 +37,12 @@ def normalise_multiline_text(text: str) -> str:
     return unicodedata.normalize("NFC", text)
 
 
-def normalise_line(text: str) -> str:
-    """Like `normalise_multiline_text`, but a run of line breaks and tabs becomes a space."""
-    return re.sub("[\n\t]+", " ", normalise_multiline_text(text))
+def normalize_line(text: str) -> str:
+    """Like `normalize_multiline_text`, but a run of line breaks and tabs becomes a space."""
+    return re.sub("[\n\t]+", " ", normalize_multiline_text(text))
 
 
-def normalise_email(address: str) -> str:
+def normalize_email(address: str) -> str:
     """Return the one spelling under which `address` is stored. Raises FieldError."""
     address = address.strip().lower()
     if not address:
@@ -57,11 +57,11 @@ def normalise_email(address: str) -> str:
 
 # Put these last in `Annotated`, so that the length constraints apply to the normalised text.
 SINGLE_LINE = BeforeValidator(
-    lambda value: normalise_line(value) if isinstance(value, str) else value
+    lambda value: normalize_line(value) if isinstance(value, str) else value
 )
 MULTILINE = BeforeValidator(
-    lambda value: normalise_multiline_text(value) if isinstance(value, str) else value
+    lambda value: normalize_multiline_text(value) if isinstance(value, str) else value
 )
 
-Email = Annotated[str, AfterValidator(normalise_email)]
+Email = Annotated[str, AfterValidator(normalize_email)]
 Name = Annotated[str, StringConstraints(min_length=1, max_length=MAX_NAME_LENGTH), SINGLE_LINE]

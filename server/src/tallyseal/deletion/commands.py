@@ -6,14 +6,14 @@ from sqlalchemy import select
 from tallyseal.access.models import Account
 from tallyseal.core.database import open_session
 from tallyseal.core.errors import ApiError
-from tallyseal.core.inputs import normalise_email
+from tallyseal.core.inputs import normalize_email
 from tallyseal.deletion import service
 
 cli = typer.Typer()
 
 
 @cli.command("delete-account")
-def delete_account(email: Annotated[str, typer.Argument(parser=normalise_email)]) -> None:
+def delete_account(email: Annotated[str, typer.Argument(parser=normalize_email)]) -> None:
     """Delete an account at its owner's request, after a confirmation."""
     with open_session() as session:
         account = session.scalar(select(Account).filter_by(email=email))

@@ -3,7 +3,7 @@ from uuid import UUID
 
 from pydantic import BeforeValidator, Field, StringConstraints
 
-from tallyseal.core.inputs import MAX_NAME_LENGTH, Email, Locale, normalise_line
+from tallyseal.core.inputs import MAX_NAME_LENGTH, Email, Locale, normalize_line
 from tallyseal.core.paging import Page
 from tallyseal.core.schemas import RequestSchema, ResponseSchema
 
@@ -14,13 +14,13 @@ MAX_LABEL_LENGTH = 100
 MAX_VALUE_LENGTH = 1000
 
 
-def normalise_cell(text: str) -> str:
-    """Like `normalise_line`, but every run of whitespace becomes one space. Raises FieldError."""
+def normalize_cell(text: str) -> str:
+    """Like `normalize_line`, but every run of whitespace becomes one space. Raises FieldError."""
     text = " ".join(text.split())
-    return text if text.isascii() and text.isprintable() else normalise_line(text)
+    return text if text.isascii() and text.isprintable() else normalize_line(text)
 
 
-CELL = BeforeValidator(lambda value: normalise_cell(value) if isinstance(value, str) else value)
+CELL = BeforeValidator(lambda value: normalize_cell(value) if isinstance(value, str) else value)
 Label = Annotated[str, StringConstraints(min_length=1, max_length=MAX_LABEL_LENGTH), CELL]
 Value = Annotated[str, StringConstraints(max_length=MAX_VALUE_LENGTH), CELL]
 

@@ -38,7 +38,7 @@ def _check_time_zone_name(name: str) -> str:
     return name
 
 
-def _normalise_local_time(local_time: datetime) -> datetime:
+def _normalize_local_time(local_time: datetime) -> datetime:
     if local_time.year not in SUPPORTED_YEARS:
         raise FieldError(FieldErrorCode.INVALID_VALUE)
     return local_time.replace(microsecond=0)
@@ -47,7 +47,7 @@ def _normalise_local_time(local_time: datetime) -> datetime:
 TimeZoneName = Annotated[str, AfterValidator(_check_time_zone_name)]
 LocalTime = Annotated[
     NaiveDatetime,
-    AfterValidator(_normalise_local_time),
+    AfterValidator(_normalize_local_time),
     # Not the format "date-time", which requires an offset.
     WithJsonSchema({"type": "string", "examples": ["2027-03-28T18:00:00"]}),
 ]

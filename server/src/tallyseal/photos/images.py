@@ -22,7 +22,7 @@ JPEG_QUALITY = 85
 _executor = ThreadPoolExecutor(max_workers=1)
 
 
-def normalise_photo(upload: BinaryIO) -> bytes:
+def normalize_photo(upload: BinaryIO) -> bytes:
     """Return `upload` upright, centre-cropped to a square of at most MAX_SIDE_PX, as JPEG."""
     return _executor.submit(_convert_photo, upload).result()
 

@@ -9,7 +9,7 @@ from tallyseal.access.dependencies import Actor
 from tallyseal.audit.chain import append_audit_entry
 from tallyseal.core.rate_limits import RateLimit
 from tallyseal.photos.audit_actions import PhotoAction
-from tallyseal.photos.images import normalise_photo
+from tallyseal.photos.images import normalize_photo
 from tallyseal.photos.models import Photo
 
 # Twice the candidates of the largest ballot.
@@ -19,7 +19,7 @@ UPLOAD_LIMIT = RateLimit("photos_per_organisation", "1000 per day")
 def store_photo(session: Session, actor: Actor, upload: BinaryIO) -> str:
     """Store the normalised image and return its hash. Repeating an upload is harmless."""
     UPLOAD_LIMIT.consume(str(actor.organisation_id))
-    content = normalise_photo(upload)
+    content = normalize_photo(upload)
     photo_hash = sha256(content).hexdigest()
     session.execute(
         insert(Photo)

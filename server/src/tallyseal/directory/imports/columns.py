@@ -12,7 +12,7 @@ from tallyseal.directory.imports.headers import (
 from tallyseal.directory.imports.schemas import ColumnRole, ImportColumn
 from tallyseal.directory.imports.table import Table
 from tallyseal.directory.imports.values import has_address_shape, parse_locale
-from tallyseal.directory.schemas import MAX_CUSTOM_COLUMN_COUNT, MAX_LABEL_LENGTH, normalise_cell
+from tallyseal.directory.schemas import MAX_CUSTOM_COLUMN_COUNT, MAX_LABEL_LENGTH, normalize_cell
 
 MAX_EXCERPT_LENGTH = 80
 
@@ -43,7 +43,7 @@ def build_columns(table: Table, roles: Sequence[ColumnRole] | None) -> list[Impo
 
 def _build_label(header: str, index: int, used_labels: list[str]) -> str:
     try:
-        label = normalise_cell(header)[:MAX_LABEL_LENGTH].rstrip()
+        label = normalize_cell(header)[:MAX_LABEL_LENGTH].rstrip()
     except FieldError:
         label = ""
     label = label or f"#{index + 1}"

@@ -12,7 +12,7 @@ from tallyseal.directory.imports.file_error import UnreadableFileError
 from tallyseal.directory.imports.schemas import ColumnRole, ImportColumn, SkippedRow, SkipReason
 from tallyseal.directory.imports.table import Record, Table
 from tallyseal.directory.imports.values import has_address_shape, parse_email, parse_locale
-from tallyseal.directory.schemas import MAX_NUMBER_LENGTH, MAX_VALUE_LENGTH, normalise_cell
+from tallyseal.directory.schemas import MAX_NUMBER_LENGTH, MAX_VALUE_LENGTH, normalize_cell
 
 _NAME_PARTS = (ColumnRole.FIRST_NAME, ColumnRole.NAME_PREFIX, ColumnRole.LAST_NAME)
 
@@ -98,7 +98,7 @@ def _parse_text(cell: str, max_length: int) -> str:
     if REPLACEMENT_CHARACTER in cell:
         raise _InvalidRowError(SkipReason.INVALID_CHARACTERS, cell)
     try:
-        text = normalise_cell(cell)
+        text = normalize_cell(cell)
     except FieldError as error:
         raise _InvalidRowError(SkipReason.INVALID_CHARACTERS, cell) from error
     if len(text) > max_length:

@@ -6,7 +6,7 @@ from functools import cache, lru_cache
 import babel
 
 from tallyseal.core.errors import FieldError
-from tallyseal.core.inputs import MAX_EMAIL_LENGTH, Locale, normalise_email
+from tallyseal.core.inputs import MAX_EMAIL_LENGTH, Locale, normalize_email
 from tallyseal.core.search import fold_text
 
 _ADDRESS_SHAPE = re.compile(r"[^\s@,;|]+@[^\s@,;|]+")
@@ -20,13 +20,13 @@ def has_address_shape(cell: str) -> bool:
 
 
 def parse_email(cell: str) -> str:
-    """Like `normalise_email`, and also reads `Ann <a@b.org>` and `mailto:`. Raises FieldError."""
+    """Like `normalize_email`, and also reads `Ann <a@b.org>` and `mailto:`. Raises FieldError."""
     address = _unwrap_address(cell)
     # Validating the domain takes most of the time, and a list has few distinct domains.
     plain_address = len(address) <= MAX_EMAIL_LENGTH and _PLAIN_ADDRESS.fullmatch(address)
     if plain_address and _is_normalised_domain(plain_address[1]):
         return address
-    return normalise_email(address)
+    return normalize_email(address)
 
 
 @lru_cache(maxsize=256)
@@ -44,7 +44,7 @@ def _unwrap_address(cell: str) -> str:
 @lru_cache(maxsize=10_000)
 def _is_normalised_domain(domain: str) -> bool:
     try:
-        return normalise_email(f"a@{domain}") == f"a@{domain}"
+        return normalize_email(f"a@{domain}") == f"a@{domain}"
     except FieldError:
         return False
 
