@@ -9,7 +9,7 @@ import type { RecordHeader } from '../src/types/record';
 import type { OfficeTally, Tally } from '../src/types/tally';
 import type { CheckedRecord, Mismatch, Verdict } from '../src/types/verification';
 
-interface Names {
+interface NameSource {
 	configuration: Configuration | null;
 	header: RecordHeader;
 }
@@ -20,7 +20,7 @@ export function replaceControlCharacters(text: string): string {
 }
 
 function getOptionName(
-	{ configuration, header }: Names,
+	{ configuration, header }: NameSource,
 	officeId: string,
 	optionId: string,
 ): string {
@@ -36,8 +36,9 @@ function getOptionStatus({ header }: CheckedRecord, office: OfficeTally, optionI
 		({ officeId }) => officeId === office.officeId,
 	);
 	if (office.electedOptionIds.includes(optionId)) return ' (elected)';
-	if (settlement?.electedOptionIds.includes(optionId))
+	if (settlement?.electedOptionIds.includes(optionId)) {
 		return " (tied; elected by the organiser's statement)";
+	}
 	if (office.tiedOptionIds.includes(optionId)) return ' (tied)';
 	return office.withdrawnOptionIds.includes(optionId) ? ' (withdrawn)' : '';
 }
@@ -46,9 +47,8 @@ function describeOffice(record: CheckedRecord, office: OfficeTally): string[] {
 	const { officeId, motion, unfilledSeatCount } = office;
 	const title = record.configuration.offices.find(({ id }) => id === officeId)?.title ?? officeId;
 	const lines = ['', title];
-	for (const { optionId, votes } of [...office.totals].sort(
-		(left, right) => right.votes - left.votes,
-	)) {
+	const rankedTotals = [...office.totals].sort((left, right) => right.votes - left.votes);
+	for (const { optionId, votes } of rankedTotals) {
 		const name = getOptionName(record, officeId, optionId);
 		lines.push(`${String(votes).padStart(8)}  ${name}${getOptionStatus(record, office, optionId)}`);
 	}
@@ -98,12 +98,12 @@ function describeRecord(record: CheckedRecord, receiptHashes: readonly string[])
 	return tally ? [...lines, ...describeTally(record, tally)] : lines;
 }
 
-function describeMismatch(names: Names, mismatch: Mismatch): string[] {
+function describeMismatch(nameSource: NameSource, mismatch: Mismatch): string[] {
 	const lines = [`MISMATCH: check ${mismatch.check} failed: ${mismatch.message}`];
 	if (mismatch.receiptHash) lines.push(`Ballot: ${mismatch.receiptHash}`);
-	for (const { officeId, optionId, publishedVotes, recountedVotes } of mismatch.totalDifferences ??
-		[]) {
-		const name = getOptionName(names, officeId, optionId);
+	const { totalDifferences = [] } = mismatch;
+	for (const { officeId, optionId, publishedVotes, recountedVotes } of totalDifferences) {
+		const name = getOptionName(nameSource, officeId, optionId);
 		lines.push(`${name}: published ${publishedVotes ?? 'nothing'}, recounted ${recountedVotes}`);
 	}
 	return lines;

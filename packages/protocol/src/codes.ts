@@ -42,11 +42,6 @@ export function parseVerifyCode(text: string): string | null {
 	return parseCode(text, VERIFY_CODE_LENGTH);
 }
 
-/** Returns the canonical form, or null if `text` is not a transfer code. */
-export function parseTransferCode(text: string): string | null {
-	return parseCode(text, TRANSFER_CODE_LENGTH);
-}
-
 export function createRandomCode(length: number): string {
 	// 256 is a multiple of the alphabet's 32 symbols, so the remainder is unbiased.
 	return Array.from(randomBytes(length), (byte) => ALPHABET.charAt(byte % ALPHABET.length)).join(

@@ -26,7 +26,7 @@ export * from './qr';
 export * from './seals';
 export type { AbortFlag } from './slices';
 export { getEffectiveClosesAt, getWithdrawnOptionIds } from './tally/amendments';
-export { buildTally, decideQuorum, type DecryptedTotal } from './tally/outcome';
+export { buildTally, type DecryptedTotal } from './tally/outcome';
 export { PHONE_BATCH_SIZE } from './verifier/check-proofs';
 export { MAX_DOCUMENT_BYTE_LENGTH } from './verifier/record-reader';
 export * from './verifier/verify-record';

@@ -20,8 +20,3 @@ export function computeResultsHash(
 	const hash = sha256.create().update(utf8ToBytes(tallyJson));
 	return bytesToHex(hash.update(hexToBytes(configSeal + rollSeal)).digest());
 }
-
-/** The value to compare with a candidate's `photoHash`. */
-export function computePhotoHash(imageBytes: Uint8Array): string {
-	return bytesToHex(sha256(imageBytes));
-}

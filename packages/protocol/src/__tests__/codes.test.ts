@@ -6,10 +6,10 @@ import {
 	formatCode,
 	formatFingerprint,
 	formatVerifyCode,
+	normalizeCode,
 	parseCredential,
 	parseHash,
 	parseQrText,
-	parseTransferCode,
 	parseVerifyCode,
 } from '..';
 
@@ -46,7 +46,7 @@ describe('codes', () => {
 	test('a random transfer code survives formatting', () => {
 		const code = createRandomCode(20);
 
-		expect(parseTransferCode(formatCode(code))).toBe(code);
+		expect(normalizeCode(formatCode(code))).toBe(code);
 	});
 
 	test('random codes use all 32 symbols', () => {

@@ -30,7 +30,7 @@ function getVotes(totals: readonly OptionTotal[], optionId: string): number {
 	return totals.find((total) => total.optionId === optionId)?.votes ?? 0;
 }
 
-export function decideQuorum(quorum: Quorum, { ballotCount, rollSize }: Turnout): QuorumOutcome {
+function decideQuorum(quorum: Quorum, { ballotCount, rollSize }: Turnout): QuorumOutcome {
 	const requiredBallotCount =
 		quorum.kind === 'count' ? quorum.value : Math.ceil((quorum.value * rollSize) / 100);
 	return { requiredBallotCount, met: ballotCount >= requiredBallotCount };

@@ -54,7 +54,8 @@ export function findExpectedCertificate(
 ): Certificate | null {
 	if (verifyCode === undefined) return null;
 	const certificate = result?.certificates.find((item) => item.verifyCode === verifyCode);
-	if (!certificate)
+	if (!certificate) {
 		throw new MismatchError('certificates', `no certificate has code ${verifyCode}`);
+	}
 	return certificate;
 }

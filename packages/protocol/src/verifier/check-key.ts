@@ -25,8 +25,9 @@ function assertServerKeyShape({ electionId, key }: Configuration): void {
 		member.commitments.length === 1 &&
 		member.proofOfKnowledge === null &&
 		member.transportPublicKey === null;
-	if (!isWellFormed)
+	if (!isWellFormed) {
 		throw new MismatchError('election_key', 'the server key is not a 1-of-1 board');
+	}
 }
 
 export function* checkElectionKey(configuration: Configuration): Sliced<CheckedKey> {

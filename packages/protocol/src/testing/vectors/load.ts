@@ -4,7 +4,7 @@ import path from 'node:path';
 import type { TestVectors } from './types';
 
 /** Jest compiles this module to CommonJS, which has no `import.meta`. */
-export const VECTORS_DIRECTORY = path.join(__dirname, '../../../test-vectors');
+const VECTORS_DIRECTORY = path.join(__dirname, '../../../test-vectors');
 
 function readText(relativePath: string): string {
 	return readFileSync(path.join(VECTORS_DIRECTORY, relativePath), 'utf8');
