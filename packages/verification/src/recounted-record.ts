@@ -1,5 +1,5 @@
 /** Localised summaries of a record that passed step 1. */
-import { parseHash } from '@tallyseal/protocol';
+import { type CheckedRecord, parseHash } from '@tallyseal/protocol';
 import { describeElectionDetails, type ElectionDetails } from './election-details';
 import type { Localizer } from './localizer';
 import { describeOffices, type OfficeResult, type OptionRow } from './office-results';
@@ -19,7 +19,7 @@ export interface RecordSummary {
 	details: ElectionDetails;
 }
 
-export function describeRecord(record: RecountedRecord, localizer: Localizer): RecordSummary {
+export function describeRecord(record: CheckedRecord, localizer: Localizer): RecordSummary {
 	const { t, format } = localizer;
 	const { configuration, tally, certificate, header } = record;
 	const { amendments, closing, result } = header;

@@ -85,6 +85,8 @@ export interface ProgressSummary extends VerificationProgress {
 	title: string;
 	/** "124 of 193". */
 	countText: string;
+	/** Null in step 1, whose end does not complete the check. */
+	hint: string | null;
 }
 
 /** Returns null unless ballots are being processed. */
@@ -100,5 +102,6 @@ export function describeProgress(
 		...state.progress,
 		title: t(`verification:progress.${phase}`),
 		countText: t('verification:progress.count', { checked, total }),
+		hint: phase === 'proofs' ? t('verification:progress.hint') : null,
 	};
 }

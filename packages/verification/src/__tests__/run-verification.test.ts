@@ -3,7 +3,7 @@ import { buildTestRecord, type TestRecord } from '@tallyseal/protocol/testing';
 import { describeRecord, findReceipt } from '../recounted-record';
 import { runVerification } from '../run-verification';
 import { getRecord } from '../state';
-import { describeVerdict } from '../verdict';
+import { describeProgress, describeVerdict } from '../verdict';
 import {
 	collectStates,
 	createErrorResponse,
@@ -39,6 +39,18 @@ test('the seals match after step 1, and the result is fully verified only after 
 		'Fully verified',
 	]);
 	expect(titles.indexOf('Fully verified')).toBe(titles.length - 1);
+});
+
+test('only the progress of step 2 promises a complete check', async () => {
+	serveRecord(record);
+
+	const { states } = await collectStates({ electionId });
+
+	const summaries = states.flatMap((state) => describeProgress(state, localizer) ?? []);
+	expect(Object.fromEntries(summaries.map(({ phase, hint }) => [phase, hint]))).toEqual({
+		ballots: null,
+		proofs: 'The check is complete once this finishes.',
+	});
 });
 
 test("a certificate's code gives its holder, in any letter case", async () => {

@@ -1,13 +1,19 @@
+import type { Configuration } from '@tallyseal/protocol';
 import type { CertificateHolder } from '@tallyseal/verification';
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Avatar, Card, Row, Stack, Text } from '../../components';
+import { Avatar, Card, Divider, Row, Stack, Text } from '../../components';
 import { OutcomeBadge } from '../results/OutcomeBadge';
 import { useOptionPhotos } from '../results/use-option-photos';
 
+interface HolderCardProps {
+	holder: CertificateHolder;
+	configuration: Configuration;
+}
+
 /** The photo identifies the holder, so it is shown only if it has its sealed hash. */
-export function HolderCard({ holder }: { holder: CertificateHolder }): ReactElement {
+export function HolderCard({ holder, configuration }: HolderCardProps): ReactElement {
 	const { t } = useTranslation('results');
 	const photoUris = useOptionPhotos(useMemo(() => [holder], [holder]));
 	return (
@@ -26,6 +32,14 @@ export function HolderCard({ holder }: { holder: CertificateHolder }): ReactElem
 					</Text>
 				</Stack>
 			</Row>
+			<Divider />
+			{/* The header may truncate these, and the reader must see who issued the certificate. */}
+			<Stack accessible gap="none">
+				<Text variant="label">{configuration.organisationName}</Text>
+				<Text variant="supporting" color="textSecondary">
+					{configuration.title}
+				</Text>
+			</Stack>
 		</Card>
 	);
 }

@@ -1,6 +1,7 @@
 import type { DifferenceRow, MismatchDetails } from '@tallyseal/verification';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Card, HashRow, Inset, Note, Row, Stack, Text } from '../../components';
 
 function Count(props: { label: string; text: string; isWrong?: boolean }): ReactElement {
@@ -19,15 +20,17 @@ function Count(props: { label: string; text: string; isWrong?: boolean }): React
 function Difference({ row }: { row: DifferenceRow }): ReactElement {
 	const { t } = useTranslation('verification');
 	return (
-		<Row accessible gap="md" testID="total-difference">
-			<Stack fill gap="none">
+		<Row accessible wrap gap="md" testID="total-difference">
+			<Stack gap="none" style={styles.names}>
 				<Text>{row.name}</Text>
 				<Text variant="supporting" color="textSecondary">
 					{row.officeTitle}
 				</Text>
 			</Stack>
-			<Count isWrong label={t('difference.published')} text={row.publishedText} />
-			<Count label={t('difference.recounted')} text={row.recountedText} />
+			<Row wrap gap="md" style={styles.counts}>
+				<Count isWrong label={t('difference.published')} text={row.publishedText} />
+				<Count label={t('difference.recounted')} text={row.recountedText} />
+			</Row>
 		</Row>
 	);
 }
@@ -64,3 +67,9 @@ export function MismatchCard({ details }: { details: MismatchDetails }): ReactEl
 		</>
 	);
 }
+
+const styles = StyleSheet.create({
+	// The counts wrap under the names when they would leave them less than this basis.
+	names: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
+	counts: { flexShrink: 1, marginStart: 'auto' },
+});

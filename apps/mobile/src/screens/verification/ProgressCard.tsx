@@ -1,11 +1,9 @@
 import type { ProgressSummary } from '@tallyseal/verification';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Card, ProgressBar, Row, Stack, Text } from '../../components';
 
 export function ProgressCard({ progress }: { progress: ProgressSummary }): ReactElement {
-	const { t } = useTranslation('verification');
-	const { title, countText, checkedBallotCount, ballotCount } = progress;
+	const { title, countText, hint, checkedBallotCount, ballotCount } = progress;
 	return (
 		<Card>
 			<Stack gap="sm">
@@ -16,9 +14,11 @@ export function ProgressCard({ progress }: { progress: ProgressSummary }): React
 					</Text>
 				</Row>
 				<ProgressBar value={checkedBallotCount} total={ballotCount} label={title} />
-				<Text variant="supporting" color="textSecondary">
-					{t('progress.hint')}
-				</Text>
+				{hint && (
+					<Text variant="supporting" color="textSecondary">
+						{hint}
+					</Text>
+				)}
 			</Stack>
 		</Card>
 	);

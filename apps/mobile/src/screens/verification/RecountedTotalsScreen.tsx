@@ -1,16 +1,21 @@
+import { describeRecord, useLocalizer } from '@tallyseal/verification';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Note, Screen } from '../../components';
 import type { ScreenProps } from '../../navigation/types';
 import { OfficeResults } from '../results/OfficeResults';
 
 export function RecountedTotalsScreen({ route }: ScreenProps<'RecountedTotals'>): ReactElement {
-	const { electionTitle, summary } = route.params;
-	const { t } = useTranslation('verification');
+	const { record } = route.params;
+	const localizer = useLocalizer();
+	const { offices, isQuorumMissed, turnoutText } = describeRecord(record, localizer);
 	return (
-		<Screen title={t('totals.title')} subtitle={electionTitle} offlineNotice={false}>
-			<OfficeResults offices={summary.offices} isQuorumMissed={summary.isQuorumMissed} />
-			<Note icon="users">{summary.turnoutText}</Note>
+		<Screen
+			title={localizer.t('verification:totals.title')}
+			subtitle={record.configuration.title}
+			offlineNotice={false}
+		>
+			<Note icon="users">{turnoutText}</Note>
+			<OfficeResults offices={offices} isQuorumMissed={isQuorumMissed} />
 		</Screen>
 	);
 }

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, Card, FormTextField, IconTile, Row, Screen, Stack, Text } from '../../components';
 import type { ScreenProps } from '../../navigation/types';
 import { useServices } from '../../services';
-import { readCertificateQr } from './certificate-qr';
+import { readCertificateQr, type ScannedCode } from './certificate-qr';
 import { QrScanner } from './QrScanner';
 
 export function ScanCertificateScreen({
@@ -13,19 +13,24 @@ export function ScanCertificateScreen({
 }: ScreenProps<'ScanCertificate'>): ReactElement {
 	const { t } = useTranslation('verification');
 	const { serverUrl } = useServices();
-	const [scanError, setScanError] = useState<string>();
+	const [scannedCode, setScannedCode] = useState<ScannedCode>();
 	const form = useForm({ defaultValues: { verifyCode: '' } });
 
 	const openScannedCode = (text: string): void => {
 		const scanned = readCertificateQr(text, serverUrl);
-		switch (scanned.kind) {
-			case 'target':
-				setScanError(undefined);
-				return navigation.navigate('Verification', scanned.target);
+		setScannedCode(scanned);
+		if (scanned.kind === 'target') {
+			navigation.navigate('Verification', scanned.target);
+		}
+	};
+	const describeScanError = (): string | undefined => {
+		switch (scannedCode?.kind) {
 			case 'otherServer':
-				return setScanError(t('scan.otherServer', { host: scanned.host }));
+				return t('scan.otherServer', { host: scannedCode.host });
 			case 'foreign':
-				return setScanError(t('scan.foreignCode'));
+				return t('scan.foreignCode');
+			default:
+				return undefined;
 		}
 	};
 	const openTypedCode = form.handleSubmit(({ verifyCode }) =>
@@ -44,7 +49,7 @@ export function ScanCertificateScreen({
 						<Text>{t('scan.introduction')}</Text>
 					</Stack>
 				</Row>
-				<QrScanner onScan={openScannedCode} error={scanError} />
+				<QrScanner onScan={openScannedCode} error={describeScanError()} />
 			</Card>
 			<Card>
 				<FormTextField

@@ -1,6 +1,10 @@
 import { describeSeals, useLocalizer, type VerificationState } from '@tallyseal/verification';
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { ListRow, Note, RowGroup } from '../../components';
+
+/** In a narrower window the icons are omitted, so that each status fits beside its title. */
+const MIN_WIDTH_FOR_ICONS = 360;
 
 const SEAL_ICONS = {
 	configSeal: 'list-check',
@@ -15,6 +19,7 @@ const STATUS_ICONS = {
 
 export function SealRows({ state }: { state: VerificationState }): ReactElement | null {
 	const seals = describeSeals(state, useLocalizer());
+	const showsIcons = useWindowDimensions().width >= MIN_WIDTH_FOR_ICONS;
 	if (seals.length === 0) {
 		return null;
 	}
@@ -24,7 +29,7 @@ export function SealRows({ state }: { state: VerificationState }): ReactElement 
 				<ListRow
 					key={name}
 					testID={name}
-					icon={SEAL_ICONS[name]}
+					icon={showsIcons ? SEAL_ICONS[name] : undefined}
 					iconTone={status === 'mismatch' ? 'error' : 'neutral'}
 					title={title}
 					subtitle={description}

@@ -8,6 +8,7 @@ import {
 	describeVerdict,
 	getConfiguration,
 	getRecord,
+	type RecountedRecord,
 	useLocalizer,
 	useVerification,
 	type VerificationEnvironment,
@@ -21,6 +22,7 @@ import {
 	EmptyState,
 	HashBlock,
 	ListRow,
+	Note,
 	RowGroup,
 	Screen,
 	Skeleton,
@@ -90,6 +92,10 @@ export function VerificationScreen({
 		state.status === 'mismatch' &&
 		describeMismatch(state, buildTargetUrl(serverUrl, route.params), localizer);
 
+	// Route parameters must be serialisable, which the set of receipts is not.
+	const openTotals = ({ receiptHashes: _receiptHashes, ...checkedRecord }: RecountedRecord): void =>
+		navigation.navigate('RecountedTotals', { record: checkedRecord });
+
 	const renderFooter = (): ReactNode => {
 		if (mismatch) {
 			return (
@@ -141,7 +147,9 @@ export function VerificationScreen({
 			) : (
 				<VerdictCard {...verdict} />
 			)}
-			{summary?.holder && <HolderCard holder={summary.holder} />}
+			{record && summary?.holder && (
+				<HolderCard holder={summary.holder} configuration={record.configuration} />
+			)}
 			{summary?.isQuorumMissed && (
 				<Banner outlined tone="warning" message={t('results:quorum.missedNotice')} />
 			)}
@@ -164,15 +172,11 @@ export function VerificationScreen({
 								icon="square-poll-vertical"
 								title={t('verification:totals.title')}
 								subtitle={summary.turnoutText}
-								onPress={() =>
-									navigation.navigate('RecountedTotals', {
-										electionTitle: record.configuration.title,
-										summary,
-									})
-								}
+								onPress={() => openTotals(record)}
 							/>
 						</RowGroup>
 					)}
+					{!record.tally && summary.turnoutText && <Note icon="users">{summary.turnoutText}</Note>}
 					<DetailsCards details={summary.details} />
 					<ReceiptSheet
 						record={record}

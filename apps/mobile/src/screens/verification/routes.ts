@@ -1,4 +1,5 @@
-import type { RecordSummary, VerificationTarget } from '@tallyseal/verification';
+import type { CheckedRecord } from '@tallyseal/protocol';
+import type { VerificationTarget } from '@tallyseal/verification';
 import type { RouteTable } from '../../navigation/route-table';
 import { RecountedTotalsScreen } from './RecountedTotalsScreen';
 import { ScanCertificateScreen } from './ScanCertificateScreen';
@@ -6,7 +7,7 @@ import { VerificationScreen } from './VerificationScreen';
 
 export type VerificationParamList = {
 	Verification: VerificationTarget;
-	RecountedTotals: { electionTitle: string; summary: RecordSummary };
+	RecountedTotals: { record: CheckedRecord };
 	ScanCertificate: undefined;
 };
 

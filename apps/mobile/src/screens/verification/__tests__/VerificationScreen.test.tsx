@@ -1,6 +1,7 @@
 import { addTestRecord } from '@tallyseal/dev/api-stand-in/routes/results';
 import { buildTestRecord, type TestRecord } from '@tallyseal/protocol/testing';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { languageSelected } from '../../../store/language-slice';
 import { type Receipt, receiptConfirmed } from '../../../store/receipts-slice';
 import { createTestDevice, navigateTo, renderApp } from '../../../testing';
 
@@ -27,7 +28,7 @@ async function openVerification(storedReceipt?: Partial<Receipt>) {
 		act(() => void store.dispatch(receiptConfirmed(receipt)));
 	}
 	navigateTo('Verification', { electionId });
-	return device;
+	return { ...device, store };
 }
 
 function findHeading(name: string) {
@@ -41,6 +42,16 @@ test('leads from the verdict to the recounted totals', async () => {
 	fireEvent.press(screen.getByRole('button', { name: /Recounted totals/ }));
 
 	expect(await screen.findByLabelText('Ann Lee, 2 votes, Elected')).toBeOnTheScreen();
+});
+
+test('the recounted totals follow a change of language', async () => {
+	const { store } = await openVerification();
+	await findHeading('Fully verified');
+	fireEvent.press(screen.getByRole('button', { name: /Recounted totals/ }));
+
+	act(() => void store.dispatch(languageSelected('de')));
+
+	expect(await screen.findByLabelText('Ann Lee, 2 Stimmen, Gewählt')).toBeOnTheScreen();
 });
 
 test('a mismatch can be shared as a report', async () => {
