@@ -7,7 +7,9 @@ export function HashText({ value }: { value: string }): ReactElement {
 	return (
 		<span className="hash" translate="no">
 			{segments.map((segment, index) => (
-				<span key={index}>{splitIntoGroups(segment).join(' ')} </span>
+				<span key={index} className="hash-segment">
+					{splitIntoGroups(segment).join(' ')}{' '}
+				</span>
 			))}
 		</span>
 	);

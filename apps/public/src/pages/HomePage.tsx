@@ -34,7 +34,10 @@ export function HomePage(): ReactElement {
 					error={isInvalid ? t('verification:code.invalid') : undefined}
 					autoCapitalize="characters"
 					value={text}
-					onChange={setText}
+					onChange={(value) => {
+						setText(value);
+						setIsInvalid(false);
+					}}
 				/>
 				<Button type="submit" label={t('verification:code.submit')} />
 			</Form>

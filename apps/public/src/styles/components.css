@@ -62,7 +62,7 @@
 	justify-content: center;
 	gap: var(--space-sm);
 	min-height: var(--size-control);
-	padding: var(--space-sm) var(--space-xl);
+	padding: var(--space-sm) var(--space-md);
 	border: 1.5px solid transparent;
 	border-radius: var(--radius-full);
 	color: var(--color-primary);

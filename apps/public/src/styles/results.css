@@ -75,7 +75,7 @@
 	font-size: 0.8125rem;
 }
 
-.hash > span {
+.hash-segment {
 	display: inline-block;
 	white-space: pre;
 }
@@ -258,16 +258,6 @@
 	.seal-card {
 		grid-template: 'icon text status' 'hash hash hash' / auto 1fr auto;
 	}
-}
-
-@media (width < 23rem) {
-	.seal-card {
-		grid-template: 'text status' 'hash hash' / 1fr auto;
-	}
-
-	.seal-card .icon-tile {
-		display: none;
-	}
 
 	/* The name takes a line of its own, because the column headings leave it no room. */
 	.differences tr {
@@ -278,5 +268,19 @@
 	.differences tr > :first-child {
 		grid-column: 1 / -1;
 		padding-block: var(--space-xs) 0;
+	}
+}
+
+@media (width < 23rem) {
+	.verdict h2 {
+		font: var(--font-card-title);
+	}
+
+	.seal-card {
+		grid-template: 'text status' 'hash hash' / 1fr auto;
+	}
+
+	.seal-card .icon-tile {
+		display: none;
 	}
 }

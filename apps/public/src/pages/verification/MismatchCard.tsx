@@ -1,6 +1,8 @@
+import { parseHash } from '@tallyseal/protocol';
 import { describeMismatch, type MismatchState, useLocalizer } from '@tallyseal/verification';
 import type { ReactElement } from 'react';
 import { CopyButton } from '../../components/CopyButton';
+import { HashText } from '../../components/HashText';
 import { FactList } from './FactList';
 
 interface MismatchCardProps {
@@ -21,7 +23,11 @@ export function MismatchCard({ state, linkUrl }: MismatchCardProps): ReactElemen
 		},
 	].map(({ label, value, isWrong }) => ({
 		label,
-		value: <span className={isWrong ? 'hash wrong-value' : 'hash'}>{value}</span>,
+		value: (
+			<span className={isWrong ? 'hash wrong-value' : 'hash'}>
+				{parseHash(value) ? <HashText value={value} /> : value}
+			</span>
+		),
 	}));
 
 	return (

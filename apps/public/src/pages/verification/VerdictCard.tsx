@@ -39,8 +39,7 @@ function Name({ text }: { text: string }): ReactElement {
 }
 
 function Progress({ progress }: { progress: ProgressSummary }): ReactElement {
-	const { t } = useTranslation('verification');
-	const { title, countText, checkedBallotCount, ballotCount } = progress;
+	const { title, countText, hint, checkedBallotCount, ballotCount } = progress;
 	return (
 		<div className="verdict-detail option-row-body">
 			<div className="heading-row">
@@ -56,7 +55,7 @@ function Progress({ progress }: { progress: ProgressSummary }): ReactElement {
 			>
 				<Bar fraction={checkedBallotCount / ballotCount} tone="primary" />
 			</div>
-			<p className="hint">{t('progress.hint')}</p>
+			{hint && <p className="hint">{hint}</p>}
 		</div>
 	);
 }

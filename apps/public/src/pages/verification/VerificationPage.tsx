@@ -41,13 +41,10 @@ export function VerificationPage({ link }: VerificationPageProps): ReactElement 
 	const configuration = getConfiguration(state);
 	const record = getRecord(state);
 	const summary = useMemo(() => record && describeRecord(record, localizer), [record, localizer]);
-	const checkAgainButton = (
-		<Button variant="outline" label={t('verification:checkAgain')} onClick={restart} />
-	);
 
 	return (
 		<Page
-			isWide
+			isWide={state.status !== 'failed'}
 			title={configuration?.title ?? t('verification:title')}
 			eyebrow={configuration?.organisationName}
 		>
@@ -59,15 +56,15 @@ export function VerificationPage({ link }: VerificationPageProps): ReactElement 
 			{state.status === 'recounting' && <Skeleton rowCount={3} />}
 			{state.status === 'failed' &&
 				(canRetry(state.reason) ? (
-					checkAgainButton
+					<Button label={t('verification:checkAgain')} onClick={restart} />
 				) : (
-					<LinkButton href="/v" variant="outline" label={t('web:verification.enterCode')} />
+					<LinkButton href="/v" label={t('web:verification.enterCode')} />
 				))}
 			{state.status === 'mismatch' && (
 				<>
 					<MismatchCard state={state} linkUrl={buildAppLink(SERVER_URL, link)} />
 					<div className="button-row">
-						{checkAgainButton}
+						<Button variant="outline" label={t('verification:checkAgain')} onClick={restart} />
 						{configuration && <DownloadRecordButton electionId={configuration.electionId} />}
 					</div>
 				</>
