@@ -10,6 +10,8 @@ import {
 	type TestRecordOptions,
 } from '@tallyseal/protocol/testing';
 
+const TITLE = 'Annual Election 2026';
+
 const AMENDMENT: Amendment = {
 	kind: 'cancellation',
 	reason: 'The roll left out the members of Block C.',
@@ -38,6 +40,7 @@ export async function buildMeetingRecord(
 		comparison: 'at_least',
 	});
 	const election = await createTestElection({
+		title: TITLE,
 		offices: [chair, repairs, motion],
 		allowWriteIns: true,
 		quorum: { kind: 'count', value: quorumCount },
@@ -73,6 +76,7 @@ export async function buildMeetingRecord(
 	});
 }
 
-export function buildCancelledRecord(): Promise<TestRecord> {
-	return buildTestRecord({ amendments: [AMENDMENT] });
+export async function buildCancelledRecord(): Promise<TestRecord> {
+	const election = await createTestElection({ title: TITLE });
+	return buildTestRecord({ election, amendments: [AMENDMENT] });
 }
