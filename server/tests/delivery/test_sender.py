@@ -6,8 +6,8 @@ from pydantic import SecretStr
 from sqlalchemy import text
 from sqlalchemy.exc import OperationalError
 
-from tallyseal.delivery import composition, smtp
-from tallyseal.delivery.outcomes import MAX_ATTEMPT_COUNT, MAX_SERVER_FAILURE_COUNT
+from tallyseal.delivery import composition, sender, smtp
+from tallyseal.delivery.outcomes import MAX_ATTEMPT_COUNT, MAX_RESET_AGE, MAX_SERVER_FAILURE_COUNT
 from tallyseal.delivery.sender import send_due_notices
 from tallyseal.notices.models import FailureReason, Notice, NoticeKind, NoticeStatus
 from tests.delivery.factories import create_credential_notice, make_retries_due
@@ -110,6 +110,28 @@ def test_server_failures_have_their_own_attempt_limit_and_a_bounded_delay(
     send_queued_mail(session, {notice.recipient: reply})
 
     assert (notice.status, get_delay_seconds(notice)) == (expected_status, expected_delay_seconds)
+
+
+@pytest.mark.parametrize("attempt_count", [MAX_ATTEMPT_COUNT, MAX_SERVER_FAILURE_COUNT - 1])
+def test_new_reason_does_not_reset_the_attempts_of_an_old_notice(session, api, attempt_count):
+    notice = create_credential_notice(session, api.election)
+    notice.created_at -= MAX_RESET_AGE
+    notice.attempt_count = attempt_count
+    notice.failure_reason = FailureReason.SERVER_UNREACHABLE
+
+    send_queued_mail(session, {notice.recipient: DEFERRAL})
+
+    assert notice.status is NoticeStatus.FAILED
+
+
+def test_refused_batch_does_not_delay_the_next_one(session, api, monkeypatch):
+    monkeypatch.setattr(sender, "MAX_BATCH_SIZE", 1)
+    refused_notice = create_credential_notice(session, api.election)
+    create_credential_notice(session, api.election, email=RECIPIENT)
+
+    mails = send_queued_mail(session, {refused_notice.recipient: RELAY_REFUSAL})
+
+    assert [mail.to for mail in mails] == [RECIPIENT]
 
 
 @pytest.mark.parametrize("reply", ["550 No", RELAY_REFUSAL])

@@ -1,6 +1,6 @@
 """Records the result of a sending attempt, and schedules retries."""
 
-from datetime import timedelta
+from datetime import UTC, datetime, timedelta
 
 from sqlalchemy import Interval, bindparam, func, text, update
 from sqlalchemy.orm import Session
@@ -16,6 +16,8 @@ BACKOFF_FACTOR = 3
 # With the default delay, that is an attempt every 13.5 minutes for a week.
 MAX_SERVER_FAILURE_COUNT = 750
 MAX_SERVER_FAILURE_EXPONENT = 3
+# After this age a new reason no longer resets the count, so that alternating reasons reach a limit.
+MAX_RESET_AGE = timedelta(days=7)
 
 # Built once, since it runs for every mail. Its other columns come from the parameters.
 RECORD_ATTEMPT = (
@@ -28,11 +30,13 @@ RECORD_ATTEMPT = (
 def record_outcome(session: Session, notice: Notice, outcome: Outcome) -> NoticeStatus:
     """Apply `outcome` and return the new status. A report or cancellation that came first wins."""
     # Counted per reason, so that an outage does not use up the attempts for a later deferral.
-    is_repeated = outcome.failure_reason is notice.failure_reason
-    attempt_count = notice.attempt_count + 1 if is_repeated else 1
-    max_count, exponent = MAX_ATTEMPT_COUNT, attempt_count - 1
+    is_new_reason = outcome.failure_reason is not notice.failure_reason
+    is_reset = is_new_reason and datetime.now(UTC) - notice.created_at < MAX_RESET_AGE
+    attempt_count = 1 if is_reset else notice.attempt_count + 1
+    max_count, max_exponent = MAX_ATTEMPT_COUNT, MAX_ATTEMPT_COUNT - 1
     if outcome == SERVER_FAILURE:
-        max_count, exponent = MAX_SERVER_FAILURE_COUNT, min(exponent, MAX_SERVER_FAILURE_EXPONENT)
+        max_count, max_exponent = MAX_SERVER_FAILURE_COUNT, MAX_SERVER_FAILURE_EXPONENT
+    exponent = min(attempt_count - 1, max_exponent)
     is_exhausted = outcome.status is NoticeStatus.QUEUED and attempt_count >= max_count
     status = NoticeStatus.FAILED if is_exhausted else outcome.status
     delay_seconds = get_settings().mail_retry_delay_seconds * BACKOFF_FACTOR**exponent

@@ -63,7 +63,7 @@ def try_sender_lock() -> Iterator[Session | None]:
 
 
 def send_batch(pool: SmtpPool, lock_session: Session) -> bool:
-    """Send one batch. Return False if every outcome was `SERVER_FAILURE`."""
+    """Send one batch. Return False if the SMTP server was unreachable throughout."""
     batch_size = min(MAX_BATCH_SIZE, get_settings().mail_rate_per_second * BATCH_DURATION_SECONDS)
     with open_session() as session:
         notices = {notice.id: notice for notice in fetch_due_notices(session, batch_size)}
@@ -89,7 +89,8 @@ def send_batch(pool: SmtpPool, lock_session: Session) -> bool:
                 notice.id in bounced_ids and not notice.is_resolved for notice in group
             )
             publish_status_event(session, group[0], has_bounced=has_bounced)
-    return set(outcomes) != {SERVER_FAILURE}
+    # A server that refused this batch may accept the next, which must not wait behind its retries.
+    return set(outcomes) != {SERVER_FAILURE} or pool.is_connected
 
 
 def group_notices(notices: Sequence[Notice]) -> list[list[Notice]]:

@@ -131,6 +131,10 @@ class SmtpPool:
         self._clients = [create_client() for _ in range(settings.smtp_connection_count)]
         self._pacer = Pacer(settings.mail_rate_per_second)
 
+    @property
+    def is_connected(self) -> bool:
+        return any(client.is_connected for client in self._clients)
+
     def send_envelopes(self, envelopes: Sequence[Envelope], on_outcome: OutcomeHandler) -> None:
         """Call `on_outcome` once per envelope, as soon as its outcome is known."""
         pending = iter(envelopes)

@@ -100,7 +100,7 @@ class Notice(Base):
     # Index among the notices queued in one statement. Lower indexes are sent first, so that
     # a password reset or a small roll never waits behind a large one.
     batch_index: Mapped[int] = mapped_column(server_default="0")
-    # Consecutive attempts that ended with `failure_reason`.
+    # Counts towards the limit of `failure_reason`; see `delivery.outcomes.record_outcome`.
     attempt_count: Mapped[int] = mapped_column(server_default="0")
     next_attempt_at: Mapped[datetime] = mapped_column(server_default=func.now())
     # An organiser asked for this notice; it counts towards the daily resend limit.
