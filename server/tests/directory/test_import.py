@@ -165,6 +165,19 @@ def test_preview_offers_both_code_pages_if_they_give_different_text(
     assert [choice["example"] for choice in preview["encodingChoices"]] == expected_examples
 
 
+def test_confirmation_without_an_encoding_is_refused_if_the_code_pages_differ(api):
+    import_id = api.upload("Name,Email\nJózef Wąsik,a@x.org".encode("cp1250")).json()["id"]
+
+    assert api.confirm(import_id).json()["code"] == "file_encoding_unknown"
+    assert api.read_members() == []
+
+
+def test_confirmation_needs_no_encoding_if_the_code_pages_agree(api):
+    api.import_file("Name,Email\nJürgen Weiß,a@x.org".encode("cp1252"))
+
+    assert read_keys(api) == [("Jürgen Weiß", "a@x.org", None)]
+
+
 def test_preview_with_a_chosen_encoding_offers_no_choice(api):
     import_id = api.upload("Name,Email\nLefèvre,a@x.org".encode("cp1252")).json()["id"]
 

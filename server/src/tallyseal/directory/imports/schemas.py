@@ -46,7 +46,7 @@ class SkipReason(StrEnum):
 
 
 class ImportOptions(RequestSchema):
-    """The server detects what is left out."""
+    """The server detects what is left out. Confirming needs `encoding` if it is a guess."""
 
     encoding: TextEncoding | None = None
     roles: Annotated[list[ColumnRole], Field(max_length=MAX_COLUMN_COUNT)] | None = None

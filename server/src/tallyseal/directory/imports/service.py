@@ -87,6 +87,11 @@ def confirm_import(
         return ImportCounts.model_validate(member_import)
 
     table, columns = _open_file(actor, member_import.content, options)
+    if options.encoding is None and list_encoding_choices(member_import.content, table.encoding):
+        raise UnreadableFileError(
+            DirectoryError.FILE_ENCODING_UNKNOWN,
+            "Windows-1252 and Windows-1250 give different text for this file; set `encoding`",
+        )
     if not _has_email_column(columns):
         raise UnreadableFileError(
             DirectoryError.IMPORT_NEEDS_EMAIL_COLUMN, "`roles` has no email column"
