@@ -5,6 +5,7 @@ import type {
 	RegistrantStatus,
 } from '@tallyseal/api';
 import { randomUUID } from 'node:crypto';
+import type { EndpointArguments } from '../../scenarios/api-client';
 import { defineState, type StandInContext, StandInError, type StandInRoutes } from '../route';
 import { getAccountsState } from './accounts';
 import { sendNotice } from './deliveries';
@@ -78,16 +79,18 @@ function reviewRegistrant(
 	});
 }
 
-function createBulkReviewHandler(
+/** Returns the number of registrants reviewed. The stand-in detects no duplicates. */
+function reviewPending(
+	{ electionId, bulkReviewRequest }: EndpointArguments<'approveAllRegistrants'>,
+	context: StandInContext,
+	token: string | null,
 	status: 'approved' | 'rejected',
-): StandInRoutes['approveAllRegistrants'] {
-	return ({ electionId, bulkReviewRequest }, context, token) => {
-		requireElection(context, token, electionId);
-		const shown = listRoll(context, electionId).slice(0, bulkReviewRequest.registrantCount);
-		const pending = shown.filter((registrant) => registrant.status === 'pending');
-		pending.forEach((registrant) => reviewRegistrant(context, electionId, registrant, status));
-		return { count: pending.length };
-	};
+): number {
+	requireElection(context, token, electionId);
+	const shown = listRoll(context, electionId).slice(0, bulkReviewRequest.registrantCount);
+	const pending = shown.filter((registrant) => registrant.status === 'pending');
+	pending.forEach((registrant) => reviewRegistrant(context, electionId, registrant, status));
+	return pending.length;
 }
 
 export const registrationRoutes: StandInRoutes = {
@@ -151,8 +154,11 @@ export const registrationRoutes: StandInRoutes = {
 		);
 		return { items, nextCursor: null };
 	},
-	approveAllRegistrants: createBulkReviewHandler('approved'),
-	rejectAllRegistrants: createBulkReviewHandler('rejected'),
+	approveAllRegistrants: (...call) => ({
+		count: reviewPending(...call, 'approved'),
+		duplicateCount: 0,
+	}),
+	rejectAllRegistrants: (...call) => ({ count: reviewPending(...call, 'rejected') }),
 	approveRegistrant(ids, context, token) {
 		reviewRegistrant(
 			context,

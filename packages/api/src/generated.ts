@@ -1350,7 +1350,7 @@ export type UpdateSelfRegistrationApiArg = {
 	electionId: string;
 	selfRegistrationUpdate: SelfRegistrationUpdate;
 };
-export type ApproveAllRegistrantsApiResponse = /** status 200 Successful Response */ ReviewResult;
+export type ApproveAllRegistrantsApiResponse = /** status 200 Successful Response */ ApprovalResult;
 export type ApproveAllRegistrantsApiArg = {
 	electionId: string;
 	bulkReviewRequest: BulkReviewRequest;
@@ -2517,12 +2517,17 @@ export type RollSummary = {
 export type SelfRegistrationUpdate = {
 	isAllowed: boolean;
 };
-export type ReviewResult = {
+export type ApprovalResult = {
 	count: number;
+	/** Left pending, for sharing an address or membership number. */
+	duplicateCount: number;
 };
 export type BulkReviewRequest = {
 	/** From the roll summary that the organiser was shown. Whoever registered after that summary is left pending. */
 	registrantCount: number;
+};
+export type ReviewResult = {
+	count: number;
 };
 export type RemovalReason = 'not_eligible' | 'duplicate' | 'added_by_mistake' | 'own_request';
 export type RemovalRequest = {

@@ -32,6 +32,10 @@ def insert_registrants(session, actor, election, indexes):
     session.execute(insert(Registrant), rows)
 
 
+def approve_all(session, actor, election_id, shown_count):
+    return approve_pending(session, actor, election_id, shown_count).count
+
+
 def add_all_members(session, actor, election_id, count):
     request = AddVotersRequest(selection={"kind": "all"}, expected_count=count)
     return add_selection(session, actor, election_id, request).added_count
@@ -62,7 +66,7 @@ def election(session, actor):
     return election
 
 
-@pytest.mark.parametrize("change_roll", [add_all_members, approve_pending, reject_pending])
+@pytest.mark.parametrize("change_roll", [add_all_members, approve_all, reject_pending])
 def test_bulk_change_does_not_scan_a_table_per_row(session, actor, election, change_roll):
     session.execute(insert(Member), build_people(actor, range(SMALL_COUNT, LARGE_COUNT)))
     insert_registrants(session, actor, election, range(LARGE_COUNT))

@@ -27,7 +27,7 @@ from tallyseal.registration.notices import (
     withdraw_notices,
 )
 from tallyseal.registration.roll_lock import get_next_roll_index, lock_roll
-from tallyseal.registration.schemas import RemovalReason
+from tallyseal.registration.schemas import ApprovalResult, RemovalReason
 
 IS_PENDING = Registrant.status == RegistrantStatus.PENDING
 
@@ -58,7 +58,9 @@ def reject_registrant(
     record_roll_change(session, actor, election, RegistrationAction.REGISTRANTS_REJECTED, details)
 
 
-def approve_pending(session: Session, actor: Actor, election_id: UUID, shown_count: int) -> int:
+def approve_pending(
+    session: Session, actor: Actor, election_id: UUID, shown_count: int
+) -> ApprovalResult:
     """Approve whoever is pending among the first `shown_count` registrants.
 
     A registrant who shares an address or membership number with another one stays pending.
@@ -66,11 +68,14 @@ def approve_pending(session: Session, actor: Actor, election_id: UUID, shown_cou
     lock_directory(session, actor.organisation_id)
     election = lock_roll(session, election_id)
     is_unique = build_uniqueness_condition(election.id)
-    is_shown = Registrant.position < shown_count
-    count = approve_matching(session, election, IS_PENDING & is_shown & is_unique)
+    is_selected = IS_PENDING & (Registrant.position < shown_count)
+    selected_count = session.execute(
+        select(func.count()).where(Registrant.election_id == election.id, is_selected)
+    ).scalar_one()
+    count = approve_matching(session, election, is_selected & is_unique)
     action = RegistrationAction.REGISTRANTS_APPROVED
     record_roll_change(session, actor, election, action, {"count": count})
-    return count
+    return ApprovalResult(count=count, duplicate_count=selected_count - count)
 
 
 def reject_pending(session: Session, actor: Actor, election_id: UUID, shown_count: int) -> int:

@@ -11,6 +11,7 @@ from tallyseal.elections.dependencies import OrganiserElection, ReadableElection
 from tallyseal.registration import listing, lost_codes, member_router, review, self_registration
 from tallyseal.registration.models import RegistrantStatus
 from tallyseal.registration.schemas import (
+    ApprovalResult,
     BulkReviewRequest,
     LostCodeRequest,
     NewCodeConfirmation,
@@ -89,9 +90,8 @@ def list_registrants(
 @election_router.post("/registrants/approve")
 def approve_all_registrants(
     session: DatabaseSession, actor: Organiser, election: OrganiserElection, body: BulkReviewRequest
-) -> ReviewResult:
-    count = review.approve_pending(session, actor, election.id, body.registrant_count)
-    return ReviewResult(count=count)
+) -> ApprovalResult:
+    return review.approve_pending(session, actor, election.id, body.registrant_count)
 
 
 @election_router.post("/registrants/reject")

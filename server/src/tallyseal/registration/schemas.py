@@ -104,6 +104,12 @@ class ReviewResult(ResponseSchema):
     count: int
 
 
+class ApprovalResult(ReviewResult):
+    duplicate_count: Annotated[
+        int, Field(description="Left pending, for sharing an address or membership number.")
+    ]
+
+
 class AddedVoters(ResponseSchema):
     added_count: int
     skipped_count: int

@@ -1,4 +1,5 @@
 import {
+	type ApprovalResult,
 	type RollSummary,
 	useApproveAllRegistrantsMutation,
 	useRejectAllRegistrantsMutation,
@@ -22,6 +23,12 @@ export function BulkReviewButtons({ electionId, summary }: BulkReviewButtonsProp
 	const [rejectAll, rejection] = useRejectAllRegistrantsMutation();
 	const { pendingCount: count, registrantCount } = summary;
 
+	function describeApproval({ count: approvedCount, duplicateCount }: ApprovalResult): string {
+		return duplicateCount > 0
+			? t('review.approveAll.doneWithDuplicates', { approvedCount, duplicateCount })
+			: t('review.approveAll.done', { count: approvedCount });
+	}
+
 	// The closure keeps the counts of the press, so whoever registers during the dialog is left out.
 	async function confirmDecision(decision: 'approveAll' | 'rejectAll'): Promise<void> {
 		const isConfirmed = await confirm({
@@ -30,11 +37,15 @@ export function BulkReviewButtons({ electionId, summary }: BulkReviewButtonsProp
 			confirmLabel: t(`review.${decision}.confirm`),
 			destructive: decision === 'rejectAll',
 		});
-		if (isConfirmed) {
-			const sendDecision = decision === 'approveAll' ? approveAll : rejectAll;
-			await showOutcome(
-				sendDecision({ electionId, bulkReviewRequest: { registrantCount } }).unwrap(),
-				(result) => t(`review.${decision}.done`, { count: result.count }),
+		if (!isConfirmed) {
+			return;
+		}
+		const request = { electionId, bulkReviewRequest: { registrantCount } };
+		if (decision === 'approveAll') {
+			await showOutcome(approveAll(request).unwrap(), describeApproval);
+		} else {
+			await showOutcome(rejectAll(request).unwrap(), (result) =>
+				t('review.rejectAll.done', { count: result.count }),
 			);
 		}
 	}

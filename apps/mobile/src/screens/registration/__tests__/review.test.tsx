@@ -46,6 +46,16 @@ test('"Approve all" leaves someone who registers during the confirmation', async
 	expect(await screen.findByRole('button', { name: 'Approve Cy Late' })).toBeOnTheScreen();
 });
 
+test('"Approve all" says how many possible duplicates it left waiting', async () => {
+	const { standIn } = await openReview(['Ann Lee', 'Bob Ray', 'Robert Ray']);
+	standIn.routes.approveAllRegistrants = () => ({ count: 1, duplicateCount: 2 });
+	await pressButton('Approve all 3');
+	await pressButton('Approve and send codes');
+	expect(
+		await screen.findByText('Approved: 1. Still waiting as possible duplicates: 2'),
+	).toBeOnTheScreen();
+});
+
 test('"Approve all" is not offered while a search hides registrants', async () => {
 	await openReview(['Ann', 'Bob', 'Cy', 'Di', 'Ed', 'Flo']);
 	await screen.findByRole('button', { name: 'Approve all 6' });
