@@ -4,7 +4,7 @@ import {
 	createTeamMember,
 } from '@tallyseal/dev/scenarios/accounts';
 import { createUniqueAddress, waitForLink } from '@tallyseal/dev/scenarios/inbox';
-import { createDraft } from '@tallyseal/dev/scenarios/elections';
+import { createDraft, createElection } from '@tallyseal/dev/scenarios/elections';
 import { getButton, getField, signIn, signUpInApp } from '../support/accounts';
 import { captureConfirmation } from '../support/dialogs';
 import { getRow } from '../support/elections';
@@ -140,6 +140,16 @@ test('unsent drafts', async ({ page, stack }) => {
 	await captureConfirmation(page, 'account/confirm-deletion', (t) =>
 		getButton(page, t('account:deletion.submit')),
 	);
+});
+
+test('a blocked deletion', async ({ page, stack }) => {
+	const organiser = await createOrganiser(stack);
+	await createElection(organiser.client);
+	await signIn(page, stack, organiser);
+	await getButton(page, 'Account').click();
+	await getButton(page, 'Delete account').click();
+	await page.getByText('You cannot delete your account yet').waitFor();
+	await captureScreen(page, 'account/delete-account-blocked');
 });
 
 test('an expired session', async ({ page, stack }) => {

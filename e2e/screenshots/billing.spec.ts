@@ -34,3 +34,18 @@ test('billing', async ({ page, stack }) => {
 		close: (t) => getButton(page, t('common:actions.back')).click(),
 	});
 });
+
+test('a declined offer', async ({ page, stack }) => {
+	const organiser = await createOrganiser(stack);
+	await prepareOffer(stack.environment, organiser.email);
+	await signIn(page, stack, organiser);
+	await page.getByRole('tab', { name: 'Billing' }).click();
+	await captureConfirmation(page, 'billing/decline', (t) =>
+		getButton(page, t('billing:decline.action')),
+	);
+	await getButton(page, 'Decline').click();
+	await page.getByText('Decline this offer?').waitFor();
+	await getButton(page, 'Decline').last().click();
+	await page.getByText('Declined', { exact: true }).waitFor();
+	await captureScreen(page, 'billing/declined');
+});

@@ -248,6 +248,8 @@ test('the ceremony', async ({ page, stack, openDevice }) => {
 	await getFirstText(page, /voting has not closed yet/).waitFor();
 	await captureScreen(page, 'board-ceremony-refused');
 	await captureScreen(organiserPhone, 'board-progress-ceremony');
+	await getButton(organiserPhone, 'Back').click();
+	await captureScreen(organiserPhone, 'overview-closed');
 	await closeVoting(stack, electionId, [page]);
 	await getButton(page, 'Retry').click();
 	await getField(page, 'Your passphrase').fill('sixteen letters.');

@@ -41,6 +41,11 @@ test('polls', async ({ page, stack }) => {
 	await captureScreen(page, 'polls/details');
 	await captureConfirmation(page, 'polls/close', (t) => getButton(page, t('polls:close.action')));
 
+	await getButton(page, 'Back').click();
+	await page.getByText(closedPoll.question).click();
+	await page.getByText('Final counts').waitFor();
+	await captureScreen(page, 'polls/details-closed');
+
 	await openInApp(page, poll.url);
 	await page.getByRole('radio', { name: 'Saturday' }).click();
 	await captureScreen(page, 'polls/response');

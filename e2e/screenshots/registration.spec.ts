@@ -123,6 +123,37 @@ test('registration review', async ({ page, stack }) => {
 	await captureScreen(page, 'registration-removal');
 });
 
+test('rejected and removed registrants', async ({ page, stack }) => {
+	const organiser = await createOrganiser(stack);
+	const { client } = organiser;
+	const { id: electionId } = await createElection(client, {
+		title: TITLE,
+		opensAt: Date.now() + HOUR_MS,
+	});
+	for (const [name, email] of REGISTRANTS) {
+		await registerVoter(stack, electionId, { name, email });
+	}
+	const [removed, ...rejected] = (await client.listRegistrants({ electionId, status: 'pending' }))
+		.items;
+	await client.approveRegistrant({ electionId, registrantId: removed!.id });
+	await client.removeVoter({
+		electionId,
+		registrantId: removed!.id,
+		removalRequest: { reason: 'not_eligible' },
+	});
+	for (const { id: registrantId } of rejected) {
+		await client.rejectRegistrant({ electionId, registrantId });
+	}
+	await signIn(page, stack, organiser);
+	await openElectionScreen(page, TITLE, 'Registrations');
+	await page.getByRole('tab', { name: 'Rejected' }).click();
+	await page.getByText(rejected[0]!.name, { exact: true }).waitFor();
+	await captureScreen(page, 'registration-rejected');
+	await page.getByRole('tab', { name: 'Removed' }).click();
+	await page.getByText(removed!.name, { exact: true }).waitFor();
+	await captureScreen(page, 'registration-removed');
+});
+
 test('roll of a draft', async ({ page, stack }) => {
 	const organiser = await createOrganiser(stack);
 	const draft = await createDraft(organiser.client, { title: TITLE });

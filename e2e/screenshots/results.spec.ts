@@ -153,3 +153,20 @@ test('an election without a result', async ({ page, stack }) => {
 		await captureScreen(page, `${name.toLowerCase()}-pending`);
 	}
 });
+
+test('a cancelled election', async ({ page, stack }) => {
+	const organiser = await createOrganiser(stack);
+	const { id: electionId } = await createElection(organiser.client, { title: TITLE });
+	await organiser.client.cancelElection({
+		electionId,
+		cancellationRequest: { reason: 'The roll left out the members of Block C.' },
+	});
+	await signIn(page, stack, organiser);
+	await getRow(page, TITLE).waitFor();
+	await page.evaluate((route) => window.screenshotHook!.resetToRoute(route), {
+		name: 'Results',
+		params: { electionId },
+	});
+	await getText(page, 'Its ballots were never opened').waitFor();
+	await captureScreen(page, 'results-cancelled');
+});
