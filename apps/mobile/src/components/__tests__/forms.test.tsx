@@ -69,6 +69,11 @@ test.each([
 	{ text: 'Zürich', search: 'zurich', expected: true },
 	{ text: 'Zurich', search: 'ZÜR', expected: true },
 	{ text: 'Małgorzata Żak', search: ' zak malg ', expected: true },
+	{ text: "Siobhán O'Brien", search: 'O’Brien', expected: true },
+	{ text: 'Siobhán O’Brien', search: 'obrien', expected: true },
+	{ text: 'Jean Pierre Roy', search: 'Roy, Jean-Pierre', expected: true },
+	{ text: 'Søren Weiß', search: 'soren weiss', expected: true },
+	{ text: 'Aylin Yılmaz', search: 'yilmaz', expected: true },
 	{ text: 'Zürich', search: '', expected: true },
 	{ text: 'Zürich', search: 'zurich bern', expected: false },
 ])('$text matches the search $search: $expected', ({ text, search, expected }) => {
