@@ -6,6 +6,7 @@ export type { IconName } from './basics/icons';
 export { IconTile, StepNumber } from './basics/IconTile';
 export { SealMark } from './basics/SealMark';
 export { Strong, Text } from './basics/Text';
+export { useScaledWidth } from './basics/use-scaled-width';
 
 export { Button, type ButtonProps, ButtonRow } from './controls/Button';
 export { type ChipOption, Chips } from './controls/Chips';

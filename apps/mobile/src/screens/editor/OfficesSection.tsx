@@ -1,7 +1,16 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Avatar, LinkButton, ListRow, Row, RowGroup, Section, Text } from '../../components';
+import { StyleSheet, View } from 'react-native';
+import {
+	Avatar,
+	LinkButton,
+	ListRow,
+	Row,
+	RowGroup,
+	Section,
+	Text,
+	useScaledWidth,
+} from '../../components';
 import { useRootNavigation } from '../../navigation/use-root-navigation';
 import type { LocalCandidate, LocalOffice } from '../../store/drafts-slice';
 import { useAppTheme } from '../../theme';
@@ -13,14 +22,14 @@ import { usePhotoUri } from './use-photo-uri';
 
 const MAX_AVATAR_COUNT = 3;
 const AVATAR_SIZE = 28;
-/** Window width, divided by the font scale, below which the office's title needs the room. */
+/** Below this scaled width, the avatars are hidden so that the office's title fits. */
 const MIN_WIDTH_FOR_AVATARS = 360;
 
 function CandidateAvatars({ candidates }: { candidates: LocalCandidate[] }): ReactElement | null {
 	const { colors } = useAppTheme();
 	const getPhotoUri = usePhotoUri();
-	const { width, fontScale } = useWindowDimensions();
-	if (width / fontScale < MIN_WIDTH_FOR_AVATARS) {
+	const scaledWidth = useScaledWidth();
+	if (scaledWidth < MIN_WIDTH_FOR_AVATARS) {
 		return null;
 	}
 	return (

@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import {
 	Avatar,
@@ -12,11 +12,12 @@ import {
 	Stack,
 	Text,
 	Touchable,
+	useScaledWidth,
 } from '../../../components';
 import { RADII, SIZES, SPACING, useAppTheme } from '../../../theme';
 import type { BallotCandidate } from './ballot-form';
 
-/** Window widths, divided by the font scale, below which a long name needs more of the card. */
+/** Scaled widths below which a long name needs more of the card. */
 const MIN_WIDTH_FOR_LARGE_PHOTO = 360;
 const MIN_WIDTH_FOR_ONE_ROW = 280;
 
@@ -39,9 +40,9 @@ export function CandidateCard({
 	const { t } = useTranslation('voting');
 	const { colors } = useAppTheme();
 	const [isExpanded, setIsExpanded] = useState(false);
-	const { width, fontScale } = useWindowDimensions();
-	const isStacked = width / fontScale < MIN_WIDTH_FOR_ONE_ROW;
-	const photoSize = width / fontScale < MIN_WIDTH_FOR_LARGE_PHOTO ? 44 : 56;
+	const scaledWidth = useScaledWidth();
+	const isStacked = scaledWidth < MIN_WIDTH_FOR_ONE_ROW;
+	const photoSize = scaledWidth < MIN_WIDTH_FOR_LARGE_PHOTO ? 44 : 56;
 	const { name, statement, isWriteIn, isWithdrawn } = candidate;
 	const hasStatement = statement !== '' && !isWithdrawn;
 	const badgeKey = isWithdrawn ? 'withdrawn' : 'writeIn';
