@@ -1,7 +1,12 @@
 /** Keeps unsynced drafts on the phone after their account loses access to their organisation. */
 import type { AccountDetails } from '@tallyseal/api';
 import type { AppThunk } from '../../store';
-import { accountDraftsRemoved, draftCreated, selectAccountDrafts } from '../../store/drafts-slice';
+import {
+	accountDraftsRemoved,
+	draftCreated,
+	type LocalDraft,
+	selectAccountDrafts,
+} from '../../store/drafts-slice';
 import {
 	draftsRetained,
 	type RetainedDraftGroup,
@@ -56,12 +61,32 @@ export function moveRetainedDrafts(accountId: string, group: RetainedDraftGroup)
 	};
 }
 
-export function deleteRetainedDrafts(accountId: string, group: RetainedDraftGroup): AppThunk {
-	return async (dispatch, _getState, { services, flushStorage }) => {
-		dispatch(retainedDraftsRemoved({ accountId, organisationId: group.organisation.id }));
+/** `removedDrafts` must already be out of the store. */
+function deletePhotos(removedDrafts: LocalDraft[]): AppThunk {
+	return async (_dispatch, _getState, { services, flushStorage }) => {
 		// Otherwise a restart could restore a draft that names a deleted file.
 		await flushStorage();
-		const photoNames = new Set(group.drafts.flatMap(({ document }) => listPhotoNames(document)));
+		const photoNames = new Set(removedDrafts.flatMap(({ document }) => listPhotoNames(document)));
 		await Promise.all([...photoNames].map((name) => services.photos.deletePhoto(name)));
+	};
+}
+
+export function deleteRetainedDrafts(accountId: string, group: RetainedDraftGroup): AppThunk {
+	return async (dispatch) => {
+		dispatch(retainedDraftsRemoved({ accountId, organisationId: group.organisation.id }));
+		await dispatch(deletePhotos(group.drafts));
+	};
+}
+
+/** Deletes every draft of `accountId`, retained or not. Its session may have ended already. */
+export function deleteAccountDrafts(accountId: string): AppThunk {
+	return async (dispatch, getState) => {
+		const drafts = selectAccountDrafts(getState(), accountId);
+		const groups = getState().retainedDrafts[accountId] ?? [];
+		dispatch(accountDraftsRemoved(accountId));
+		await Promise.all([
+			dispatch(deletePhotos(drafts)),
+			...groups.map((group) => dispatch(deleteRetainedDrafts(accountId, group))),
+		]);
 	};
 }

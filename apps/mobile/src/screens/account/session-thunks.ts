@@ -1,9 +1,7 @@
 import { type AccountDetails, type AccountSession, invalidateServerData } from '@tallyseal/api';
 import type { AppThunk } from '../../store';
-import { selectRetainedDraftGroups } from '../../store/retained-drafts-slice';
 import { selectStoredSession, sessionStarted, signedOut } from '../../store/session-slice';
-import { discardAccountDrafts } from '../editor/draft-sync';
-import { deleteRetainedDrafts, restoreDrafts, retainDrafts } from './draft-retention';
+import { deleteAccountDrafts, restoreDrafts, retainDrafts } from './draft-retention';
 
 /** Clears the session, the audit head and cached files. Key shares and receipts stay. */
 function clearSession(): AppThunk {
@@ -15,13 +13,8 @@ function clearSession(): AppThunk {
 
 /** Also deletes every draft of the account, so the caller must have the user's confirmation. */
 export function signOut(accountId: string): AppThunk {
-	return async (dispatch, getState) => {
-		const groups = selectRetainedDraftGroups(getState());
-		await Promise.all([
-			...groups.map((group) => dispatch(deleteRetainedDrafts(accountId, group))),
-			dispatch(discardAccountDrafts()),
-			dispatch(clearSession()),
-		]);
+	return async (dispatch) => {
+		await Promise.all([dispatch(deleteAccountDrafts(accountId)), dispatch(clearSession())]);
 	};
 }
 

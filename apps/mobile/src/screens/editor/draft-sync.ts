@@ -198,12 +198,3 @@ export function deleteDraft(id: string): AppThunk {
 			await dispatch(removeLocalDraft(id));
 		});
 }
-
-/** Removes the signed-in account's drafts and their photos from the phone, synced or not. */
-export function discardAccountDrafts(): AppThunk {
-	return async (dispatch, getState) => {
-		await Promise.all(
-			selectLocalDrafts(getState()).map(({ id }) => dispatch(removeLocalDraft(id))),
-		);
-	};
-}

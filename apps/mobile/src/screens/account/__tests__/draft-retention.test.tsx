@@ -11,7 +11,7 @@ import { selectLocalDraft } from '../../../store/drafts-slice';
 import { selectRole } from '../../../store/session-slice';
 import { createTestDevice, navigateTo, renderApp } from '../../../testing';
 import { editDraft } from '../../editor/draft-edits';
-import { startSession } from '../session-thunks';
+import { signOut, startSession } from '../session-thunks';
 import { expireSession, pressButton, pressDialogButton, submitSignIn } from './interactions';
 import { storeTestSession } from './sign-in-test-device';
 
@@ -195,6 +195,16 @@ test('a confirmed sign-out deletes retained drafts', async () => {
 	await pressDialogButton('Sign out?', 'Sign out');
 
 	await waitFor(() => expect(services.photos.deletePhoto).toHaveBeenCalledWith(PHOTO_NAME));
+	expect(await services.storage.getItem('persist:tallyseal')).not.toContain(EDITED_TITLE);
+});
+
+test('a sign-out deletes the drafts and their photos after the session has ended', async () => {
+	const { standIn, services, store, account } = await renderWithUnsyncedDraft();
+	await expireSession(standIn);
+
+	await act(() => store.dispatch(signOut(account.accountId)));
+
+	expect(services.photos.deletePhoto).toHaveBeenCalledWith(PHOTO_NAME);
 	expect(await services.storage.getItem('persist:tallyseal')).not.toContain(EDITED_TITLE);
 });
 
