@@ -2,6 +2,7 @@ import { useUpdateAccountMutation } from '@tallyseal/api';
 import { LANGUAGE_NAMES } from '@tallyseal/i18n';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import {
 	Avatar,
 	Badge,
@@ -68,7 +69,7 @@ export function AccountScreen({ navigation }: ScreenProps<'Account'>): ReactElem
 			<Card>
 				<Stack align="center" gap="sm">
 					<Avatar name={account.name} size={56} />
-					<Stack gap="none">
+					<Stack gap="none" style={styles.identity}>
 						<Text variant="cardTitle" align="center">
 							{account.name}
 						</Text>
@@ -150,3 +151,8 @@ export function AccountScreen({ navigation }: ScreenProps<'Account'>): ReactElem
 		</Screen>
 	);
 }
+
+const styles = StyleSheet.create({
+	// Bounds the width, so that a long address wraps.
+	identity: { alignSelf: 'stretch' },
+});
