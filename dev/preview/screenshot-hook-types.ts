@@ -10,6 +10,8 @@ export interface ScreenshotHook {
 	routeNames: string[];
 	/** Returns undefined until the navigator has mounted. */
 	getCurrentRoute: () => ScreenLocation | undefined;
+	/** Returns the top of the root stack, which contains the current route if that is nested. */
+	getRootRouteName: () => string | undefined;
 	/** Replaces the whole stack with a new instance of `route`. */
 	resetToRoute: (route: ScreenLocation) => void;
 	hasPendingQuery: () => boolean;

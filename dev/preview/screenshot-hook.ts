@@ -21,6 +21,8 @@ export function installScreenshotHook(store: AppStore): void {
 	window.screenshotHook = {
 		routeNames: [...Object.keys(ROUTES).filter((name) => name !== 'Console'), ...TAB_NAMES],
 		getCurrentRoute: () => (navigationRef.isReady() ? navigationRef.getCurrentRoute() : undefined),
+		getRootRouteName: () =>
+			navigationRef.isReady() ? navigationRef.getRootState()?.routes.at(-1)?.name : undefined,
 		resetToRoute,
 		hasPendingQuery: () =>
 			Object.values(store.getState().api.queries).some(

@@ -4,7 +4,8 @@ import { readCaptureRecords } from '../support/screenshot-log';
 test('every route of the app was captured', async ({ page }) => {
 	await page.goto('/');
 	const routeNames = await page.evaluate(() => window.screenshotHook!.routeNames);
-	const capturedNames = new Set((await readCaptureRecords()).map((record) => record.routeName));
+	const records = await readCaptureRecords();
+	const capturedNames = new Set(records.flatMap((item) => [item.routeName, item.rootRouteName]));
 	expect(routeNames.filter((name) => !capturedNames.has(name))).toEqual([]);
 });
 

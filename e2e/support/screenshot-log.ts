@@ -6,6 +6,8 @@ export interface CaptureRecord {
 	name: string;
 	/** Undefined for a public page. */
 	routeName?: string;
+	/** Differs from `routeName` inside a nested navigator. */
+	rootRouteName?: string;
 	/** The names of the route's parameters, joined with commas. */
 	paramNames: string;
 	textDefects: string[];

@@ -81,6 +81,7 @@ export async function captureVariants(
 	const isPublicPage = await page.evaluate(() => window.screenshotHook === undefined);
 	const variantNameByDefect = new Map<string, string>();
 	let route: ScreenLocation | undefined;
+	let rootRouteName: string | undefined;
 
 	for (const language of CAPTURE_LANGUAGES) {
 		const t = i18n.getFixedT(language) as Translate;
@@ -89,6 +90,7 @@ export async function captureVariants(
 		await setLanguage(page, language, isPublicPage);
 		await open?.(t);
 		route ??= await page.evaluate(() => window.screenshotHook?.getCurrentRoute());
+		rootRouteName ??= await page.evaluate(() => window.screenshotHook?.getRootRouteName());
 		for (const variant of getVariants(language, isPublicPage)) {
 			await page.setViewportSize(variant.viewport);
 			await page.emulateMedia({ colorScheme: variant.colorScheme });
@@ -115,6 +117,12 @@ export async function captureVariants(
 	);
 	for (const defect of textDefects) console.warn(`DEFECT ${defect}`);
 	const paramNames = Object.keys(route?.params ?? {}).join();
-	await appendCaptureRecord({ name, routeName: route?.name, paramNames, textDefects });
+	await appendCaptureRecord({
+		name,
+		routeName: route?.name,
+		rootRouteName,
+		paramNames,
+		textDefects,
+	});
 	return route;
 }
