@@ -32,9 +32,12 @@ export function Chips<Value extends string | number>({
 	const { formatNumber } = useFormat();
 	const scrollRef = useRef<ScrollView>(null);
 	const chipOffsetsRef = useRef(new Map<Value, number>());
-	const selectChip = (chipValue: Value): void => {
+	const scrollToChip = (chipValue: Value): void => {
 		const offset = chipOffsetsRef.current.get(chipValue) ?? 0;
 		scrollRef.current?.scrollTo({ x: Math.max(0, offset - SELECTED_CHIP_INSET) });
+	};
+	const selectChip = (chipValue: Value): void => {
+		scrollToChip(chipValue);
 		onChange(chipValue);
 	};
 	return (
@@ -44,6 +47,8 @@ export function Chips<Value extends string | number>({
 			scrollsToTop={false}
 			showsHorizontalScrollIndicator={false}
 			keyboardShouldPersistTaps="handled"
+			onLayout={() => scrollToChip(value)}
+			onContentSizeChange={() => scrollToChip(value)}
 			style={styles.scroller}
 		>
 			<View role="tablist" style={styles.row}>

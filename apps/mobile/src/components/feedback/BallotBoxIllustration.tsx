@@ -38,7 +38,15 @@ export function BallotBoxIllustration(): ReactElement {
 					</G>
 				</G>
 				<Rect x={32} y={92} width={108} height={64} rx={9} fill={colors.primary} />
-				<Rect x={24} y={84} width={124} height={18} rx={7} fill={colors.headerInset} />
+				<Rect
+					x={24}
+					y={84}
+					width={124}
+					height={18}
+					rx={7}
+					fill={colors.headerInset}
+					stroke={colors.primary}
+				/>
 			</Svg>
 			<View style={styles.seal}>
 				<HeaderSurfaceContext value>
