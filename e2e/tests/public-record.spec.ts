@@ -73,7 +73,8 @@ test('an invalid proof that a worker finds shows Mismatch and names the ballot',
 	await page.goto(await serveRecord(page, record));
 
 	await expect(getHeading(page, 'Mismatch')).toBeVisible();
-	await expect(page.getByText(record.ballots[0]!.ballots[0]!.receiptHash)).toBeVisible();
+	const receiptGroups = record.ballots[0]!.ballots[0]!.receiptHash.match(/.{4}/g)!;
+	await expect(page.getByText(receiptGroups.join(' '))).toBeVisible();
 	await expect(page.getByTestId('encrypted-totals-hash')).toHaveCount(0);
 	await expectAccessiblePage(page);
 });
