@@ -2,6 +2,7 @@ import { createOrganiser } from '@tallyseal/dev/scenarios/accounts';
 import { createElection } from '@tallyseal/dev/scenarios/elections';
 import { buildQrText } from '@tallyseal/protocol';
 import { buildTestRecord, createTestElection, createTestOffice } from '@tallyseal/protocol/testing';
+import { splitIntoGroups } from '@tallyseal/theme';
 import { expect, test } from '../support/fixtures';
 import {
 	decodeQrCode,
@@ -73,7 +74,7 @@ test('an invalid proof that a worker finds shows Mismatch and names the ballot',
 	await page.goto(await serveRecord(page, record));
 
 	await expect(getHeading(page, 'Mismatch')).toBeVisible();
-	const receiptGroups = record.ballots[0]!.ballots[0]!.receiptHash.match(/.{4}/g)!;
+	const receiptGroups = splitIntoGroups(record.ballots[0]!.ballots[0]!.receiptHash);
 	await expect(page.getByText(receiptGroups.join(' '))).toBeVisible();
 	await expect(page.getByTestId('encrypted-totals-hash')).toHaveCount(0);
 	await expectAccessiblePage(page);
