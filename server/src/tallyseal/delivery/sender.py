@@ -19,7 +19,8 @@ from tallyseal.core.database import open_session
 from tallyseal.core.settings import get_settings
 from tallyseal.delivery.composition import compose_envelopes
 from tallyseal.delivery.outcomes import commit_asynchronously, publish_status_event, record_outcome
-from tallyseal.delivery.smtp import SERVER_FAILURE, Envelope, Outcome, SmtpPool
+from tallyseal.delivery.refusals import resolve_refusals
+from tallyseal.delivery.smtp import AMBIGUOUS_REFUSAL, SERVER_FAILURE, Envelope, Outcome, SmtpPool
 from tallyseal.notices.models import FailureReason, Notice, NoticeStatus
 
 MAX_BATCH_SIZE = 200
@@ -71,6 +72,7 @@ def send_batch(pool: SmtpPool, lock_session: Session) -> bool:
     envelopes = [envelope for group in groups for envelope in compose_or_defer(group)]
     outcomes: list[Outcome] = []
     bounced_ids: set[UUID] = set()
+    unresolved_notices: list[Notice] = []
 
     with open_session() as session:
 
@@ -78,12 +80,19 @@ def send_batch(pool: SmtpPool, lock_session: Session) -> bool:
             # Raises if a restart of PostgreSQL ended the lock. Another sender may then have
             # replaced the codes in the remaining envelopes.
             lock_session.execute(select(1))
+            if outcome == AMBIGUOUS_REFUSAL:
+                unresolved_notices.append(notices[notice_id])
+                return
             outcomes.append(outcome)
             if record_outcome(session, notices[notice_id], outcome) is NoticeStatus.BOUNCED:
                 bounced_ids.add(notice_id)
             commit_asynchronously(session)
 
         pool.send_envelopes(envelopes, handle_outcome)
+        if unresolved_notices:
+            resolved_outcome = resolve_refusals(pool, unresolved_notices)
+            for notice in unresolved_notices:
+                handle_outcome(notice.id, resolved_outcome)
         for group in groups:
             has_bounced = any(
                 notice.id in bounced_ids and not notice.is_resolved for notice in group

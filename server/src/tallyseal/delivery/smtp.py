@@ -46,6 +46,8 @@ class Outcome:
 
 # The SMTP server is unreachable, or refuses for a cause that only the operator can correct.
 SERVER_FAILURE = Outcome(NoticeStatus.QUEUED, FailureReason.SERVER_UNREACHABLE)
+# A 5xx reply to RCPT that may concern the recipient or the setup. `refusals` replaces it.
+AMBIGUOUS_REFUSAL = Outcome(NoticeStatus.QUEUED, FailureReason.REFUSED)
 
 OutcomeHandler = Callable[[UUID, Outcome], None]
 
@@ -57,7 +59,7 @@ def classify_refusal(refusal: SMTPRecipientRefused | SMTPDataError) -> Outcome:
         return Outcome(NoticeStatus.BOUNCED, classify_failure(refusal.message))
     # The text of the reply is not logged, since it may quote the message.
     logger.warning("smtp_refused", reply_code=refusal.code, error_type=type(refusal).__name__)
-    return SERVER_FAILURE
+    return SERVER_FAILURE if isinstance(refusal, SMTPDataError) else AMBIGUOUS_REFUSAL
 
 
 def is_recipient_refusal(refusal: SMTPRecipientRefused | SMTPDataError) -> bool:
@@ -82,12 +84,16 @@ def create_client() -> SMTP:
     )
 
 
+async def ensure_connection(client: SMTP) -> None:
+    if not client.is_connected:
+        await client.connect()
+        await client.ehlo()
+
+
 async def send_envelope(client: SMTP, envelope: Envelope) -> Outcome:
     needs_utf8 = not envelope.recipient.isascii()
     try:
-        if not client.is_connected:
-            await client.connect()
-            await client.ehlo()
+        await ensure_connection(client)
         if needs_utf8 and not client.supports_extension("smtputf8"):
             return Outcome(NoticeStatus.BOUNCED, FailureReason.REFUSED)
         supports_dsn = client.supports_extension("dsn")
@@ -108,6 +114,23 @@ async def send_envelope(client: SMTP, envelope: Envelope) -> Outcome:
         client.close()
         return SERVER_FAILURE
     return Outcome(NoticeStatus.SENT)
+
+
+async def send_probe(client: SMTP, return_address: str, recipient: str) -> bool:
+    try:
+        await ensure_connection(client)
+        await client.mail(return_address)
+        try:
+            await client.rcpt(recipient)
+        finally:
+            await client.rset()
+    except SMTPRecipientRefused:
+        return False
+    except (SMTPException, OSError) as error:
+        logger.warning("smtp_unavailable", error=str(error))
+        client.close()
+        return False
+    return True
 
 
 @dataclass
@@ -141,6 +164,10 @@ class SmtpPool:
         self._runner.run(self._run_clients(pending, on_outcome))
         for envelope in pending:
             on_outcome(envelope.notice_id, SERVER_FAILURE)
+
+    def probe_recipient(self, return_address: str, recipient: str) -> bool:
+        """Return whether the server accepts the ASCII address `recipient`. Sends no mail."""
+        return self._runner.run(send_probe(self._clients[0], return_address, recipient))
 
     def close(self) -> None:
         for client in self._clients:
