@@ -70,3 +70,7 @@ class DirectoryApi:
             Member.name, Member.email, Member.membership_no, Member.locale, Member.custom_data
         ).filter_by(organisation_id=self.account.organisation_id)
         return [tuple(row) for row in self.session.execute(statement.order_by(Member.email))]
+
+    def read_keys(self):
+        """Return the stored name, address and number, by address."""
+        return [member[:3] for member in self.read_members()]

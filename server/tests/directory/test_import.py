@@ -5,20 +5,13 @@ from datetime import timedelta
 import pytest
 from sqlalchemy import func, select, update
 
-from tallyseal.core.inputs import Locale
 from tallyseal.directory import changes
 from tallyseal.directory.imports import service, table
 from tallyseal.directory.models import MemberImport
 from tallyseal.directory.tasks import delete_expired_imports
-from tests.access.factories import create_account, create_organisation
-from tests.directory.factories import DirectoryApi
 
 HEADER = "Name,Email,Membership number\n"
 ANN_AND_BO = HEADER + "Ann,ann@x.org,1\nBo,bo@x.org,2\n"
-
-
-def read_keys(api):
-    return [member[:3] for member in api.read_members()]
 
 
 def test_preview_stores_no_member(api):
@@ -98,7 +91,7 @@ def test_later_import_matches_members(api, lines, expected_counts, expected_memb
     api.import_file(ANN_AND_BO)
 
     assert api.import_file(HEADER + lines) == expected_counts
-    assert read_keys(api) == expected_members
+    assert api.read_keys() == expected_members
 
 
 def test_later_import_changes_only_the_custom_columns_of_its_file(api):
@@ -118,7 +111,7 @@ def test_import_does_not_match_members_of_another_organisation(api, other_api):
 def test_new_member_without_a_name_is_named_by_address(api):
     api.import_file("ann@x.org")
 
-    assert read_keys(api) == [("ann@x.org", "ann@x.org", None)]
+    assert api.read_keys() == [("ann@x.org", "ann@x.org", None)]
 
 
 def test_chosen_roles_replace_the_detected_ones(api):
@@ -127,71 +120,6 @@ def test_chosen_roles_replace_the_detected_ones(api):
     api.import_file("Who,Where,Card,Secret\nAnn,ann@x.org,7,x", roles=roles)
 
     assert api.read_members() == [("Ann", "ann@x.org", "7", None, {})]
-
-
-def test_chosen_encoding_replaces_the_detected_one(api):
-    import_id = api.upload("Name,Email\nDvořák,d@x.org".encode("cp1250")).json()["id"]
-
-    preview = api.preview(import_id, encoding="windows-1250").json()
-
-    assert preview["sampleMembers"][0]["name"] == "Dvořák"
-
-
-def test_code_page_follows_the_language_of_the_organisation(session, client):
-    account = create_account(session, create_organisation(session, locale=Locale.PL))
-
-    preview = DirectoryApi(client, session, account).upload("Wąsik,w@x.org".encode("cp1250")).json()
-
-    assert preview["sampleMembers"][0]["name"] == "Wąsik"
-
-
-@pytest.mark.parametrize(
-    ("locale", "name", "encoding", "expected_examples"),
-    [
-        (Locale.PL, "Zoë Lefèvre", "cp1252", ["Lefèvre", "Lefčvre"]),
-        (Locale.DE, "Józef Wąsik", "cp1250", ["W¹sik", "Wąsik"]),
-        (Locale.PL, "Jürgen Weiß", "cp1252", []),
-        (Locale.PL, "Zoë Lefèvre", "utf-8", []),
-    ],
-)
-def test_preview_offers_both_code_pages_if_they_give_different_text(
-    session, client, locale, name, encoding, expected_examples
-):
-    account = create_account(session, create_organisation(session, locale=locale))
-    content = f"Name,Email\n{name},a@x.org".encode(encoding)
-
-    preview = DirectoryApi(client, session, account).upload(content).json()
-
-    assert [choice["example"] for choice in preview["encodingChoices"]] == expected_examples
-
-
-def test_confirmation_without_an_encoding_is_refused_if_the_code_pages_differ(api):
-    import_id = api.upload("Name,Email\nJózef Wąsik,a@x.org".encode("cp1250")).json()["id"]
-
-    assert api.confirm(import_id).json()["code"] == "file_encoding_unknown"
-    assert api.read_members() == []
-
-
-def test_confirmation_needs_no_encoding_if_the_code_pages_agree(api):
-    api.import_file("Name,Email\nJürgen Weiß,a@x.org".encode("cp1252"))
-
-    assert read_keys(api) == [("Jürgen Weiß", "a@x.org", None)]
-
-
-def test_preview_with_a_chosen_encoding_offers_no_choice(api):
-    import_id = api.upload("Name,Email\nLefèvre,a@x.org".encode("cp1252")).json()["id"]
-
-    assert api.preview(import_id, encoding="windows-1252").json()["encodingChoices"] == []
-
-
-@pytest.mark.parametrize("encoding", ["macintosh", "ibm850"])
-def test_file_of_unknown_encoding_imports_once_the_encoding_is_given(api, encoding):
-    content = "Name,Email\nInês Müßig,ines@x.org\nAnn Lee,ann@x.org".encode(encoding)
-    assert api.upload(content).json()["code"] == "file_encoding_unknown"
-
-    api.confirm(api.upload(content, encoding=encoding).json()["id"], encoding=encoding)
-
-    assert read_keys(api)[1] == ("Inês Müßig", "ines@x.org", None)
 
 
 @pytest.mark.parametrize(
