@@ -1,7 +1,8 @@
-"""Search that ignores case and accents, so that "zolc" matches "Żółć"."""
+"""Search that ignores case, accents and apostrophes: "zolc" matches "Żółć", "obrien" "O'Brien"."""
 
 import re
 import unicodedata
+from collections.abc import Iterator
 
 from sqlalchemy import (
     ColumnElement,
@@ -19,6 +20,8 @@ _COMBINING_MARKS = "[\u0300-\u036f]"
 # Characters that have no decomposition, and their replacements.
 _SPECIAL_CHARACTERS = "łŁøØ’"
 _REPLACEMENTS = "lLoO'"
+# The apostrophes that remain after folding. iOS keyboards also type the second.
+_APOSTROPHES = "'‘"
 
 
 def fold_text(text: str) -> str:
@@ -28,7 +31,7 @@ def fold_text(text: str) -> str:
 
 
 def build_folded_text(text: SQLColumnExpression[str]) -> ColumnElement[str]:
-    """The SQL counterpart of `fold_text`."""
+    """The SQL counterpart of `fold_text`. Generated columns use it: a change needs a migration."""
     text = func.normalize(text, literal_column("NFKD"))
     text = func.regexp_replace(text, _COMBINING_MARKS, "", "g")
     text = func.translate(text, _SPECIAL_CHARACTERS, _REPLACEMENTS)
@@ -37,6 +40,20 @@ def build_folded_text(text: SQLColumnExpression[str]) -> ColumnElement[str]:
 
 def build_word_search(search: str, folded_column: SQLColumnExpression[str]) -> ColumnElement[bool]:
     """Match rows where `folded_column`, made by `build_folded_text`, has every word of `search`."""
+    text = _remove_apostrophes(folded_column)
+    words = (_remove_apostrophes(build_folded_text(literal(word))) for word in _split_words(search))
     # A scalar subquery is evaluated once, also in the generic plan of a prepared statement.
-    words = (select(build_folded_text(literal(word))).scalar_subquery() for word in search.split())
-    return and_(true(), *(func.strpos(folded_column, word) > 0 for word in words))
+    return and_(true(), *(func.strpos(text, select(word).scalar_subquery()) > 0 for word in words))
+
+
+def _split_words(search: str) -> Iterator[str]:
+    """Also split a name at its hyphens, so that "Jean-Pierre" matches "Jean Pierre"."""
+    for word in search.split():
+        is_number_or_address = re.search(r"[\d@]", word) is not None
+        yield from [word] if is_number_or_address else word.replace("-", " ").split()
+
+
+def _remove_apostrophes(text: SQLColumnExpression[str]) -> SQLColumnExpression[str]:
+    for apostrophe in _APOSTROPHES:
+        text = func.replace(text, apostrophe, "", type_=Text)
+    return text
