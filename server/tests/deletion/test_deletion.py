@@ -1,6 +1,7 @@
 from concurrent.futures import ThreadPoolExecutor
 
 import pytest
+import typer
 from sqlalchemy import Text, cast, func, select
 from typer.testing import CliRunner
 
@@ -174,6 +175,20 @@ def board(session, client):
     session.commit()
     session.expire_all()
     return board
+
+
+def test_no_election_is_locked_while_the_operator_is_asked(session, board, monkeypatch):
+    unlocked_ids = []
+
+    def find_unlocked_elections(*arguments, **options):
+        unlocked_ids.extend(session.scalars(select(Election.id).with_for_update(skip_locked=True)))
+        session.rollback()
+
+    monkeypatch.setattr(typer, "confirm", find_unlocked_elections)
+
+    CliRunner().invoke(cli, ["delete-account", board.emails[0]])
+
+    assert unlocked_ids == [board.election.id]
 
 
 def test_holder_of_an_unopened_share_cannot_delete_their_account(client, board):

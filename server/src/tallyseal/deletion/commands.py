@@ -23,6 +23,8 @@ def delete_account(email: Annotated[str, typer.Argument(parser=normalize_email)]
         subject = email
         if plan.deletes_organisation and account.organisation is not None:
             subject += f" and the organisation {account.organisation.name!r}"
+        # Planning locks elections, which must not stay locked while the prompt waits.
+        session.commit()
         typer.confirm(f"Delete {subject} for good?", abort=True)
         try:
             service.delete_account(
