@@ -6,9 +6,10 @@ from sqlalchemy import func, insert, select, text
 from tallyseal.directory.imports.rows import MemberRow
 from tallyseal.directory.imports.storage import store_rows
 from tallyseal.directory.models import Member
-from tallyseal.registration.member_selection import AddVotersRequest, add_selection
+from tallyseal.registration.member_selection import add_selection
 from tallyseal.registration.models import Registrant
 from tallyseal.registration.review import approve_pending, reject_pending
+from tallyseal.registration.schemas import AddVotersRequest
 from tests.access.factories import create_actor
 from tests.elections.factories import create_election
 

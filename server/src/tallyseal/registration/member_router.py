@@ -6,8 +6,12 @@ from tallyseal.core.paging import Page, Paging, Search
 from tallyseal.directory.filters import FilterQuery
 from tallyseal.elections.dependencies import OrganiserElection
 from tallyseal.registration import member_selection
-from tallyseal.registration.member_selection import AddVotersRequest, RollMember, SelectionCounts
-from tallyseal.registration.schemas import AddedVoters
+from tallyseal.registration.schemas import (
+    AddedVoters,
+    AddVotersRequest,
+    RollMember,
+    SelectionCounts,
+)
 
 router = APIRouter(prefix="/elections/{election_id}")
 

@@ -1,10 +1,8 @@
 """Shows which directory members can join a roll, and adds a selection of them."""
 
 from http import HTTPStatus
-from typing import Annotated, Literal
 from uuid import UUID
 
-from pydantic import Field
 from sqlalchemy import ColumnElement, func, select, true
 from sqlalchemy.orm import Session
 
@@ -12,7 +10,6 @@ from tallyseal.access.dependencies import Actor
 from tallyseal.core.database import disable_nested_loops
 from tallyseal.core.errors import ApiError
 from tallyseal.core.paging import Page, PageRequest, fetch_page
-from tallyseal.core.schemas import RequestSchema, ResponseSchema
 from tallyseal.core.search import build_word_search
 from tallyseal.directory.changes import lock_directory
 from tallyseal.directory.errors import DirectoryError
@@ -24,37 +21,14 @@ from tallyseal.registration import member_roll
 from tallyseal.registration.models import Registrant
 from tallyseal.registration.review import IS_PENDING
 from tallyseal.registration.roll_lock import lock_roll
-from tallyseal.registration.schemas import AddedVoters
-
-MAX_CHOSEN_MEMBER_COUNT = 10_000
-
-
-class AllMembers(RequestSchema):
-    kind: Literal["all"]
-
-
-class ChosenMembers(RequestSchema):
-    kind: Literal["chosen"]
-    member_ids: Annotated[list[UUID], Field(max_length=MAX_CHOSEN_MEMBER_COUNT)]
-
-
-class FilteredMembers(RequestSchema):
-    kind: Literal["filter"]
-    filter: MemberFilter
-
-
-class AddVotersRequest(RequestSchema):
-    selection: Annotated[AllMembers | ChosenMembers | FilteredMembers, Field(discriminator="kind")]
-    expected_count: Annotated[int, Field(description="The count that the organiser confirmed.")]
-
-
-class RollMember(MemberSummary):
-    is_addable: bool
-
-
-class SelectionCounts(ResponseSchema):
-    member_count: int
-    addable_count: int
+from tallyseal.registration.schemas import (
+    AddedVoters,
+    AddVotersRequest,
+    ChosenMembers,
+    FilteredMembers,
+    RollMember,
+    SelectionCounts,
+)
 
 
 def fetch_roll_member_page(

@@ -1,6 +1,6 @@
 from datetime import datetime
 from enum import StrEnum, auto
-from typing import Annotated
+from typing import Annotated, Literal
 from uuid import UUID
 
 from pydantic import Field, StringConstraints
@@ -8,12 +8,15 @@ from pydantic import Field, StringConstraints
 from tallyseal.core.inputs import SINGLE_LINE, Email, Locale, Name
 from tallyseal.core.schemas import RequestSchema, ResponseSchema
 from tallyseal.core.tokens import Token
+from tallyseal.directory.filters import MemberFilter
+from tallyseal.directory.schemas import MemberSummary
 from tallyseal.elections.models import ElectionState, RegistrationFieldType
 from tallyseal.elections.schemas import MAX_FIELD_COUNT
 from tallyseal.registration.models import RegistrantStatus
 
 MAX_ANSWER_LENGTH = 200
 MAX_REGISTRANT_COUNT = 250_000
+MAX_CHOSEN_MEMBER_COUNT = 10_000
 
 Answer = Annotated[str, StringConstraints(max_length=MAX_ANSWER_LENGTH), SINGLE_LINE]
 
@@ -108,6 +111,34 @@ class ApprovalResult(ReviewResult):
     duplicate_count: Annotated[
         int, Field(description="Left pending, for sharing an address or membership number.")
     ]
+
+
+class AllMembers(RequestSchema):
+    kind: Literal["all"]
+
+
+class ChosenMembers(RequestSchema):
+    kind: Literal["chosen"]
+    member_ids: Annotated[list[UUID], Field(max_length=MAX_CHOSEN_MEMBER_COUNT)]
+
+
+class FilteredMembers(RequestSchema):
+    kind: Literal["filter"]
+    filter: MemberFilter
+
+
+class AddVotersRequest(RequestSchema):
+    selection: Annotated[AllMembers | ChosenMembers | FilteredMembers, Field(discriminator="kind")]
+    expected_count: Annotated[int, Field(description="The count that the organiser confirmed.")]
+
+
+class RollMember(MemberSummary):
+    is_addable: bool
+
+
+class SelectionCounts(ResponseSchema):
+    member_count: int
+    addable_count: int
 
 
 class AddedVoters(ResponseSchema):
