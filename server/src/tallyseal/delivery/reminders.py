@@ -19,8 +19,8 @@ from tallyseal.elections.local_time import resolve_local_time
 from tallyseal.elections.models import Election, ElectionState
 from tallyseal.live.events import EventKind, publish_event
 from tallyseal.notices.models import NoticeKind
-from tallyseal.registration.models import Registrant
-from tallyseal.registration.notices import IS_ON_ROLL, queue_roll_notices
+from tallyseal.registration.listing import count_voters
+from tallyseal.registration.notices import queue_roll_notices
 from tallyseal.registration.roll_lock import lock_roll
 
 MAX_REMINDER_COUNT = 10
@@ -29,13 +29,12 @@ IS_SCHEDULED = Reminder.recipient_count.is_(None)
 
 
 def build_reminder_overview(session: Session, election: Election) -> ReminderOverview:
-    voters = select(func.count()).where(Registrant.election_id == election.id, IS_ON_ROLL)
     reminders = select(Reminder).filter_by(election_id=election.id)
     return ReminderOverview(
         title=election.title,
         state=election.state,
         time_zone=election.time_zone,
-        voter_count=session.execute(voters).scalar_one(),
+        voter_count=count_voters(session, election),
         reminders=list(session.scalars(reminders.order_by(Reminder.send_at.desc()))),
     )
 

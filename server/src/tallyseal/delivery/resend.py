@@ -13,7 +13,7 @@ from tallyseal.delivery.audit_actions import DeliveryAction
 from tallyseal.delivery.errors import DeliveryError
 from tallyseal.delivery.monitor import get_notice
 from tallyseal.delivery.schemas import ResendOptions
-from tallyseal.elections.models import Election, ElectionState
+from tallyseal.elections.models import PUBLISHED_STATES_BEFORE_CLOSE, Election
 from tallyseal.live.events import EventKind, publish_event
 from tallyseal.notices.models import Notice, NoticeKind, NoticeStatus
 from tallyseal.notices.queue import queue_notice
@@ -35,7 +35,7 @@ def build_resend_options(session: Session, election: Election, notice: Notice) -
     is_active_voter = (
         registrant is not None
         and registrant.status is RegistrantStatus.APPROVED
-        and election.state in (ElectionState.PUBLISHED, ElectionState.OPEN)
+        and election.state in PUBLISHED_STATES_BEFORE_CLOSE
     )
     can_resend = notice.kind not in SINGLE_USE_KINDS and (
         is_active_voter or notice.kind not in BALLOT_KINDS

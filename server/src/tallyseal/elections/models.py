@@ -29,7 +29,8 @@ class ElectionState(StrEnum):
     CANCELLED = auto()
 
 
-STATES_BEFORE_CLOSE = (ElectionState.DRAFT, ElectionState.PUBLISHED, ElectionState.OPEN)
+PUBLISHED_STATES_BEFORE_CLOSE = (ElectionState.PUBLISHED, ElectionState.OPEN)
+STATES_BEFORE_CLOSE = (ElectionState.DRAFT, *PUBLISHED_STATES_BEFORE_CLOSE)
 
 
 class RegistrationFieldType(StrEnum):

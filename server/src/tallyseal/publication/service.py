@@ -1,6 +1,6 @@
 from http import HTTPStatus
 
-from sqlalchemy import delete, func, select
+from sqlalchemy import delete
 from sqlalchemy.orm import Session
 
 from tallyseal.access.dependencies import Actor
@@ -21,8 +21,8 @@ from tallyseal.participation.service import create_participation
 from tallyseal.publication.errors import PublicationError
 from tallyseal.publication.schemas import DraftProblem, PublicationSummary
 from tallyseal.publication.validation import build_problem, find_draft_problems
-from tallyseal.registration.models import Registrant
-from tallyseal.registration.notices import IS_ON_ROLL, queue_credential_notices
+from tallyseal.registration.listing import count_voters
+from tallyseal.registration.notices import queue_credential_notices
 from tallyseal.results.server_key import create_server_key
 
 
@@ -32,14 +32,13 @@ def summarise_publication(session: Session, election: Election) -> PublicationSu
     problems = list(find_draft_problems(election.id, read_draft(election), now))
     if election.board_size is not None and find_confirmed_key(session, election) is None:
         problems.append(build_problem(election.id, "board", PublicationError.BOARD_KEY_NOT_READY))
-    count_query = select(func.count()).where(Registrant.election_id == election.id, IS_ON_ROLL)
     return PublicationSummary(
         revision=election.revision,
         problems=problems,
         opens_at=election.opens_at,
         closes_at=election.closes_at,
         checked_at=now,
-        voter_count=session.execute(count_query).scalar_one(),
+        voter_count=count_voters(session, election),
         board_threshold=election.board_threshold,
         board_size=election.board_size,
     )

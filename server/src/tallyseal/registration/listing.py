@@ -11,7 +11,13 @@ from tallyseal.core.search import build_word_search
 from tallyseal.elections.models import Election
 from tallyseal.registration.match_hints import find_match_hints
 from tallyseal.registration.models import Registrant, RegistrantStatus
+from tallyseal.registration.notices import IS_ON_ROLL
 from tallyseal.registration.schemas import LabelledAnswer, MatchHint, RegistrantItem, RollSummary
+
+
+def count_voters(session: Session, election: Election) -> int:
+    statement = select(func.count()).where(Registrant.election_id == election.id, IS_ON_ROLL)
+    return session.execute(statement).scalar_one()
 
 
 def build_roll_summary(session: Session, election: Election) -> RollSummary:
@@ -49,8 +55,8 @@ def fetch_registrant_page(
     page: Page[Any] = fetch_page(
         session, statement, paging, order_by=[Registrant.position], build_item=lambda row: row[0]
     )
-    is_decided = status is RegistrantStatus.APPROVED
-    hints = [[] for _ in page.items] if is_decided else find_match_hints(session, page.items)
+    is_approved = status is RegistrantStatus.APPROVED
+    hints = [[] for _ in page.items] if is_approved else find_match_hints(session, page.items)
     items = [build_registrant_item(election, *pair) for pair in zip(page.items, hints, strict=True)]
     return Page(items=items, next_cursor=page.next_cursor)
 

@@ -9,7 +9,7 @@ from sqlalchemy.orm import Session
 
 from tallyseal.core.errors import ApiError
 from tallyseal.core.tokens import TokenClaims, decode_token, encode_token
-from tallyseal.elections.models import Election, ElectionState
+from tallyseal.elections.models import PUBLISHED_STATES_BEFORE_CLOSE, Election
 from tallyseal.live.events import EventKind, publish_event
 from tallyseal.notices.models import NoticeKind
 from tallyseal.registration.errors import RegistrationError
@@ -32,7 +32,7 @@ def queue_lost_code_notices(session: Session, email: str) -> None:
         .where(
             Registrant.email == email,
             IS_ON_ROLL,
-            Election.state.in_([ElectionState.PUBLISHED, ElectionState.OPEN]),
+            Election.state.in_(PUBLISHED_STATES_BEFORE_CLOSE),
         )
         .order_by(Election.closes_at)
         .limit(MAX_ELECTION_COUNT)

@@ -12,7 +12,7 @@ from tallyseal.audit.chain import append_audit_entry
 from tallyseal.core.errors import ApiError, NotFoundError
 from tallyseal.core.paging import Page, PageRequest, fetch_page
 from tallyseal.core.search import build_folded_text, build_word_search
-from tallyseal.elections.models import Election, ElectionState, Office
+from tallyseal.elections.models import PUBLISHED_STATES_BEFORE_CLOSE, Election, Office
 from tallyseal.elections.schemas import MAX_CANDIDATE_COUNT
 from tallyseal.live.events import EventKind, publish_event
 from tallyseal.participation.sealed import get_sealed_configuration
@@ -61,7 +61,7 @@ def summarise_write_ins(session: Session, election: Election) -> WriteInSummary:
         pending_count=counts[WriteInStatus.PENDING],
         approved_count=counts[WriteInStatus.APPROVED],
         rejected_count=counts[WriteInStatus.REJECTED],
-        is_moderation_open=election.state in (ElectionState.PUBLISHED, ElectionState.OPEN),
+        is_moderation_open=election.state in PUBLISHED_STATES_BEFORE_CLOSE,
     )
 
 
