@@ -9,7 +9,7 @@ from tests.elections.factories import get_time_from_now
 from tests.routes import arrangements as given
 
 ORGANISER = (Role.ORGANISER,)
-WATCHERS = (Role.ORGANISER, Role.OBSERVER)
+ORGANISER_OR_OBSERVER = (Role.ORGANISER, Role.OBSERVER)
 EVERY_ROLE = tuple(Role)
 # The route is for the members of one board, which the team's organiser is not on.
 BOARD_MEMBER = (Role.BOARD,)
@@ -78,9 +78,9 @@ TEAM_ROUTES = {
     "list_sent_invitations": RouteCase(ORGANISER, given.arrange_invitation),
     "revoke_invitation": RouteCase(ORGANISER, given.arrange_invitation),
     # Audit
-    "list_audit_entries": RouteCase(WATCHERS, given.arrange_audit_entry),
-    "verify_audit_chain": RouteCase(WATCHERS, given.arrange_audit_entry),
-    "export_audit_chain": RouteCase(WATCHERS, given.arrange_audit_entry),
+    "list_audit_entries": RouteCase(ORGANISER_OR_OBSERVER, given.arrange_audit_entry),
+    "verify_audit_chain": RouteCase(ORGANISER_OR_OBSERVER, given.arrange_audit_entry),
+    "export_audit_chain": RouteCase(ORGANISER_OR_OBSERVER, given.arrange_audit_entry),
     # Billing
     "get_plan": RouteCase(ORGANISER),
     "list_offers": RouteCase(ORGANISER, given.arrange_offer),
@@ -96,16 +96,16 @@ TEAM_ROUTES = {
     "close_poll": RouteCase(ORGANISER, given.arrange_poll),
     "delete_poll": RouteCase(ORGANISER, given.arrange_poll),
     # Elections
-    "list_elections": RouteCase(WATCHERS, given.arrange_open_election),
+    "list_elections": RouteCase(ORGANISER_OR_OBSERVER, given.arrange_open_election),
     "get_console_badges": RouteCase(ORGANISER),
-    "get_election_overview": RouteCase(WATCHERS, given.arrange_open_election),
-    "get_draft": RouteCase(WATCHERS, given.arrange_open_election),
+    "get_election_overview": RouteCase(ORGANISER_OR_OBSERVER, given.arrange_open_election),
+    "get_draft": RouteCase(ORGANISER_OR_OBSERVER, given.arrange_open_election),
     "save_draft": RouteCase(ORGANISER, given.arrange_draft_edit),
     "delete_draft": RouteCase(ORGANISER, given.arrange_draft),
     "upload_photo": RouteCase(ORGANISER, given.arrange_photo_upload),
     "get_publication_summary": RouteCase(ORGANISER, given.arrange_draft),
     "publish_election": RouteCase(ORGANISER, given.arrange_draft, {"revision": 1}),
-    "get_amendments": RouteCase(WATCHERS, given.arrange_open_election),
+    "get_amendments": RouteCase(ORGANISER_OR_OBSERVER, given.arrange_open_election),
     "extend_election": RouteCase(
         ORGANISER,
         given.arrange_open_election,
@@ -134,7 +134,7 @@ TEAM_ROUTES = {
     "delete_relayed_share": RouteCase(BOARD_MEMBER, given.arrange_relayed_share),
     "submit_board_decryption": RouteCase(BOARD_MEMBER, given.arrange_decryption),
     # Roll
-    "get_roll_summary": RouteCase(WATCHERS, given.arrange_open_election),
+    "get_roll_summary": RouteCase(ORGANISER_OR_OBSERVER, given.arrange_open_election),
     "update_self_registration": RouteCase(
         ORGANISER, given.arrange_open_election, {"isAllowed": False}
     ),
@@ -156,7 +156,7 @@ TEAM_ROUTES = {
         ORGANISER, given.arrange_open_election, {"selection": {"kind": "all"}, "expectedCount": 0}
     ),
     # Mail
-    "get_delivery_summary": RouteCase(WATCHERS, given.arrange_open_election),
+    "get_delivery_summary": RouteCase(ORGANISER_OR_OBSERVER, given.arrange_open_election),
     "list_notices": RouteCase(ORGANISER, given.arrange_open_election),
     "retry_failed_notices": RouteCase(ORGANISER, given.arrange_open_election),
     "get_resend_options": RouteCase(ORGANISER, given.arrange_open_election),
@@ -192,12 +192,12 @@ TEAM_ROUTES = {
     "approve_write_in": RouteCase(ORGANISER, given.arrange_write_in),
     "reject_write_in": RouteCase(ORGANISER, given.arrange_write_in, REASON),
     # Results
-    "get_results": RouteCase(WATCHERS, given.arrange_result),
-    "list_certificates": RouteCase(WATCHERS, given.arrange_result),
-    "download_certificate": RouteCase(WATCHERS, given.arrange_result),
+    "get_results": RouteCase(ORGANISER_OR_OBSERVER, given.arrange_result),
+    "list_certificates": RouteCase(ORGANISER_OR_OBSERVER, given.arrange_result),
+    "download_certificate": RouteCase(ORGANISER_OR_OBSERVER, given.arrange_result),
     "settle_tie": RouteCase(ORGANISER, given.arrange_tie_settlement),
     "list_participants": RouteCase(ORGANISER, given.arrange_result),
     "export_participants": RouteCase(ORGANISER, given.arrange_result),
-    "export_totals": RouteCase(WATCHERS, given.arrange_result),
-    "download_report": RouteCase(WATCHERS, given.arrange_result),
+    "export_totals": RouteCase(ORGANISER_OR_OBSERVER, given.arrange_result),
+    "download_report": RouteCase(ORGANISER_OR_OBSERVER, given.arrange_result),
 }

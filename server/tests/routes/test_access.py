@@ -10,10 +10,10 @@ from tallyseal.app import build_openapi_document
 from tests.access.factories import create_account
 from tests.routes.catalogue import (
     JOINING_ROUTES,
+    ORGANISER_OR_OBSERVER,
     PUBLIC_ROUTES,
     SELF_AUTHENTICATING_ROUTES,
     TEAM_ROUTES,
-    WATCHERS,
 )
 from tests.routes.team import get_routes, is_read_only
 
@@ -118,7 +118,7 @@ def test_list_shows_nothing_of_another_organisation(session, team, route_name):
 
 
 @pytest.mark.parametrize(
-    "route_name", [name for name in READ_ROUTES if TEAM_ROUTES[name].roles == WATCHERS]
+    "route_name", [name for name in READ_ROUTES if TEAM_ROUTES[name].roles == ORGANISER_OR_OBSERVER]
 )
 def test_observer_sees_no_name_or_address_of_a_voter_or_organiser(team, route_name):
     arguments = TEAM_ROUTES[route_name].build_arguments(team)

@@ -1,4 +1,4 @@
-"""Handles an account that is deleted, leaves the team or becomes an observer."""
+"""Handles an account that is deleted or removed from the team."""
 
 from sqlalchemy import select
 from sqlalchemy.orm import Session

@@ -1,4 +1,4 @@
-"""Keeps the invitations of members without an account in step with the boards."""
+"""Sends and revokes the invitations of board members who have no account."""
 
 from collections.abc import Collection
 

@@ -1,4 +1,4 @@
-"""Derives where a board stands, and whom it waits for, from what its members have submitted."""
+"""Derives a board's stage and its members' statuses from what they have submitted."""
 
 from tallyseal.board.models import Board, BoardMember
 from tallyseal.board.schemas import (

@@ -1,4 +1,4 @@
-"""Queues the mail that tells members their next task. `mail.py` words it at send time."""
+"""Queues the mail that tells members their next task. `mail.py` composes it at send time."""
 
 from collections.abc import Iterable
 from datetime import timedelta

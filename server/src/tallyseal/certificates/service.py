@@ -62,9 +62,8 @@ def settle_tie(
             HTTPStatus.CONFLICT, CertificateError.TIE_ALREADY_SETTLED, "The tie is already settled"
         )
     elected_ids = sorted(set(request.elected_option_ids))
-    if len(elected_ids) != office.tied_seat_count or not {*elected_ids} <= {
-        *office.tied_option_ids
-    }:
+    are_all_tied = set(elected_ids).issubset(office.tied_option_ids)
+    if len(elected_ids) != office.tied_seat_count or not are_all_tied:
         raise ApiError(
             HTTPStatus.UNPROCESSABLE_ENTITY,
             CertificateError.INVALID_TIE_SELECTION,

@@ -74,12 +74,12 @@ async def serve_connection(websocket: WebSocket) -> None:
     except* WebSocketDisconnect:
         pass
     except* (WebSocketException, ValidationError, TimeoutError):
-        await _close(websocket, status.WS_1008_POLICY_VIOLATION)
+        await _close_socket(websocket, status.WS_1008_POLICY_VIOLATION)
     except* (RedisError, OperationalError):
-        await _close(websocket, status.WS_1013_TRY_AGAIN_LATER)
+        await _close_socket(websocket, status.WS_1013_TRY_AGAIN_LATER)
 
 
-async def _close(websocket: WebSocket, code: int) -> None:
+async def _close_socket(websocket: WebSocket, code: int) -> None:
     with suppress(WebSocketDisconnect):
         await websocket.close(code)
 

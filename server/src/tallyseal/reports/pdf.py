@@ -33,7 +33,7 @@ _QR_CODE_SIZE = 108
 _CELL_GAP = 12
 _ROW_PADDING = 5
 _SECTION_GAP = 22
-# A heading needs this much room below it, or it moves to the next page.
+# A heading needs this height below it, or it moves to the next page.
 _MIN_SECTION_HEIGHT = 110
 _VERIFICATION_SECTION_HEIGHT = 280
 

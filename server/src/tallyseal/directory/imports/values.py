@@ -24,7 +24,7 @@ def parse_email(cell: str) -> str:
     address = _unwrap_address(cell)
     # Validating the domain takes most of the time, and a list has few distinct domains.
     plain_address = len(address) <= MAX_EMAIL_LENGTH and _PLAIN_ADDRESS.fullmatch(address)
-    if plain_address and _is_normalised_domain(plain_address[1]):
+    if plain_address and _is_normalized_domain(plain_address[1]):
         return address
     return normalize_email(address)
 
@@ -42,7 +42,7 @@ def _unwrap_address(cell: str) -> str:
 
 
 @lru_cache(maxsize=10_000)
-def _is_normalised_domain(domain: str) -> bool:
+def _is_normalized_domain(domain: str) -> bool:
     try:
         return normalize_email(f"a@{domain}") == f"a@{domain}"
     except FieldError:
