@@ -14,25 +14,13 @@ export type AppLink =
 // Groups: path, fragment. React Native's URL class does not parse custom schemes.
 const URL_PATTERN = /^[a-z]+:\/\/[^/?#]+([^?#]*?)\/?(?:\?[^#]*)?(?:#(.*))?$/i;
 // Groups: prefix, id.
-const PATH_WITH_ID_PATTERN = /^(\/[repv]|\/l\/board)\/([\w-]+)$/;
+const PATH_WITH_ID_PATTERN = /^(.+)\/([\w-]+)$/;
 
-/** Returns null when `url` is not one of the app's links. The host is not checked. */
-export function parseAppLink(url: string): AppLink | null {
-	const [, path = '', rawFragment] = URL_PATTERN.exec(url.trim()) ?? [];
-	const [, prefix = path, id = ''] = PATH_WITH_ID_PATTERN.exec(path) ?? [];
-	const fragment = rawFragment || undefined;
+function parseFixedPath(path: string, fragment: string | undefined): AppLink | null {
 	const token = fragment ?? '';
-	switch (id === '' ? prefix : `${prefix}/:id`) {
+	switch (path) {
 		case '/c':
 			return { kind: 'credential', code: fragment };
-		case '/r/:id':
-			return { kind: 'registration', electionId: id };
-		case '/e/:id':
-			return { kind: 'result', electionId: id, resultsHash: fragment };
-		case '/v/:id':
-			return { kind: 'certificate', verifyCode: id, resultsHash: fragment };
-		case '/p/:id':
-			return { kind: 'poll', slug: id };
 		case '/l/verify-email':
 			return { kind: 'verifyEmail', token };
 		case '/l/reset-password':
@@ -41,11 +29,34 @@ export function parseAppLink(url: string): AppLink | null {
 			return { kind: 'newCode', token };
 		case '/l/invitation':
 			return { kind: 'invitation' };
-		case '/l/board/:id':
+		default:
+			return null;
+	}
+}
+
+function parsePathWithId(path: string, fragment: string | undefined): AppLink | null {
+	const [, prefix, id = ''] = PATH_WITH_ID_PATTERN.exec(path) ?? [];
+	switch (prefix) {
+		case '/r':
+			return { kind: 'registration', electionId: id };
+		case '/e':
+			return { kind: 'result', electionId: id, resultsHash: fragment };
+		case '/v':
+			return { kind: 'certificate', verifyCode: id, resultsHash: fragment };
+		case '/p':
+			return { kind: 'poll', slug: id };
+		case '/l/board':
 			return { kind: 'board', electionId: id };
 		default:
 			return null;
 	}
+}
+
+/** Returns null when `url` is not one of the app's links. The host is not checked. */
+export function parseAppLink(url: string): AppLink | null {
+	const [, path = '', rawFragment] = URL_PATTERN.exec(url.trim()) ?? [];
+	const fragment = rawFragment || undefined;
+	return parseFixedPath(path, fragment) ?? parsePathWithId(path, fragment);
 }
 
 /** Builds the URL of `link` on `baseUrl`, which has no trailing slash. */

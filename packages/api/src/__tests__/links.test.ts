@@ -32,6 +32,7 @@ test.each([
 	'https://example.org/',
 	'https://example.org/v',
 	'https://example.org/v/a/b',
+	'https://example.org/v/:id',
 ])('%j is not an app link', (url) => {
 	expect(parseAppLink(url)).toBeNull();
 });
