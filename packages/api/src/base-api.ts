@@ -42,7 +42,7 @@ const sendRequest: BaseQueryFn<FetchArgs, unknown, RequestError> = async (reques
 			? BULK_REQUEST_TIMEOUT_MS
 			: REQUEST_TIMEOUT_MS,
 		prepareHeaders: (headers) => {
-			if (token !== null && !headers.has('Authorization')) {
+			if (token !== null) {
 				headers.set('Authorization', `Bearer ${token}`);
 			}
 		},
