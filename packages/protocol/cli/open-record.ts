@@ -40,13 +40,15 @@ async function resolveLink(url: URL): Promise<{ downloadUrl: URL; expectations: 
 	}
 	if (kind === undefined) return { downloadUrl: url, expectations };
 
-	expectations.electionId = key.toLowerCase();
-	if (kind === 'v') {
+	if (kind === 'e') {
+		expectations.electionId = key.toLowerCase();
+	} else {
 		const verifyCode = parseVerifyCode(key);
 		if (!verifyCode) throw new UnreadableError('malformed', `${key} is not a certificate code`);
 		const response = await fetchOrThrow(new URL(`${basePath}verify/${verifyCode}`, url));
 		const reply = parseDocument(CertificateReplySchema, await response.json(), 'the certificate');
-		Object.assign(expectations, reply, { verifyCode });
+		expectations.electionId = reply.electionId;
+		expectations.verifyCode = verifyCode;
 	}
 	const downloadPath = `${basePath}elections/${expectations.electionId}/record/download`;
 	return { downloadUrl: new URL(downloadPath, url), expectations };

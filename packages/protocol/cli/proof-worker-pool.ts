@@ -12,8 +12,10 @@ export class ProofWorkerPool {
 		return new Promise((resolve, reject) => {
 			const handleExit = (): void => reject(new Error(`proof worker ${worker.pid} exited`));
 			worker.once('exit', handleExit);
+			// Emitted if the process cannot be spawned. Unhandled, it would exit with a mismatch's status.
+			worker.once('error', reject);
 			worker.once('message', (reply: { invalidReceiptHash: string | null }) => {
-				worker.off('exit', handleExit);
+				worker.off('exit', handleExit).off('error', reject);
 				this.idleWorkers.push(worker);
 				resolve(reply.invalidReceiptHash);
 			});
@@ -24,7 +26,10 @@ export class ProofWorkerPool {
 	}
 
 	close(): void {
-		for (const worker of this.workers) worker.kill();
+		for (const worker of this.workers) {
+			// Without a pid the spawn failed, and `kill` would signal this process's whole group.
+			if (worker.pid !== undefined) worker.kill();
+		}
 	}
 
 	private startWorker(): ChildProcess {

@@ -6,7 +6,7 @@ import type { Expectations, Verdict, VerificationProgress } from '../src/types/v
 import { verifyRecord } from '../src/verifier/verify-record';
 import { openRecord } from './open-record';
 import { ProofWorkerPool } from './proof-worker-pool';
-import { replaceControlCharacters, formatReport } from './report';
+import { formatReport, replaceControlCharacters } from './report';
 
 const USAGE = `Usage: npm run verify -- <file or URL> [options]
 
@@ -58,18 +58,27 @@ function parseCommandLine(): { location: string; expectations: Expectations } {
 
 /** Rewrites one line on a terminal; elsewhere prints a line per tenth. */
 function createProgressPrinter(): (progress: VerificationProgress) => void {
-	let lastMilestone = '';
+	let lastProgressKey = '';
 	return ({ phase, checkedBallotCount, ballotCount }) => {
 		const label = phase === 'ballots' ? 'Step 1, adding ballots' : 'Step 2, verifying proofs';
 		const text = `${label}: ${checkedBallotCount} of ${ballotCount}`;
-		const milestone = `${phase} ${Math.floor((10 * checkedBallotCount) / ballotCount)}`;
+		const progressKey = `${phase} ${Math.floor((10 * checkedBallotCount) / ballotCount)}`;
 		if (process.stderr.isTTY) {
 			process.stderr.write(`\r${text}${checkedBallotCount === ballotCount ? '\n' : ''}`);
-		} else if (milestone !== lastMilestone) {
+		} else if (progressKey !== lastProgressKey) {
 			console.error(text);
 		}
-		lastMilestone = milestone;
+		lastProgressKey = progressKey;
 	};
+}
+
+/** @throws Error if the link and the options give different hashes, since only one can be checked. */
+function mergeExpectations(fromLink: Expectations, fromOptions: Expectations): Expectations {
+	const merged = { ...fromLink, ...fromOptions };
+	if (fromLink.resultsHash !== undefined && fromLink.resultsHash !== merged.resultsHash) {
+		throw new Error("--results-hash differs from the hash in the link's fragment");
+	}
+	return merged;
 }
 
 async function verifyLocation(location: string, expectations: Expectations): Promise<Verdict> {
@@ -78,7 +87,7 @@ async function verifyLocation(location: string, expectations: Expectations): Pro
 	const pool = new ProofWorkerPool();
 	try {
 		return await verifyRecord(record.source, {
-			expectations: { ...record.expectations, ...expectations },
+			expectations: mergeExpectations(record.expectations, expectations),
 			concurrency: availableParallelism(),
 			verifyProofBatch: (batch) => pool.verifyBatch(batch),
 			onProgress: createProgressPrinter(),

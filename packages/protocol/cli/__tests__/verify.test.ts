@@ -27,8 +27,9 @@ beforeAll(async () => {
 
 afterAll(() => rm(directory, { recursive: true }));
 
-function runCommand(...commandArguments: string[]) {
-	const nodeArguments = ['--import', 'tsx', require.resolve('../verify'), ...commandArguments];
+const COMMAND_NODE_ARGUMENTS = ['--import', 'tsx', require.resolve('../verify')];
+
+function runNode(nodeArguments: string[]) {
 	return new Promise<{ exitCode: number | null; stdout: string; stderr: string }>((resolve) => {
 		const child = execFile(
 			process.execPath,
@@ -37,6 +38,10 @@ function runCommand(...commandArguments: string[]) {
 			(_error, stdout, stderr) => resolve({ exitCode: child.exitCode, stdout, stderr }),
 		);
 	});
+}
+
+function runCommand(...commandArguments: string[]) {
+	return runNode([...COMMAND_NODE_ARGUMENTS, ...commandArguments]);
 }
 
 async function verifyText(text: string, ...options: string[]) {
@@ -130,6 +135,19 @@ test('a missing argument shows the usage and exits with 2', async () => {
 	});
 });
 
+test('a proof worker that cannot be spawned exits with 2', async () => {
+	await writeFile(path.join(directory, 'record.ndjson'), recordText);
+	const preloadPath = path.join(directory, 'missing-executable.cjs');
+	await writeFile(
+		preloadPath,
+		"process.execPath = require('node:path').join(__dirname, 'missing');",
+	);
+
+	expect(
+		await runNode(['--require', preloadPath, ...COMMAND_NODE_ARGUMENTS, 'record.ndjson']),
+	).toMatchObject({ exitCode: 2, stdout: expect.stringMatching(/^UNREADABLE/) });
+});
+
 describe('a URL', () => {
 	const { electionId } = JSON.parse(header.configurationJson);
 	const { verifyCode, holderName } = header.result!.certificates[0]!;
@@ -146,14 +164,24 @@ describe('a URL', () => {
 	beforeAll(() => once(server.listen(0, '127.0.0.1'), 'listening'));
 	afterAll(() => once(server.close(), 'close'));
 
-	function verifyPath(urlPath: string) {
-		return runCommand(`http://127.0.0.1:${(server.address() as AddressInfo).port}${urlPath}`);
+	function verifyPath(urlPath: string, ...options: string[]) {
+		const { port } = server.address() as AddressInfo;
+		return runCommand(`http://127.0.0.1:${port}${urlPath}`, ...options);
 	}
 
 	test("from a certificate's QR code verifies its holder", async () => {
 		expect(await verifyPath(`/v/${verifyCode}#${header.result!.resultsHash}`)).toMatchObject({
 			exitCode: 0,
 			stdout: expect.stringMatching(`Certificate .{11}: ${holderName}`),
+		});
+	});
+
+	test('whose fragment differs from --results-hash exits with 2', async () => {
+		const urlPath = `/e/${electionId}#${'ab'.repeat(32)}`;
+
+		expect(await verifyPath(urlPath, '--results-hash', header.result!.resultsHash)).toMatchObject({
+			exitCode: 2,
+			stdout: expect.stringContaining('--results-hash differs'),
 		});
 	});
 
