@@ -91,21 +91,31 @@ function* verifyProofOfKnowledge(attempt: Attempt, member: BoardPackage): Sliced
 	return left.equals(right);
 }
 
+/** Describes why a well-shaped package is invalid, or returns null. */
+function* findPackageError(attempt: Attempt, member: BoardPackage): Sliced<string | null> {
+	try {
+		for (const encodedPoint of [...member.commitments, member.transportPublicKey]) {
+			decodeCompressedPoint(encodedPoint);
+			yield;
+		}
+		return (yield* verifyProofOfKnowledge(attempt, member))
+			? null
+			: 'an invalid proof of knowledge';
+	} catch (error) {
+		if (!(error instanceof EncodingError)) throw error;
+		return `an invalid field: ${error.message}`;
+	}
+}
+
 /** @throws BoardError naming the first member whose package is invalid. */
 export function* assertValidPackages(transcript: BoardTranscript): Sliced<void> {
 	for (const member of transcript.members) {
 		const { accountId } = member;
 		assertPackageShape(transcript.threshold, member);
-		let problem = 'has an invalid proof of knowledge';
-		try {
-			yield* sumCommitments([member]);
-			decodeCompressedPoint(member.transportPublicKey);
-			if (yield* verifyProofOfKnowledge(transcript, member)) continue;
-		} catch (error) {
-			if (!(error instanceof EncodingError)) throw error;
-			problem = `has an invalid field: ${error.message}`;
+		const packageError = yield* findPackageError(transcript, member);
+		if (packageError !== null) {
+			throw new BoardError('invalid_package', `member ${accountId} has ${packageError}`, accountId);
 		}
-		throw new BoardError('invalid_package', `member ${accountId} ${problem}`, accountId);
 	}
 }
 

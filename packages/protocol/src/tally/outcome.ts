@@ -1,4 +1,4 @@
-/** From decrypted totals to the canonical tally. All products stay far below 2^53. */
+/** From decrypted totals to the canonical tally. All products stay below 2^53, so they are exact. */
 import { OTHER_OPTION_ID } from '../configuration/options';
 import {
 	type Configuration,
@@ -48,11 +48,9 @@ function decideMotion(
 		ballots_cast: turnout.ballotCount,
 		roll: turnout.rollSize,
 	}[base];
-	const product = numerator * baseCount;
-	const remainder = product % denominator;
-	const quotient = (product - remainder) / denominator;
-	const isQuotientEnough = comparison === 'at_least' && remainder === 0 && quotient > 0;
-	const requiredYesCount = isQuotientEnough ? quotient : quotient + 1;
+	const quotient = (numerator * baseCount) / denominator;
+	const requiredYesCount =
+		comparison === 'at_least' ? Math.max(1, Math.ceil(quotient)) : Math.floor(quotient) + 1;
 	return { baseCount, requiredYesCount, carried: isQuorumMet && yesCount >= requiredYesCount };
 }
 
