@@ -1,10 +1,10 @@
-import { createOrganiser } from './accounts';
+import { createOrganiser, type TestTeamMember } from './accounts';
 import type { Backend } from './backend';
 import { createElection, type DraftOptions, type PublishedDraft } from './elections';
 import { createVoters, type TestVoter } from './registration';
 
 export interface ElectionWithVoters {
-	organiser: Awaited<ReturnType<typeof createOrganiser>>;
+	organiser: TestTeamMember;
 	election: PublishedDraft;
 	voter: TestVoter;
 	secondVoter: TestVoter;

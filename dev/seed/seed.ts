@@ -42,7 +42,7 @@ async function seedOrganisation(backend: Backend, config: StackConfig): Promise<
 	return votingCodes;
 }
 
-/** Fills a database that has no account through the API. Returns the open election's spare codes. */
+/** Fills a database that has no account through the API. Returns the open election's unused codes. */
 export async function seedOnce(backend: Backend, config: StackConfig): Promise<string[]> {
 	const codesFile = path.join(config.stateDirectory, 'voting-codes.txt');
 	const accounts = await queryDatabase(config.databaseUrl, 'SELECT 1 FROM account LIMIT 1');

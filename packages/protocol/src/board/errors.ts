@@ -22,7 +22,7 @@ export type BoardErrorCode =
 	| 'totals_scan_not_allowed'
 	| 'scanned_totals_differ';
 
-/** A board member's device refuses to go on. `accountId` names the member at fault, if any. */
+/** A check on a board member's device failed. `accountId` names the member at fault, if any. */
 export class BoardError extends Error {
 	constructor(
 		readonly code: BoardErrorCode,

@@ -1,6 +1,7 @@
 /** A share and its state in a fixed binary layout, which keeps a transfer's QR code sparse. */
 import { bytesToHex, hexToBytes } from '@noble/hashes/utils.js';
 
+import { SCALAR_HEX_LENGTH } from '../crypto/group';
 import { HexReader } from '../crypto/hex-reader';
 import type { KeyShare } from './share-state';
 import { FINGERPRINT_HEX_LENGTH } from './transcript';
@@ -46,7 +47,7 @@ function readOptionalTime(reader: HexReader): string | null {
 export function decodeKeyShare(bytes: Uint8Array): KeyShare {
 	const reader = new HexReader(bytesToHex(bytes));
 	return {
-		share: reader.readHex(HASH_HEX_LENGTH),
+		share: reader.readHex(SCALAR_HEX_LENGTH),
 		state: {
 			electionId: readId(reader),
 			accountId: readId(reader),

@@ -6,7 +6,7 @@ import { BoardError } from './errors';
 import { computeFingerprint, getTranscript } from './transcript';
 
 /**
- * What a member's device remembers, so that a server cannot tell it something else later. It is not
+ * What a member's device has observed, to detect a server that later contradicts it. It is not
  * secret and is read without the passphrase. Store it beside the sealed share, and move it with it.
  */
 export interface ShareState {

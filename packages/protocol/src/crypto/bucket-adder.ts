@@ -19,11 +19,11 @@ export class BucketAdder {
 		return this.pendingPairs.length >= PAIRS_PER_INVERSION;
 	}
 
-	/** An occupied bucket is emptied: its occupant and `point` become a pending pair. */
+	/** If the bucket has a sum, it is emptied, and that sum and `point` become a pending pair. */
 	addToBucket(buckets: Buckets, index: number, point: AffinePoint): void {
-		const occupant = buckets[index];
-		buckets[index] = occupant ? undefined : point;
-		if (occupant) this.pendingPairs.push({ buckets, index, left: occupant, right: point });
+		const bucketSum = buckets[index];
+		buckets[index] = bucketSum ? undefined : point;
+		if (bucketSum) this.pendingPairs.push({ buckets, index, left: bucketSum, right: point });
 	}
 
 	/** Returns each pair's sum to its bucket, where it may form a new pending pair. */

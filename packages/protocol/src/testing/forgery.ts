@@ -23,9 +23,9 @@ export async function forgeBallot(
 	const layouts = layOutBallot(configuration, [], []);
 	alterOffice?.(getItem(layouts, 0));
 	// A false statement has no true branch, so it takes more simulated challenges.
-	const spareLayouts = [...layouts, getItem(layouts, 0)];
+	const paddedLayouts = [...layouts, getItem(layouts, 0)];
 	const values = await runSliced(
-		precomputeValues(decodePoint(configuration.key.publicKey), spareLayouts),
+		precomputeValues(decodePoint(configuration.key.publicKey), paddedLayouts),
 	);
 	alterNonce?.(getItem(values.nonces, values.nonces.length - 1));
 	return runSliced(encryptBallot(configSeal, layouts, values));

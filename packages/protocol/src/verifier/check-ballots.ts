@@ -46,7 +46,7 @@ export async function checkBallots(
 	reader: RecordReader,
 	{ configuration, configSeal }: SealedConfiguration,
 	closing: RecordClosing,
-	soughtReceiptHashes: readonly string[],
+	expectedReceiptHashes: readonly string[],
 	{ onProgress, onBallotsChecked }: BallotListeners,
 ): Promise<CheckedBallots> {
 	const accumulator = createTotalsAccumulator(configuration, closing.writeIns);
@@ -74,7 +74,7 @@ export async function checkBallots(
 			if (!(error instanceof EncodingError)) throw error;
 			throw new MismatchError('ballot_rules', error.message, { receiptHash });
 		}
-		if (soughtReceiptHashes.includes(receiptHash)) foundReceiptHashes.push(receiptHash);
+		if (expectedReceiptHashes.includes(receiptHash)) foundReceiptHashes.push(receiptHash);
 		ballotsHash.addHex(receiptHash);
 		previousReceiptHash = receiptHash;
 		checkedBallotCount++;

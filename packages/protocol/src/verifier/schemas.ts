@@ -85,7 +85,7 @@ export const HeaderSchema: v.GenericSchema<RecordHeader> = v.pipe(
 export const RollPageSchema: v.GenericSchema<RollPage> = v.object({
 	type: v.literal('roll'),
 	pageIndex: CountSchema,
-	// Validated one at a time while they are hashed: a whole page would take too long a slice.
+	// `RecordReader` validates each hash in slices; a whole page at once would block the thread.
 	credentialHashes: v.custom<string[]>(
 		(value) => Array.isArray(value) && value.every((item) => typeof item === 'string'),
 	),

@@ -43,7 +43,7 @@ function closeElection(options: TestRecordOptions = {}) {
 	return buildTestRecord({ election, ballots, state: 'closed', ballotsPerPage: 2, ...options });
 }
 
-function approve(record: RecordDocuments, options: Partial<CeremonyOptions> = {}) {
+function approveRecord(record: RecordDocuments, options: Partial<CeremonyOptions> = {}) {
 	return approveTotals({
 		source: createMemorySource(record),
 		state: keyShare.state,
@@ -54,15 +54,18 @@ function approve(record: RecordDocuments, options: Partial<CeremonyOptions> = {}
 
 describe('with an honest server', () => {
 	test('the device reports the ballot count before it decrypts', async () => {
-		expect(await approve(await closeElection())).toMatchObject({ ballotCount: 3, rollSize: 5 });
+		expect(await approveRecord(await closeElection())).toMatchObject({
+			ballotCount: 3,
+			rollSize: 5,
+		});
 	});
 
 	test('the device decrypts the same totals again, after a lost reply', async () => {
 		const record = await closeElection();
-		const { state } = await (await approve(record)).decrypt(keyShare);
+		const { state } = await (await approveRecord(record)).decrypt(keyShare);
 
 		const { partialDecryption } = await (
-			await approve(record, { state })
+			await approveRecord(record, { state })
 		).decrypt({ ...keyShare, state });
 
 		expect(partialDecryption.accountId).toBe(state.accountId);
@@ -71,8 +74,8 @@ describe('with an honest server', () => {
 	test('the device waits for the end of an extension', async () => {
 		const record = await closeElection({ amendments: [createTestExtension()] });
 
-		await expect(approve(record)).rejects.toMatchObject({ code: 'early_close' });
-		await expect(approve(record, { now: EXTENDED_CLOSE_TIME })).resolves.toHaveProperty(
+		await expect(approveRecord(record)).rejects.toMatchObject({ code: 'early_close' });
+		await expect(approveRecord(record, { now: EXTENDED_CLOSE_TIME })).resolves.toHaveProperty(
 			'ballotCount',
 			3,
 		);
@@ -81,7 +84,7 @@ describe('with an honest server', () => {
 	test('the device refuses a cancelled election', async () => {
 		const record = await closeElection({ amendments: [createTestCancellation()] });
 
-		await expect(approve(record)).rejects.toMatchObject({ code: 'election_cancelled' });
+		await expect(approveRecord(record)).rejects.toMatchObject({ code: 'election_cancelled' });
 	});
 });
 
@@ -91,7 +94,7 @@ describe('with a malicious server, the device refuses', () => {
 		const { header } = await closeElection({ ballots: ballots.slice(0, 1) });
 		record.header.closing!.encryptedTotalsHash = header.closing!.encryptedTotalsHash;
 
-		await expect(approve(record)).rejects.toMatchObject({
+		await expect(approveRecord(record)).rejects.toMatchObject({
 			mismatch: { check: 'encrypted_totals' },
 		});
 	});
@@ -100,7 +103,7 @@ describe('with a malicious server, the device refuses', () => {
 		const forged = await forgeBallot(election, DOUBLE_VOTE);
 
 		await expect(
-			approve(await closeElection({ ballots: [...ballots, forged] })),
+			approveRecord(await closeElection({ ballots: [...ballots, forged] })),
 		).rejects.toMatchObject({
 			mismatch: { check: 'ballot_proofs', receiptHash: forged.receiptHash },
 		});
@@ -109,20 +112,22 @@ describe('with a malicious server, the device refuses', () => {
 	test("one voter's ballot counted twice", async () => {
 		const record = await closeElection({ ballots: [...ballots, ballots[0]!] });
 
-		await expect(approve(record)).rejects.toMatchObject({ mismatch: { check: 'receipt_order' } });
+		await expect(approveRecord(record)).rejects.toMatchObject({
+			mismatch: { check: 'receipt_order' },
+		});
 	});
 
 	test('a second, different tally', async () => {
-		const { state } = await (await approve(await closeElection())).decrypt(keyShare);
+		const { state } = await (await approveRecord(await closeElection())).decrypt(keyShare);
 
 		await expect(
-			approve(await closeElection({ ballots: ballots.slice(1) }), { state }),
+			approveRecord(await closeElection({ ballots: ballots.slice(1) }), { state }),
 		).rejects.toMatchObject({ code: 'different_tally' });
 	});
 
 	test('a second tally that was checked before the first was decrypted', async () => {
-		const secondTotals = await approve(await closeElection({ ballots: ballots.slice(1) }));
-		const { state } = await (await approve(await closeElection())).decrypt(keyShare);
+		const secondTotals = await approveRecord(await closeElection({ ballots: ballots.slice(1) }));
+		const { state } = await (await approveRecord(await closeElection())).decrypt(keyShare);
 
 		await expect(secondTotals.decrypt({ ...keyShare, state })).rejects.toMatchObject({
 			code: 'different_tally',
@@ -132,7 +137,7 @@ describe('with a malicious server, the device refuses', () => {
 	test('an early close', async () => {
 		const now = new Date(CLOSE_TIME.getTime() - 1000);
 
-		await expect(approve(await closeElection(), { now })).rejects.toMatchObject({
+		await expect(approveRecord(await closeElection(), { now })).rejects.toMatchObject({
 			code: 'early_close',
 		});
 	});
@@ -141,14 +146,14 @@ describe('with a malicious server, the device refuses', () => {
 		const state = observeElection(keyShare.state, election, [createTestExtension()]);
 
 		await expect(
-			approve(await closeElection(), { state, now: EXTENDED_CLOSE_TIME }),
+			approveRecord(await closeElection(), { state, now: EXTENDED_CLOSE_TIME }),
 		).rejects.toMatchObject({ code: 'extension_missing' });
 	});
 
 	test('a record that omits a cancellation that the device has seen', async () => {
 		const state = observeElection(keyShare.state, election, [createTestCancellation()]);
 
-		await expect(approve(await closeElection(), { state })).rejects.toMatchObject({
+		await expect(approveRecord(await closeElection(), { state })).rejects.toMatchObject({
 			code: 'election_cancelled',
 		});
 	});
@@ -161,7 +166,7 @@ describe('with a malicious server, the device refuses', () => {
 		});
 		const record = await closeElection({ election: { ...election, ...resealed }, ballots: [] });
 
-		await expect(approve(record, { state })).rejects.toMatchObject({
+		await expect(approveRecord(record, { state })).rejects.toMatchObject({
 			code: 'configuration_changed',
 		});
 	});
@@ -176,7 +181,7 @@ describe('with a malicious server, the device refuses', () => {
 		});
 
 		await expect(
-			approve(await closeElection({ election: other, ballots: [] })),
+			approveRecord(await closeElection({ election: other, ballots: [] })),
 		).rejects.toMatchObject({ code: 'key_changed' });
 	});
 });
@@ -189,9 +194,9 @@ describe('after a pause', () => {
 			checkpoint = latest;
 			if (latest.verifiedBallotCount > 0) controller.abort();
 		}
-		await expect(approve(record, { signal: controller.signal, onCheckpoint })).rejects.toThrow(
-			AbortedError,
-		);
+		await expect(
+			approveRecord(record, { signal: controller.signal, onCheckpoint }),
+		).rejects.toThrow(AbortedError);
 		return checkpoint;
 	}
 
@@ -201,7 +206,7 @@ describe('after a pause', () => {
 	) {
 		const source = createMemorySource(record);
 		const readPage = jest.spyOn(source, 'readPage');
-		await approve(record, { source, checkpoint });
+		await approveRecord(record, { source, checkpoint });
 		return readPage.mock.calls
 			.filter(([type]) => type === 'proofs')
 			.map(([, pageIndex]) => pageIndex);
@@ -226,7 +231,7 @@ describe('after a pause', () => {
 		const repaged = await closeElection({ ballotsPerPage: 3 });
 		repaged.proofs[0]!.proofs[2] = '';
 
-		await expect(approve(repaged, { checkpoint })).rejects.toMatchObject({
+		await expect(approveRecord(repaged, { checkpoint })).rejects.toMatchObject({
 			mismatch: { check: 'ballot_proofs' },
 		});
 	});
@@ -261,7 +266,10 @@ describe('a scanned totals hash', () => {
 	});
 
 	test('replaces the proof check above 2,000 ballots', async () => {
-		expect(await approve(largeRecord, { scannedTotalsHash })).toHaveProperty('ballotCount', 2001);
+		expect(await approveRecord(largeRecord, { scannedTotalsHash })).toHaveProperty(
+			'ballotCount',
+			2001,
+		);
 	});
 
 	test('does not replace adding up the ballots', async () => {
@@ -269,7 +277,7 @@ describe('a scanned totals hash', () => {
 		header.closing.encryptedTotalsHash = 'ab'.repeat(32);
 
 		await expect(
-			approve({ ...largeRecord, header }, { scannedTotalsHash: 'ab'.repeat(32) }),
+			approveRecord({ ...largeRecord, header }, { scannedTotalsHash: 'ab'.repeat(32) }),
 		).rejects.toMatchObject({
 			mismatch: { check: 'encrypted_totals' },
 		});
@@ -277,7 +285,7 @@ describe('a scanned totals hash', () => {
 
 	test("is refused if it differs from the record's", async () => {
 		await expect(
-			approve(largeRecord, { scannedTotalsHash: 'ab'.repeat(32) }),
+			approveRecord(largeRecord, { scannedTotalsHash: 'ab'.repeat(32) }),
 		).rejects.toMatchObject({ code: 'scanned_totals_differ' });
 	});
 
@@ -285,7 +293,7 @@ describe('a scanned totals hash', () => {
 		const record = await closeElection();
 
 		await expect(
-			approve(record, { scannedTotalsHash: record.header.closing!.encryptedTotalsHash }),
+			approveRecord(record, { scannedTotalsHash: record.header.closing!.encryptedTotalsHash }),
 		).rejects.toMatchObject({
 			code: 'totals_scan_not_allowed',
 		});

@@ -35,50 +35,52 @@ export async function generateBallotVectors(): Promise<BallotVectors> {
 		},
 	];
 
-	const cast = async (vote: TestVote, writeIns = moderation): Promise<EncryptedBallot> =>
+	const encryptVote = async (vote: TestVote, writeIns = moderation): Promise<EncryptedBallot> =>
 		getItem(await buildTestBallots(election, [vote], writeIns), 0);
-	const honest = await cast([['Ann Lee', 'Zoë Martin'], ['yes']], []);
-	const blank = await cast([], []);
-	const alter = (change: (ballot: Ballot) => void): Promise<EncryptedBallot> =>
+	const honest = await encryptVote([['Ann Lee', 'Zoë Martin'], ['yes']], []);
+	const blank = await encryptVote([], []);
+	const alterHonestBallot = (change: (ballot: Ballot) => void): Promise<EncryptedBallot> =>
 		alterBallot(election, honest, change);
 	const alterProofs = (change: (proofs: string) => string): Promise<EncryptedBallot> =>
-		alter((ballot) => (ballot.proofs = change(ballot.proofs)));
+		alterHonestBallot((ballot) => (ballot.proofs = change(ballot.proofs)));
 	const alterOffice = (change: (office: BallotOffice) => void): Promise<EncryptedBallot> =>
-		alter((ballot) => change(getItem(ballot.offices, 0)));
+		alterHonestBallot((ballot) => change(getItem(ballot.offices, 0)));
 	const alterCiphertexts = (change: (hex: string) => string): Promise<EncryptedBallot> =>
 		alterOffice((first) => (first.ciphertexts = change(first.ciphertexts)));
-	const forge = (change: (layout: OfficeLayout) => void): Promise<EncryptedBallot> =>
+	const forgeOffice = (change: (layout: OfficeLayout) => void): Promise<EncryptedBallot> =>
 		forgeBallot(election, { alterOffice: change });
 	const forgeUnapproved = (...optionIds: string[]): Promise<EncryptedBallot> =>
-		forge((layout) => (layout.unapprovedOptionIds = optionIds.sort()));
+		forgeOffice((layout) => (layout.unapprovedOptionIds = optionIds.sort()));
 	const otherElection = sealConfiguration({ ...election.configuration, title: 'Another election' });
 
 	const ballots: Record<BallotValidity, Record<string, EncryptedBallot>> = {
 		valid: {
 			'a full ballot made before any moderation': honest,
 			'a blank ballot': blank,
-			'an approved write-in': await cast([['Dana Roe'], ['abstain']]),
-			'a pending write-in': await cast([['Ann Lee', 'eli park'], ['no']]),
-			'a new write-in': await cast([['Zoe\u0308 Żak']]),
+			'an approved write-in': await encryptVote([['Dana Roe'], ['abstain']]),
+			'a pending write-in': await encryptVote([['Ann Lee', 'eli park'], ['no']]),
+			'a new write-in': await encryptVote([['Zoe\u0308 Żak']]),
 			'an approved write-in that was pending when the ballot was made': await forgeUnapproved(
 				approved.optionId,
 				'other',
 			),
 		},
 		ballot_rules: {
-			'a missing office': await alter((ballot) => ballot.offices.pop()),
-			'a repeated office': await alter((ballot) => ballot.offices.push(getItem(ballot.offices, 1))),
-			'offices in another order': await alter((ballot) => ballot.offices.reverse()),
-			'a missing listed candidate': await forge((layout) => layout.approvedOptionIds.pop()),
-			'an unsorted option list': await forge((layout) => layout.approvedOptionIds.reverse()),
-			'a repeated option': await forge(({ approvedOptionIds }) =>
+			'a missing office': await alterHonestBallot((ballot) => ballot.offices.pop()),
+			'a repeated office': await alterHonestBallot((ballot) =>
+				ballot.offices.push(getItem(ballot.offices, 1)),
+			),
+			'offices in another order': await alterHonestBallot((ballot) => ballot.offices.reverse()),
+			'a missing listed candidate': await forgeOffice((layout) => layout.approvedOptionIds.pop()),
+			'an unsorted option list': await forgeOffice((layout) => layout.approvedOptionIds.reverse()),
+			'a repeated option': await forgeOffice(({ approvedOptionIds }) =>
 				approvedOptionIds.unshift(getItem(approvedOptionIds, 0)),
 			),
-			'a pending write-in in the approved list': await forge(
+			'a pending write-in in the approved list': await forgeOffice(
 				(layout) =>
 					(layout.approvedOptionIds = [...layout.approvedOptionIds, pending.optionId].sort()),
 			),
-			'an option in both lists': await forge((layout) => {
+			'an option in both lists': await forgeOffice((layout) => {
 				layout.approvedOptionIds = [...layout.approvedOptionIds, approved.optionId].sort();
 				layout.unapprovedOptionIds.unshift(approved.optionId);
 			}),
@@ -92,7 +94,7 @@ export async function generateBallotVectors(): Promise<BallotVectors> {
 				getItem(office.candidates, 0).writeInId,
 				'other',
 			),
-			'a write-in on a motion': await alter((ballot) => {
+			'a write-in on a motion': await alterHonestBallot((ballot) => {
 				const motion = getItem(ballot.offices, 1);
 				motion.unapprovedOptionIds = ['other'];
 				motion.ciphertexts += motion.ciphertexts.slice(0, 2 * POINT_HEX_LENGTH);
@@ -113,7 +115,7 @@ export async function generateBallotVectors(): Promise<BallotVectors> {
 			'an A that does not match the randomness': await forgeBallot(election, {
 				alterNonce: (nonce) => (nonce.encodedTimesGenerator = encodePoint(GENERATOR)),
 			}),
-			'two unapproved write-ins selected': await forge((layout) => {
+			'two unapproved write-ins selected': await forgeOffice((layout) => {
 				layout.unapprovedOptionIds.unshift(pending.optionId);
 				layout.selectedOptionIds = new Set(layout.unapprovedOptionIds);
 			}),
@@ -122,7 +124,7 @@ export async function generateBallotVectors(): Promise<BallotVectors> {
 				await forgeBallot(otherElection, {}),
 				() => {},
 			),
-			'an office copied from another ballot': await alter(
+			'an office copied from another ballot': await alterHonestBallot(
 				(ballot) => (ballot.offices[1] = getItem(blank.ballot.offices, 1)),
 			),
 			"another ballot's proofs": await alterProofs(() => blank.ballot.proofs),

@@ -76,7 +76,7 @@ beforeAll(async () => {
 
 type Tampering = (record: TestRecord, expectations: Expectations) => unknown;
 
-/** Changes the tally and its hash, as a server that covers its tracks would. */
+/** Changes the tally and recomputes `resultsHash`, so that check `results_hash` passes. */
 function resealTally({ header }: TestRecord, alter: (tally: Tally) => unknown) {
 	const tally = JSON.parse(header.result!.tallyJson);
 	alter(tally);
@@ -97,7 +97,7 @@ function resealConfiguration(record: TestRecord, alter: (configuration: Configur
 }
 
 /** Replaces the record with one whose hashes, decryptions and tally agree with `options`. */
-async function rebuild(record: TestRecord, options: TestRecordOptions) {
+async function rebuildRecord(record: TestRecord, options: TestRecordOptions) {
 	Object.assign(
 		record,
 		await buildTestRecord({ ...honestOptions, tieSettlements: [], ...options }),
@@ -106,11 +106,15 @@ async function rebuild(record: TestRecord, options: TestRecordOptions) {
 
 /** Also adds a blank ballot, so that a double vote cannot push a total past the ballot count. */
 function rebuildWithBallot(record: TestRecord, ballot: EncryptedBallot) {
-	return rebuild(record, { ballots: [...honestOptions.ballots, ballot], votes: [[]], rollSize: 9 });
+	return rebuildRecord(record, {
+		ballots: [...honestOptions.ballots, ballot],
+		votes: [[]],
+		rollSize: 9,
+	});
 }
 
 function rebuildWithAmendments(...amendments: Amendment[]): Tampering {
-	return (record) => rebuild(record, { amendments });
+	return (record) => rebuildRecord(record, { amendments });
 }
 
 function replaceInConfiguration(text: string, replacement: string): Tampering {
@@ -139,11 +143,11 @@ const TAMPERINGS: Record<CheckName, Record<string, Tampering>> = {
 	expected_results_hash: {
 		'a whole record rewritten against the hash in the QR code': (record, expectations) => {
 			expectations.resultsHash = record.header.result!.resultsHash;
-			return rebuild(record, { ballots: [], votes: [[['Dee']], [['Dee']]] });
+			return rebuildRecord(record, { ballots: [], votes: [[['Dee']], [['Dee']]] });
 		},
 		'a published result that was taken back': (record, expectations) => {
 			expectations.resultsHash = record.header.result!.resultsHash;
-			return rebuild(record, { amendments: [createTestCancellation()] });
+			return rebuildRecord(record, { amendments: [createTestCancellation()] });
 		},
 	},
 	election_key: {
@@ -165,9 +169,9 @@ const TAMPERINGS: Record<CheckName, Record<string, Tampering>> = {
 			(header.closing!.writeIns[0]!.normalizedName = 'mallory'),
 		'a repeated write-in': ({ header }) => header.closing!.writeIns.push(writeIn),
 		'a write-in on a motion': (record) =>
-			rebuild(record, { writeIns: [createTestWriteIn(motion, 'Eve')] }),
+			rebuildRecord(record, { writeIns: [createTestWriteIn(motion, 'Eve')] }),
 		'a listed candidate approved as a write-in': (record) =>
-			rebuild(record, { writeIns: [createTestWriteIn(office, 'ANN')] }),
+			rebuildRecord(record, { writeIns: [createTestWriteIn(office, 'ANN')] }),
 	},
 	amendments: {
 		'a changed amendment': ({ header }) => (header.amendments[0]!.reason = 'No reason'),
@@ -244,7 +248,7 @@ const TAMPERINGS: Record<CheckName, Record<string, Tampering>> = {
 		},
 	},
 	turnout: {
-		'more ballots than voters': (record) => rebuild(record, { rollSize: 1 }),
+		'more ballots than voters': (record) => rebuildRecord(record, { rollSize: 1 }),
 	},
 	encrypted_totals: {
 		'substituted encrypted totals': ({ header }) =>
@@ -264,7 +268,7 @@ const TAMPERINGS: Record<CheckName, Record<string, Tampering>> = {
 		'an omitted factor': ({ header }) => header.result!.partialDecryptions[0]!.factors.fill(null),
 		'too few decryptions': ({ header }) => header.result!.partialDecryptions.pop(),
 		'one member counted twice': ({ header }) => header.result!.partialDecryptions.copyWithin(1, 0),
-		'a decryption by a stranger': ({ header }) =>
+		'a decryption by an account that is not a key holder': ({ header }) =>
 			(header.result!.partialDecryptions[0]!.accountId = '00000000-0000-4000-8000-000000000000'),
 	},
 	totals: {
