@@ -1,4 +1,4 @@
-import { execa, type ResultPromise } from 'execa';
+import { execa } from 'execa';
 import getPort from 'get-port';
 import { mkdtemp, readdir, readFile, rm } from 'node:fs/promises';
 import os from 'node:os';
@@ -9,38 +9,32 @@ import { startProcess, stopProcess } from './processes';
 /** A Redis server on a free port, for tests that inspect it. */
 export interface TestRedis {
 	url: string;
-	start: () => Promise<void>;
 	/** Returns every write command since the start, including writes of deleted keys. */
 	readWrites: () => Promise<string>;
-	dispose: () => Promise<void>;
+	stop: () => Promise<void>;
 }
 
-export async function createTestRedis(): Promise<TestRedis> {
+export async function startTestRedis(): Promise<TestRedis> {
 	const port = String(await getPort());
 	const directory = await mkdtemp(path.join(os.tmpdir(), 'tallyseal-redis-'));
 	const appendDirectory = path.join(directory, 'appendonlydir');
-	let server: ResultPromise | undefined;
+	const address = ['--bind', '127.0.0.1', '--port', port];
+	const storage = ['--dir', directory, '--save', '', '--appendonly', 'yes'];
+	const server = startProcess(['redis-server', ...address, ...storage], {}, () => {});
+	await waitUntil(`Redis on port ${port}`, async () => {
+		const { stdout } = await execa('redis-cli', ['-p', port, 'ping'], { reject: false });
+		return stdout === 'PONG';
+	});
 
 	return {
 		url: `redis://127.0.0.1:${port}/0`,
-		async start() {
-			const address = ['--bind', '127.0.0.1', '--port', port];
-			const storage = ['--dir', directory, '--save', '', '--appendonly', 'yes'];
-			server = startProcess(['redis-server', ...address, ...storage], {}, () => {});
-			await waitUntil(`Redis on port ${port}`, async () => {
-				const { stdout } = await execa('redis-cli', ['-p', port, 'ping'], { reject: false });
-				return stdout === 'PONG';
-			});
-		},
 		async readWrites() {
 			const names = await readdir(appendDirectory);
 			const files = names.map((name) => readFile(path.join(appendDirectory, name), 'latin1'));
 			return (await Promise.all(files)).join('\n');
 		},
-		async dispose() {
-			if (server !== undefined) {
-				await stopProcess(server);
-			}
+		async stop() {
+			await stopProcess(server);
 			await rm(directory, { recursive: true });
 		},
 	};

@@ -20,3 +20,11 @@ export async function expectAccessible(page: Page, extraTags: string[] = []): Pr
 		).toEqual([]);
 	}
 }
+
+/** Runs axe, with its best-practice rules too, at the narrowest supported width. */
+export async function expectAccessiblePage(page: Page): Promise<void> {
+	const width = 320;
+	await page.setViewportSize({ width, height: 640 });
+	await expectAccessible(page, ['best-practice']);
+	expect(await page.evaluate(() => document.documentElement.scrollWidth)).toBe(width);
+}

@@ -1,4 +1,4 @@
-/** In-memory records for the screenshots of the app's and the web page's verification. */
+/** In-memory records for the app's and the web page's verification. */
 import type { Page } from '@playwright/test';
 import {
 	buildTestRecord,

@@ -4,10 +4,6 @@ import { queryDatabase } from '@tallyseal/dev/stack/database';
 import type { StackAddresses } from '@tallyseal/dev/stack/test-stack';
 import type { RecordPageType } from '@tallyseal/protocol';
 import type { TestRecord } from '@tallyseal/protocol/testing';
-import jsQR from 'jsqr';
-import { execFileSync } from 'node:child_process';
-import { PNG } from 'pngjs';
-import { expectAccessible } from './accessibility';
 import { getButton, signIn } from './accounts';
 import { expect } from './fixtures';
 
@@ -64,31 +60,4 @@ export async function serveRecord(page: Page, record: TestRecord): Promise<strin
 		return route.fulfill({ headers, json });
 	});
 	return `/e/${electionId}`;
-}
-
-/** Renders the last page, which has the QR code, with Poppler's pdftoppm, as a PNG file's bytes. */
-export function renderPdf(pdf: Buffer): Buffer {
-	const info = execFileSync('pdfinfo', ['-'], { input: pdf, encoding: 'utf8' });
-	const pageCount = /^Pages: +(\d+)$/m.exec(info)![1]!;
-	return execFileSync('pdftoppm', ['-png', '-r', '150', '-f', pageCount, '-singlefile', '-'], {
-		input: pdf,
-		maxBuffer: Infinity,
-	});
-}
-
-export function decodeQrCode(png: Buffer): string {
-	const { data, width, height } = PNG.sync.read(png);
-	const code = jsQR(new Uint8ClampedArray(data), width, height);
-	if (code === null) {
-		throw new Error(`The ${width} × ${height} image holds no readable QR code`);
-	}
-	return code.data;
-}
-
-/** Runs axe, with its best-practice rules too, at the narrowest supported width. */
-export async function expectAccessiblePage(page: Page): Promise<void> {
-	const width = 320;
-	await page.setViewportSize({ width, height: 640 });
-	await expectAccessible(page, ['best-practice']);
-	expect(await page.evaluate(() => document.documentElement.scrollWidth)).toBe(width);
 }

@@ -3,7 +3,6 @@ import type { Page } from '@playwright/test';
 import { configureBoard, createBoardDraft } from '@tallyseal/dev/scenarios/board';
 import { waitForResults } from '@tallyseal/dev/scenarios/closing';
 import { publishDraft } from '@tallyseal/dev/scenarios/elections';
-import { queryDatabase } from '@tallyseal/dev/stack/database';
 import { formatCode, type SetupSecrets, unsealSecrets } from '@tallyseal/protocol';
 import { readFile } from 'node:fs/promises';
 import type { StoredKeys } from '../../apps/mobile/src/screens/board/key/key-store';
@@ -20,6 +19,7 @@ import {
 	openBoardElection,
 	PASSPHRASE,
 } from '../support/board';
+import { dumpDatabase } from '../support/database';
 import { expect, test } from '../support/fixtures';
 
 function recordRequests(phone: Page, requests: string[]) {
@@ -38,15 +38,6 @@ async function readPhoneSecret<Secret>(phone: Page) {
 	);
 	const { sealed } = (JSON.parse(entry!) as StoredKeys).keysByAttempt[1]!;
 	return (await unsealSecrets<Secret>(sealed, PASSPHRASE, scryptAsync)).secrets;
-}
-
-async function dumpDatabase(databaseUrl: string) {
-	const tables = await queryDatabase<{ content: string }>(
-		databaseUrl,
-		`SELECT query_to_xml(format('SELECT item::text FROM %I AS item', tablename), false, false, '') AS content
-		FROM pg_tables WHERE schemaname = 'public'`,
-	);
-	return tables.map(({ content }) => content).join('\n');
 }
 
 function listEncodings(secret: string) {

@@ -5,10 +5,10 @@ import { createElection } from '@tallyseal/dev/scenarios/elections';
 import { createVoters, listCodes, waitForCode } from '@tallyseal/dev/scenarios/registration';
 import { castVotes } from '@tallyseal/dev/scenarios/voting';
 import { waitUntil } from '@tallyseal/dev/scenarios/wait-until';
-import { queryDatabase } from '@tallyseal/dev/stack/database';
-import { createTestRedis, type TestRedis } from '@tallyseal/dev/stack/test-redis';
+import { startTestRedis, type TestRedis } from '@tallyseal/dev/stack/test-redis';
 import { startTestStack, type TestStack } from '@tallyseal/dev/stack/test-stack';
 import { readFile } from 'node:fs/promises';
+import { dumpDatabase } from '../support/database';
 
 const VOTES = { Chair: ['Ann Lee'] };
 
@@ -16,10 +16,9 @@ const VOTES = { Chair: ['Ann Lee'] };
 const test = baseTest.extend<{ redis: TestRedis; stack: TestStack }>({
 	// eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
 	redis: async ({}, provide) => {
-		const redis = await createTestRedis();
-		await redis.start();
+		const redis = await startTestRedis();
 		await provide(redis);
-		await redis.dispose();
+		await redis.stop();
 	},
 	stack: async ({ redis }, provide) => {
 		const stack = await startTestStack({ environment: { REDIS_URL: redis.url } });
@@ -27,11 +26,6 @@ const test = baseTest.extend<{ redis: TestRedis; stack: TestStack }>({
 		await stack.stop();
 	},
 });
-
-async function dumpDatabase({ databaseUrl }: TestStack): Promise<string> {
-	const rows = await queryDatabase(databaseUrl, "SELECT schema_to_xml('public', true, false, '')");
-	return JSON.stringify(rows);
-}
 
 test('after a whole election no plain credential is in PostgreSQL, Redis or the logs', async ({
 	redis,
@@ -62,7 +56,7 @@ test('after a whole election no plain credential is in PostgreSQL, Redis or the 
 	const taskBodies = [...redisWrites.matchAll(/"body": "([^"]+)"/g)].map(([, body]) =>
 		atob(body ?? ''),
 	);
-	const databaseDump = await dumpDatabase(stack);
+	const databaseDump = await dumpDatabase(stack.databaseUrl);
 	const logs = await readFile(stack.logFile, 'utf8');
 	expect(taskBodies).not.toEqual([]);
 	expect(databaseDump).toContain('ann@example.org');

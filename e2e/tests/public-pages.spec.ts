@@ -5,14 +5,10 @@ import { createUniqueAddress, waitForLink } from '@tallyseal/dev/scenarios/inbox
 import { createVoter, waitForCode } from '@tallyseal/dev/scenarios/registration';
 import { buildTestRecord } from '@tallyseal/protocol/testing';
 import { randomUUID } from 'node:crypto';
+import { expectAccessiblePage } from '../support/accessibility';
 import { getButton, getField } from '../support/accounts';
 import { expect, test } from '../support/fixtures';
-import {
-	expectAccessiblePage,
-	expectFullyVerified,
-	getHeading,
-	serveRecord,
-} from '../support/results';
+import { expectFullyVerified, getHeading, serveRecord } from '../support/results';
 
 const ELECTION_ID = '6f1c2a34-7b8d-4e9f-a012-3456789abcde';
 const APP_LINK_HEADINGS = {

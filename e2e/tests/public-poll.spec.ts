@@ -1,9 +1,10 @@
 import type { Page } from '@playwright/test';
 import { createOrganiser } from '@tallyseal/dev/scenarios/accounts';
 import { answerPoll, createPoll } from '@tallyseal/dev/scenarios/polls';
+import { expectAccessiblePage } from '../support/accessibility';
 import { getButton } from '../support/accounts';
 import { expect, test } from '../support/fixtures';
-import { expectAccessiblePage, getHeading } from '../support/results';
+import { getHeading } from '../support/results';
 
 async function answerSaturday(page: Page): Promise<void> {
 	await page.getByRole('radio', { name: 'Saturday' }).check();

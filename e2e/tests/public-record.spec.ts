@@ -3,14 +3,11 @@ import { createElection } from '@tallyseal/dev/scenarios/elections';
 import { buildQrText } from '@tallyseal/protocol';
 import { buildTestRecord, createTestElection, createTestOffice } from '@tallyseal/protocol/testing';
 import { splitIntoGroups } from '@tallyseal/theme';
+import { expectAccessiblePage } from '../support/accessibility';
+import { serveCertificate } from '../support/certificate-records';
 import { expect, test } from '../support/fixtures';
-import {
-	decodeQrCode,
-	expectAccessiblePage,
-	expectFullyVerified,
-	getHeading,
-	serveRecord,
-} from '../support/results';
+import { decodeQrCode } from '../support/qr-codes';
+import { expectFullyVerified, getHeading, serveRecord } from '../support/results';
 import { buildCancelledRecord, buildMeetingRecord } from '../support/sample-records';
 
 test.use({ baseURL: ({ stack }, provide) => provide(stack.serverUrl) });
@@ -102,11 +99,8 @@ test("markup in a certificate holder's name stays text", async ({ page }) => {
 	const name = "O'Brien <office/> & {{count}} <b>Sons";
 	const election = await createTestElection({ offices: [createTestOffice('<Chair>', 1, [name])] });
 	const record = await buildTestRecord({ election, votes: [[[name]]] });
-	const { verifyCode } = record.header.result!.certificates[0]!;
-	await serveRecord(page, record);
-	await page.route(/\/verify\//, (route) => route.fulfill({ json: election.configuration }));
 
-	await page.goto(`/v/${verifyCode}`);
+	await page.goto(await serveCertificate(page, record));
 
 	await expect(page.getByText(`${name} was elected to the office of <Chair>.`)).toBeVisible();
 	await expectAccessiblePage(page);

@@ -58,7 +58,9 @@ test('a voter who lost the mail gets a new code, and a mail scanner cannot use u
 	await getButton(page, 'Send me a new code').click();
 
 	const newCode = await waitForCode(stack, voter.email, 1);
-	await expect(castVotes(stack, voter.code, VOTES)).rejects.toThrow(/credential/);
+	await expect(castVotes(stack, voter.code, VOTES)).rejects.toMatchObject({
+		code: 'unknown_credential',
+	});
 	await expect(castVotes(stack, newCode, VOTES)).resolves.toMatch(/^[0-9a-f]{64}$/);
 });
 

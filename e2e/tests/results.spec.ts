@@ -6,7 +6,8 @@ import { readFile } from 'node:fs/promises';
 import { getButton, getField } from '../support/accounts';
 import { getRow, getText } from '../support/elections';
 import { expect, openInApp, test } from '../support/fixtures';
-import { decodeQrCode, expectFullyVerified, openResults, renderPdf } from '../support/results';
+import { decodeQrCode, renderPdf } from '../support/qr-codes';
+import { expectFullyVerified, openResults } from '../support/results';
 
 const TITLE = 'Garden Committee';
 

@@ -8,13 +8,8 @@ import { COLORS } from '@tallyseal/theme';
 import { PNG } from 'pngjs';
 import { getButton, getField } from '../support/accounts';
 import { expect, openInApp, test } from '../support/fixtures';
-import {
-	alterStoredTally,
-	decodeQrCode,
-	expectFullyVerified,
-	getHeading,
-	renderPdf,
-} from '../support/results';
+import { decodeQrCode, renderPdf } from '../support/qr-codes';
+import { alterStoredTally, expectFullyVerified, getHeading } from '../support/results';
 
 const HOLDER_NAME = 'Łukasz Żółć';
 const SCENARIO = {

@@ -81,7 +81,7 @@ test('acceptance check 5: a second cast with one credential gets "already voted"
 	]);
 });
 
-test('three offices take at most nine taps from the link to the receipt', async ({
+test('three offices take eight taps from the opened link to the receipt', async ({
 	page,
 	stack,
 }) => {
