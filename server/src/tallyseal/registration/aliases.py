@@ -19,8 +19,13 @@ def store_aliases(session: Session, rows: Select[UUID, str]) -> None:
 
 
 def select_addresses(*conditions: ColumnElement[bool]) -> Subquery:
-    """Select `registrant_id`, `name` and `email` per address of the registrants in `conditions`."""
-    registrants = select(Registrant.id.label("registrant_id"), Registrant.name).where(*conditions)
+    """Select one row per address (`email`) of each registrant who meets `conditions`."""
+    registrants = select(
+        Registrant.id.label("registrant_id"),
+        Registrant.name,
+        Registrant.election_id,
+        IS_ACTIVE.label("is_active"),
+    ).where(*conditions)
     return union_all(
         registrants.add_columns(Registrant.email),
         registrants.add_columns(RegistrantAlias.email).join(RegistrantAlias),

@@ -1,6 +1,7 @@
 """Compares registrants with the directory and with each other, for the reviewer."""
 
-from collections.abc import Collection, Sequence
+from collections import defaultdict
+from collections.abc import Collection, Mapping, Sequence
 from typing import Any
 from uuid import UUID
 
@@ -59,8 +60,8 @@ def find_match_hints(session: Session, registrants: Sequence[Registrant]) -> lis
 
 def fetch_number_holders(
     session: Session, election_id: UUID, keys: Collection[str | None]
-) -> Sequence[AnyRow]:
-    """Return up to two pending or approved registrants for each membership key in `keys`."""
+) -> dict[str | None, list[AnyRow]]:
+    """Map each membership key in `keys` to up to two pending or approved registrants."""
     key = Registrant.membership_key
     rank = func.row_number().over(partition_by=key, order_by=Registrant.position)
     holders = (
@@ -68,24 +69,46 @@ def fetch_number_holders(
         .where(Registrant.election_id == election_id, IS_ACTIVE, key.in_(keys))
         .subquery()
     )
-    return session.execute(select(holders).where(holders.c.rank <= 2)).all()
+    holders_by_key = defaultdict(list)
+    for row in session.execute(select(holders).where(holders.c.rank <= 2)):
+        holders_by_key[row.membership_key].append(row)
+    return holders_by_key
 
 
-def find_other_holder(holders: Sequence[AnyRow], registrant: Registrant) -> AnyRow | None:
-    others = (row for row in holders if row.id != registrant.id)
-    return next((row for row in others if row.membership_key == registrant.membership_key), None)
+def find_other_holder(
+    holders_by_key: Mapping[str | None, Sequence[AnyRow]], registrant: Registrant
+) -> AnyRow | None:
+    holders = holders_by_key.get(registrant.membership_key, [])
+    return next((row for row in holders if row.id != registrant.id), None)
 
 
 def fetch_duplicates(session: Session, registrants: Sequence[Registrant]) -> dict[UUID, AnyRow]:
     """Map the id of each of `registrants` to a registrant who shares one of their addresses."""
     own = select_addresses(Registrant.id.in_([registrant.id for registrant in registrants]))
     own_rows = session.execute(select(own)).all()
-    others = select_addresses(Registrant.election_id == registrants[0].election_id, IS_ACTIVE)
-    is_shared = others.c.email.in_({row.email for row in own_rows})
-    other_rows = session.execute(select(others).where(is_shared)).all()
+    holders_by_email = fetch_address_holders(
+        session, registrants[0].election_id, {row.email for row in own_rows}
+    )
     return {
         own_row.registrant_id: row
         for own_row in own_rows
-        for row in other_rows
-        if row.email == own_row.email and row.registrant_id != own_row.registrant_id
+        for row in holders_by_email.get(own_row.email, [])
+        if row.registrant_id != own_row.registrant_id
     }
+
+
+def fetch_address_holders(
+    session: Session, election_id: UUID, emails: Collection[str]
+) -> dict[str, list[AnyRow]]:
+    """Map each address in `emails` to the pending or approved registrants who have it."""
+    addresses = select_addresses()
+    # Materialised, so that the search starts from the addresses. Until a new roll is analysed,
+    # the planner would start from the election, and look up the aliases of all its registrants.
+    holders = (
+        select(addresses).where(addresses.c.email.in_(emails)).cte().prefix_with("MATERIALIZED")
+    )
+    statement = select(holders).where(holders.c.election_id == election_id, holders.c.is_active)
+    holders_by_email = defaultdict(list)
+    for row in session.execute(statement):
+        holders_by_email[row.email].append(row)
+    return holders_by_email
