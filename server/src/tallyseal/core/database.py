@@ -4,17 +4,19 @@ from collections.abc import AsyncIterator, Callable, Iterator
 from contextlib import contextmanager
 from datetime import datetime
 from functools import cache
-from typing import Annotated
+from typing import Annotated, TypeVar
 
 from fastapi import Depends, Request
-from fastapi.concurrency import contextmanager_in_threadpool
-from sqlalchemy import Engine, create_engine, event, func, make_url, select, text
+from fastapi.concurrency import contextmanager_in_threadpool, run_in_threadpool
+from sqlalchemy import ColumnElement, Engine, create_engine, event, func, make_url, select, text
 from sqlalchemy.engine import ExceptionContext
 from sqlalchemy.orm import Session, SessionTransaction
 
 from tallyseal.core.settings import get_settings
 
 _CALLBACKS_KEY = "after_commit_callbacks"
+
+Result = TypeVar("Result")
 
 
 def create_database_engine(url: str, pool_size: int = 1) -> Engine:
@@ -66,6 +68,20 @@ async def _open_request_session(request: Request) -> AsyncIterator[Session]:
 DatabaseSession = Annotated[Session, Depends(_open_request_session, scope="function")]
 
 
+async def run_transaction(request: Request, operation: Callable[[Session], Result]) -> Result:
+    """Call `operation` and commit, in a worker thread.
+
+    For frequent requests: it switches threads once, and a `DatabaseSession` route four times.
+    """
+
+    def run_operation() -> Result:
+        with open_session() as session:
+            return operation(session)
+
+    async with request.app.state.database_semaphore:
+        return await run_in_threadpool(run_operation)
+
+
 def get_database_time(session: Session) -> datetime:
     """Return the database's wall clock, the one clock that all processes share."""
     now: datetime = session.execute(select(func.clock_timestamp())).scalar_one()
@@ -74,7 +90,16 @@ def get_database_time(session: Session) -> datetime:
 
 def acquire_advisory_lock(session: Session, lock_name: str) -> None:
     """Wait for the advisory lock `lock_name`, and hold it until the transaction ends."""
-    session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(lock_name, 0))))
+    session.execute(select(func.pg_advisory_xact_lock(_build_lock_key(lock_name))))
+
+
+def try_advisory_lock(session: Session, lock_name: str) -> bool:
+    """Like `acquire_advisory_lock`, but return False at once if another transaction holds it."""
+    return bool(session.scalar(select(func.pg_try_advisory_xact_lock(_build_lock_key(lock_name)))))
+
+
+def _build_lock_key(lock_name: str) -> ColumnElement[int]:
+    return func.hashtextextended(lock_name, 0)
 
 
 def discard_cached_plans(session: Session) -> None:

@@ -3,9 +3,9 @@
 from http import HTTPStatus
 from uuid import UUID
 
-from fastapi import APIRouter
+from fastapi import APIRouter, Request
 
-from tallyseal.core.database import DatabaseSession
+from tallyseal.core.database import DatabaseSession, run_transaction
 from tallyseal.core.rate_limits import ClientIp
 from tallyseal.voting import service
 from tallyseal.voting.ballot_store import is_receipt_stored
@@ -30,10 +30,12 @@ def look_up_credential(
 
 
 @router.post("/elections/{election_id}/ballots", status_code=HTTPStatus.CREATED)
-def cast_ballot(
-    session: DatabaseSession, election_id: UUID, submission: BallotSubmission, client_ip: ClientIp
+async def cast_ballot(
+    request: Request, election_id: UUID, submission: BallotSubmission, client_ip: ClientIp
 ) -> BallotReceipt:
-    receipt_hash = service.cast_ballot(session, election_id, submission, client_ip)
+    receipt_hash = await run_transaction(
+        request, lambda session: service.cast_ballot(session, election_id, submission, client_ip)
+    )
     return BallotReceipt(receipt_hash=receipt_hash)
 
 

@@ -6,19 +6,19 @@ from typing import NamedTuple
 from uuid import UUID
 
 from sqlalchemy import bindparam, select
-from sqlalchemy.orm import Session, undefer
+from sqlalchemy.orm import Session
 
 from tallyseal.core.database import get_database_time
 from tallyseal.core.errors import ApiError
 from tallyseal.core.rate_limits import RateLimit
 from tallyseal.elections.models import Election
 from tallyseal.participation.bitmap import read_voted_bits
-from tallyseal.participation.sealed import get_sealed_configuration, list_record_amendments
+from tallyseal.participation.sealed import list_record_amendments
 from tallyseal.participation.service import mark_voted, require_may_vote
 from tallyseal.protocol.ballot import EncryptedBallot
 from tallyseal.protocol.ballot_proofs import verify_ballot_proofs
 from tallyseal.protocol.ballot_rules import check_ballot_rules, check_proposed_write_ins
-from tallyseal.protocol.configuration import SealedConfiguration
+from tallyseal.protocol.configuration import SealedConfiguration, parse_configuration
 from tallyseal.protocol.exceptions import ProtocolError
 from tallyseal.registration.credentials import hash_credential
 from tallyseal.registration.models import Registrant, RegistrantStatus
@@ -40,25 +40,25 @@ UNKNOWN_CREDENTIAL_LIMIT = RateLimit("unknown_credential", "30 per 10 minutes", 
 _VERIFICATION_LOCK = Lock()
 
 _FIND_VOTER = (
-    select(Election, Registrant.roll_index)
+    select(Election.id, Election.configuration, Registrant.roll_index)
     .join(Registrant, Registrant.election_id == Election.id)
     .where(
         Registrant.credential_hash == bindparam("credential_hash"),
         Registrant.status == RegistrantStatus.APPROVED,
         Election.published_at.is_not(None),
     )
-    .options(undefer(Election.configuration))
 )
 
 
 class _Voter(NamedTuple):
-    election: Election
+    election_id: UUID
+    sealed: SealedConfiguration
     roll_index: int
 
 
 def look_up_credential(session: Session, credential: str, client_ip: str) -> VoterElection:
-    election, roll_index = _authenticate_voter(session, credential, client_ip)
-    sealed = get_sealed_configuration(election)
+    election_id, sealed, roll_index = _authenticate_voter(session, credential, client_ip)
+    election = session.get_one(Election, election_id)
     return VoterElection(
         election_id=election.id,
         state=election.state,
@@ -76,20 +76,20 @@ def cast_ballot(
     session: Session, election_id: UUID, submission: BallotSubmission, client_ip: str
 ) -> str:
     """Verify and store a ballot, and return its receipt hash. A refusal uses up nothing."""
-    election, roll_index = _authenticate_voter(session, submission.credential, client_ip)
-    if election.id != election_id:
+    voter = _authenticate_voter(session, submission.credential, client_ip)
+    if voter.election_id != election_id:
         raise _build_unknown_credential_error()
     ballot = submission.ballot
     try:
-        receipt_hash = _verify_ballot(session, get_sealed_configuration(election), ballot)
+        receipt_hash = _verify_ballot(session, voter.sealed, ballot)
     except ProtocolError as error:
         # "already voted" and "closed" come first: another ballot would not help.
-        require_may_vote(session, election_id, roll_index)
+        require_may_vote(session, election_id, voter.roll_index)
         raise ApiError(
             HTTPStatus.UNPROCESSABLE_ENTITY, VotingError.INVALID_BALLOT, f"Invalid ballot: {error}"
         ) from error
 
-    mark_voted(session, election_id, roll_index)
+    mark_voted(session, election_id, voter.roll_index)
     if not insert_ballot(session, election_id, receipt_hash, ballot):
         raise ApiError(
             HTTPStatus.CONFLICT,
@@ -103,11 +103,12 @@ def cast_ballot(
 
 
 def _authenticate_voter(session: Session, credential: str, client_ip: str) -> _Voter:
-    row = session.execute(_FIND_VOTER, {"credential_hash": hash_credential(credential)}).first()
+    parameters = {"credential_hash": hash_credential(credential)}
+    row = session.connection().execute(_FIND_VOTER, parameters).first()
     if row is None:
         UNKNOWN_CREDENTIAL_LIMIT.consume(client_ip)
         raise _build_unknown_credential_error()
-    return _Voter(row.Election, row.roll_index)
+    return _Voter(row.id, parse_configuration(row.configuration), row.roll_index)
 
 
 def _verify_ballot(session: Session, sealed: SealedConfiguration, ballot: EncryptedBallot) -> str:
