@@ -62,6 +62,9 @@ export async function startStandIn(): Promise<StandIn> {
 					: sendJson(500, { code: 'stand_in_failure', message: error.message, params: {} }),
 		);
 	});
+	// The app shares this thread. If a render blocks it past the timeout, as on a cold Jest cache,
+	// the timer would reset a connection that the app has just sent a request on.
+	server.keepAliveTimeout = 0;
 	await once(server.listen(0, '127.0.0.1'), 'listening');
 	const serverUrl = `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
 	const standIn: StandIn = {
