@@ -15,7 +15,7 @@ import structlog
 from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
-from tallyseal.core.database import open_session
+from tallyseal.core.database import open_session, try_advisory_lock
 from tallyseal.core.settings import get_settings
 from tallyseal.delivery.composition import compose_envelopes
 from tallyseal.delivery.outcomes import commit_asynchronously, publish_status_event, record_outcome
@@ -59,8 +59,7 @@ def fetch_due_notices(session: Session, limit: int) -> Sequence[Notice]:
 def try_sender_lock() -> Iterator[Session | None]:
     """Yield the session that holds the lock, or None if another sender has it."""
     with open_session() as session:
-        lock_key = func.hashtextextended("notice-sender", 0)
-        yield session if session.scalar(select(func.pg_try_advisory_xact_lock(lock_key))) else None
+        yield session if try_advisory_lock(session, "notice-sender") else None
 
 
 def send_batch(pool: SmtpPool, lock_session: Session) -> bool:
