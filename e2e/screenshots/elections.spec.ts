@@ -260,5 +260,7 @@ test('a missed quorum', async ({ page, stack }) => {
 	await closeVotingNow(stack.databaseUrl, id);
 	await waitForResults(stack, id);
 	await signIn(page, stack, organiser);
+	await getText(page, 'Quorum missed').waitFor();
+	await captureScreen(page, 'console-quorum-missed');
 	await captureRow(page, 'Annual Election', 'overview-quorum-missed');
 });

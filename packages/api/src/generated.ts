@@ -1901,6 +1901,7 @@ export type ElectionSummary = {
 	motionCount: number;
 	voterCount: number;
 	ballotCount: number;
+	requiredBallotCount: number | null;
 };
 export type PageElectionSummary = {
 	items: ElectionSummary[];
@@ -1923,6 +1924,7 @@ export type ElectionOverview = {
 	motionCount: number;
 	voterCount: number;
 	ballotCount: number;
+	requiredBallotCount: number | null;
 	serverTime: string;
 	createdAt: string;
 	publishedAt: string | null;
@@ -1933,7 +1935,6 @@ export type ElectionOverview = {
 	boardThreshold: number | null;
 	boardSize: number | null;
 	configSeal: string | null;
-	requiredBallotCount: number | null;
 };
 export type ConsoleBadges = {
 	pendingRegistrationCount: number;

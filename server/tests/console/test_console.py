@@ -139,3 +139,13 @@ def test_overview_gives_the_quorum_for_the_current_roll(
         create_voter(session, election)
 
     assert get_json(f"/elections/{election.id}/overview")["requiredBallotCount"] == expected
+
+
+def test_list_gives_the_quorum_of_each_election(get_json, session, organiser):
+    quorum = {"kind": "count", "value": 4}
+    create_certified_election(session, organiser.organisation, quorum=quorum)
+    create_election(session, organiser.organisation)
+
+    items = get_json("/elections")["items"]
+
+    assert [item["requiredBallotCount"] for item in items] == [None, 4]

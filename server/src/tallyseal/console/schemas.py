@@ -27,6 +27,8 @@ class ElectionSummary(ConsoleBadges):
     motion_count: int
     voter_count: int
     ballot_count: int
+    # The quorum for the current roll, or None without one.
+    required_ballot_count: int | None
 
 
 class ElectionOverview(ElectionSummary):
@@ -42,5 +44,3 @@ class ElectionOverview(ElectionSummary):
     board_threshold: int | None
     board_size: int | None
     config_seal: str | None
-    # The quorum for the current roll, or None without one.
-    required_ballot_count: int | None

@@ -4,6 +4,7 @@ from sqlalchemy import (
     BigInteger,
     ColumnElement,
     Label,
+    Row,
     Select,
     SQLColumnExpression,
     case,
@@ -81,6 +82,7 @@ _SELECT_SUMMARY = select(
     Election.closes_at,
     Election.edited_at,
     Election.cancelled_at,
+    Election.quorum,
     _count_offices("office_count", Office.motion.is_(None)),
     _count_offices("motion_count", Office.motion.is_not(None)),
     func.coalesce(Participation.ballot_count, 0).label("ballot_count"),
@@ -108,6 +110,15 @@ def _select_summaries(scope: ColumnElement[bool]) -> Select[*tuple[Any, ...]]:
     return statement
 
 
+def _build_reply_fields(row: Row[*tuple[Any, ...]]) -> dict[str, Any]:
+    """Return the columns of a `_select_summaries` row, and its `required_ballot_count`."""
+    required_ballot_count = None
+    if row.quorum is not None:
+        quorum = SealedQuorum(**row.quorum)
+        required_ballot_count = compute_required_ballot_count(quorum, row.voter_count)
+    return {**row._asdict(), "required_ballot_count": required_ballot_count}
+
+
 def list_summaries(session: Session, actor: Actor, paging: PageRequest) -> Page[ElectionSummary]:
     statement = _select_summaries(Election.organisation_id == actor.organisation_id)
     if actor.role is Role.OBSERVER:
@@ -117,7 +128,7 @@ def list_summaries(session: Session, actor: Actor, paging: PageRequest) -> Page[
         statement,
         paging,
         order_by=_build_sort_key(),
-        build_item=ElectionSummary.model_validate,
+        build_item=lambda row: ElectionSummary(**_build_reply_fields(row)),
     )
 
 
@@ -143,9 +154,4 @@ def build_overview(session: Session, election: Election) -> ElectionOverview:
         Election.board_size,
         Election.config_seal,
     )
-    row = session.execute(statement).one()
-    required_ballot_count = None
-    if election.quorum is not None:
-        quorum = SealedQuorum(**election.quorum)
-        required_ballot_count = compute_required_ballot_count(quorum, row.voter_count)
-    return ElectionOverview(**row._asdict(), required_ballot_count=required_ballot_count)
+    return ElectionOverview(**_build_reply_fields(session.execute(statement).one()))

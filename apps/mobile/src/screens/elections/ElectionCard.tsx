@@ -22,6 +22,7 @@ import { SPACING } from '../../theme';
 import { joinDetails } from '../editor/describe-draft';
 import { MINUTE_MS } from '../editor/local-time';
 import type { PublishedItem } from './console-items';
+import { isCertifiedWithoutQuorum } from './election-state';
 import { TurnoutSentence } from './Turnout';
 
 const ALERTS = [
@@ -135,7 +136,9 @@ export function ElectionCard({
 		},
 		closed: { icon: 'hourglass-half', iconTone: 'warning', subtitle: outcome },
 		tallied: { icon: 'chart-simple', subtitle: outcome },
-		certified: { leading: <SealMark tone="success" size={36} />, subtitle: outcome },
+		certified: isCertifiedWithoutQuorum(election)
+			? { icon: 'scale-balanced', iconTone: 'warning', subtitle: outcome }
+			: { leading: <SealMark tone="success" size={36} />, subtitle: outcome },
 		cancelled: {
 			icon: 'ban',
 			iconTone: 'neutral',

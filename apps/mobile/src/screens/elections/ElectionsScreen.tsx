@@ -12,7 +12,7 @@ import { RetainedDrafts } from '../account/RetainedDrafts';
 import { OfferBanner } from '../billing/OfferBanner';
 import { BoardTaskBanner } from '../board';
 import { startDraft } from '../editor/draft-edits';
-import { listConsoleItems } from './console-items';
+import { getConsoleGroup, listConsoleItems } from './console-items';
 import { DraftCard } from './DraftCard';
 import { isBeforeClose } from './election-state';
 import { ElectionCard } from './ElectionCard';
@@ -77,7 +77,7 @@ export function ElectionsScreen(): ReactElement {
 					)
 				}
 				getKey={({ id, state }) => `${state}:${id}`}
-				getSectionTitle={({ state }) => t(`states.${state}`)}
+				getSectionTitle={(item) => t(`states.${getConsoleGroup(item)}`)}
 				renderItem={(item) =>
 					item.state === 'draft' ? (
 						<DraftCard draft={item} now={now} />

@@ -64,7 +64,7 @@ export function OverviewHero({
 					{t(SENTENCE_KEYS[state], { time: formatZonedTime(time, timeZone) })}
 				</Text>
 				{isCertifiedWithoutQuorum(election) ? (
-					<Badge tone="warning" label={t('quorum.missedBadge')} />
+					<Badge tone="warning" label={t('states.quorumMissed')} />
 				) : (
 					<Badge dot={state === 'open'} tone={STATE_TONES[state]} label={t(`states.${state}`)} />
 				)}

@@ -1,7 +1,7 @@
-import type { ElectionState, ElectionSummary } from '@tallyseal/api';
+import type { ElectionSummary } from '@tallyseal/api';
 import type { LocalDraft } from '../../store/drafts-slice';
 import { isNewAndUnedited } from '../editor/draft-edits';
-import { isPublished, type Published } from './election-state';
+import { isCertifiedWithoutQuorum, isPublished, type Published } from './election-state';
 
 export interface DraftItem extends Pick<
 	ElectionSummary,
@@ -15,7 +15,21 @@ export type PublishedItem = Published<ElectionSummary>;
 
 export type ConsoleItem = DraftItem | PublishedItem;
 
-const STATES_ABOVE_DRAFTS: ElectionState[] = ['open', 'closed', 'published'];
+const GROUPS = [
+	'open',
+	'closed',
+	'published',
+	'draft',
+	'tallied',
+	'certified',
+	'quorumMissed',
+	'cancelled',
+] as const;
+
+/** The heading under which the Console lists `item`. */
+export function getConsoleGroup(item: ConsoleItem): (typeof GROUPS)[number] {
+	return item.state !== 'draft' && isCertifiedWithoutQuorum(item) ? 'quorumMissed' : item.state;
+}
 
 function buildDraftItem({
 	id,
@@ -38,7 +52,7 @@ function buildDraftItem({
 }
 
 /**
- * Merges the drafts on this phone into the server's list, which is grouped by state. Unsynced edits
+ * Merges the drafts on this phone into the server's list, in the order of `GROUPS`. Unsynced edits
  * of an election that was published meanwhile stay listed as a draft, beside that election.
  */
 export function listConsoleItems(
@@ -56,11 +70,9 @@ export function listConsoleItems(
 			draftsById.set(local.id, buildDraftItem(local));
 		}
 	}
-	return [
-		...published.filter(({ state }) => STATES_ABOVE_DRAFTS.includes(state)),
-		...[...draftsById.values()].sort(
-			(first, second) => Date.parse(second.editedAt) - Date.parse(first.editedAt),
-		),
-		...published.filter(({ state }) => !STATES_ABOVE_DRAFTS.includes(state)),
-	];
+	const drafts = [...draftsById.values()].sort(
+		(first, second) => Date.parse(second.editedAt) - Date.parse(first.editedAt),
+	);
+	const items = [...published, ...drafts];
+	return GROUPS.flatMap((group) => items.filter((item) => getConsoleGroup(item) === group));
 }

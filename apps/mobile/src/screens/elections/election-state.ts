@@ -1,4 +1,4 @@
-import type { ElectionOverview, ElectionState, ElectionSummary } from '@tallyseal/api';
+import type { ElectionState, ElectionSummary } from '@tallyseal/api';
 
 /** An election after Publish, which sets both times. */
 export type Published<Election extends ElectionSummary> = Election & {
@@ -19,7 +19,7 @@ export function isBeforeClose(state: ElectionState): boolean {
 }
 
 /** True if the result is final and elects nobody, because too few ballots were cast. */
-export function isCertifiedWithoutQuorum(election: ElectionOverview): boolean {
+export function isCertifiedWithoutQuorum(election: ElectionSummary): boolean {
 	const { state, ballotCount, requiredBallotCount } = election;
 	return state === 'certified' && ballotCount < (requiredBallotCount ?? 0);
 }

@@ -2,7 +2,7 @@ import type { ElectionOverview } from '@tallyseal/api';
 import type { Formatter } from '@tallyseal/i18n';
 import type { TFunction } from 'i18next';
 import type { TimelineStep } from '../../components';
-import type { Published } from './election-state';
+import { isCertifiedWithoutQuorum, type Published } from './election-state';
 
 const STAGES = ['draft', 'published', 'open', 'closed', 'tallied', 'certified'] as const;
 
@@ -57,6 +57,9 @@ export function buildTimelineSteps(
 	}
 	const currentIndex = state === 'certified' ? STAGES.length : STAGES.indexOf(state);
 	return STAGES.map((stage, index) => {
+		if (stage === 'certified' && isCertifiedWithoutQuorum(election)) {
+			return { ...buildStep(stage, 'failed'), title: t('states.quorumMissed') };
+		}
 		const pendingStatus = index === currentIndex ? 'current' : 'upcoming';
 		return buildStep(stage, index < currentIndex ? 'done' : pendingStatus);
 	});

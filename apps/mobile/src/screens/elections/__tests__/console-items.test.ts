@@ -37,6 +37,16 @@ test('the phone’s copy of a draft replaces the server’s', () => {
 	).toEqual(['local a']);
 });
 
+test('results that missed the quorum follow the certified ones', () => {
+	const summaries = [
+		{ ...buildSummary('a', 'certified'), ballotCount: 1, requiredBallotCount: 2 },
+		{ ...buildSummary('b', 'certified'), ballotCount: 2, requiredBallotCount: 2 },
+		buildSummary('c', 'cancelled'),
+	];
+
+	expect(listTitles(summaries, [])).toEqual(['b', 'a', 'c']);
+});
+
 test('a new draft is not listed before its first edit', () => {
 	expect(listTitles([], [buildLocalDraft('a')])).toEqual([]);
 });
