@@ -19,6 +19,8 @@ export function RootNavigator(): ReactElement {
 	const theme = useNavigationTheme();
 	const role = useAppSelector(selectRole);
 	const accountId = useAppSelector((state) => selectAccount(state)?.id);
+	const organisationId = useAppSelector((state) => selectAccount(state)?.organisation?.id);
+	const membershipKey = `${accountId}:${organisationId}:${role}`;
 	const openPendingLink = useIncomingLinks();
 	useSignInAfterExpiry();
 	const homeName = role === null ? 'Welcome' : HOME_ROUTES[role];
@@ -47,7 +49,7 @@ export function RootNavigator(): ReactElement {
 						key={name}
 						name={name}
 						// A changed navigationKey removes the route's open screens.
-						navigationKey={ROUTES[name].access === 'public' ? undefined : `${accountId}:${role}`}
+						navigationKey={ROUTES[name].access === 'public' ? undefined : membershipKey}
 						component={ROUTES[name].component as ComponentType}
 						options={ROUTES[name].options}
 					/>

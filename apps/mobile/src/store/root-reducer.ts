@@ -2,6 +2,7 @@ import { combineSlices } from '@reduxjs/toolkit';
 import { api } from '@tallyseal/api';
 import { auditHeadSlice } from './audit-head-slice';
 import { ceremonySlice } from './ceremony-slice';
+import { draftOrganisationsSlice } from './draft-organisations-slice';
 import { draftsSlice } from './drafts-slice';
 import { languageSlice } from './language-slice';
 import { pollDeviceSlice } from './poll-device-slice';
@@ -12,6 +13,7 @@ import { sessionSlice } from './session-slice';
 const PERSISTED_SLICES = [
 	auditHeadSlice,
 	ceremonySlice,
+	draftOrganisationsSlice,
 	draftsSlice,
 	languageSlice,
 	pollDeviceSlice,

@@ -1,6 +1,7 @@
 /** Keeps unsynced drafts on the phone after their account loses access to their organisation. */
 import type { AccountDetails } from '@tallyseal/api';
 import type { AppThunk } from '../../store';
+import { selectDraftOrganisation } from '../../store/draft-organisations-slice';
 import {
 	accountDraftsRemoved,
 	draftCreated,
@@ -28,6 +29,16 @@ export function retainDrafts({ id: accountId, organisation }: AccountDetails): A
 			dispatch(draftsRetained({ accountId, group: { organisation, drafts } }));
 		}
 		dispatch(accountDraftsRemoved(accountId));
+	};
+}
+
+/** Retains the drafts of `account` if they were written for another organisation than its own. */
+export function retainDraftsOfFormerOrganisation(account: AccountDetails): AppThunk<void> {
+	return (dispatch, getState) => {
+		const organisation = selectDraftOrganisation(getState(), account.id);
+		if (organisation && organisation.id !== account.organisation?.id) {
+			dispatch(retainDrafts({ ...account, organisation }));
+		}
 	};
 }
 

@@ -1,7 +1,7 @@
-import { type AccountDetails, type AccountSession, invalidateServerData } from '@tallyseal/api';
+import { type AccountDetails, type AccountSession, api, invalidateServerData } from '@tallyseal/api';
 import type { AppThunk } from '../../store';
 import { selectStoredSession, sessionStarted, signedOut } from '../../store/session-slice';
-import { deleteAccountDrafts, restoreDrafts, retainDrafts } from './draft-retention';
+import { deleteAccountDrafts, restoreDrafts, retainDrafts, retainDraftsOfFormerOrganisation } from './draft-retention';
 
 /** Clears the session, the audit head and cached files. Key shares and receipts stay. */
 function clearSession(): AppThunk {
@@ -30,14 +30,17 @@ function isSameMembership(first: AccountDetails, second: AccountDetails): boolea
 export function startSession(session: AccountSession): AppThunk {
 	return async (dispatch, getState) => {
 		const { token: previousToken, account: previousAccount } = selectStoredSession(getState());
+		const hasMembershipEnded =
+			previousAccount?.organisation && !isSameMembership(previousAccount, session.account);
+		dispatch(retainDraftsOfFormerOrganisation(session.account));
 		let cleanup: Promise<void> | undefined;
-		if (previousAccount?.organisation && !isSameMembership(previousAccount, session.account)) {
+		if (hasMembershipEnded) {
 			dispatch(retainDrafts(previousAccount));
 			cleanup = dispatch(clearSession());
 		}
 		dispatch(restoreDrafts(session.account));
 		dispatch(sessionStarted(session));
-		if (session.token !== previousToken) {
+		if (session.token !== previousToken || hasMembershipEnded) {
 			dispatch(invalidateServerData());
 		}
 		await cleanup;
@@ -51,5 +54,18 @@ export function refreshAccount(account: AccountDetails): AppThunk {
 		if (token !== null && storedAccount?.id === account.id && storedAccount !== account) {
 			await dispatch(startSession({ token, account }));
 		}
+	};
+}
+
+/** Requests the signed-in account and applies it. Rejects with the request's error. */
+export function fetchAccount(): AppThunk {
+	return async (dispatch) => {
+		const { data, error } = await dispatch(
+			api.endpoints.getAccount.initiate(undefined, { subscribe: false, forceRefetch: true }),
+		);
+		if (error || !data) {
+			throw error as Error;
+		}
+		await dispatch(refreshAccount(data));
 	};
 }

@@ -14,11 +14,13 @@ import {
 	draftSynced,
 	draftUpdated,
 	type LocalCandidate,
+	type LocalDraft,
 	type LocalProblem,
 	type PendingSave,
 	selectLocalDraft,
 	selectLocalDrafts,
 } from '../../store/drafts-slice';
+import { fetchAccount } from '../account/session-thunks';
 import { listCandidates, listPhotoNames } from './draft-document';
 import { editDraft, getDraftKey, removeLocalDraft, updateDraft } from './draft-edits';
 
@@ -96,9 +98,20 @@ function sendSave(id: string, baseRevision: number, pendingSave: PendingSave): A
 	};
 }
 
+/** The server files a first save or a photo under the account's current organisation, unchecked. */
+function needsMembershipCheck(local: LocalDraft | undefined): boolean {
+	return (
+		local !== undefined && (local.baseRevision === 0 || listPhotoNames(local.document).length > 0)
+	);
+}
+
 function sendDraft(id: string): AppThunk {
 	return async (dispatch, getState) => {
-		// Undefined if the draft was removed, or its account signed out, during an earlier request.
+		if (needsMembershipCheck(selectLocalDraft(getState(), id))) {
+			// This retains the draft if the account changed its organisation on another device.
+			await dispatch(fetchAccount());
+		}
+		// Undefined if the draft was removed or retained, or its account signed out, during a request.
 		const local = selectLocalDraft(getState(), id);
 		if (!local || (local.unsyncedEditCount === 0 && local.baseRevision > 0)) {
 			return;
@@ -123,7 +136,7 @@ export function syncDraft(id: string): AppThunk<Promise<boolean>> {
 		const key = getDraftKey(getState(), id);
 		try {
 			await enqueueRequest(id, () => dispatch(sendDraft(id)));
-			return true;
+			return selectLocalDraft(getState(), id) !== undefined;
 		} catch (error) {
 			const syncError: RequestError = isRequestError(error)
 				? error

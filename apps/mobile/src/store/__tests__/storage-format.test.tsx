@@ -5,7 +5,7 @@ import { storeTestSession } from '../../screens/account/__tests__/sign-in-test-d
 import { createTestDevice, renderApp } from '../../testing';
 import storedSlices from './storage-format-1.json';
 
-/** Creates a device with the persisted state of release 0.1.0, which has no `retainedDrafts`. */
+/** Creates a device with the persisted state of release 0.1.0, which lacks the later slices. */
 async function createReleasedDevice() {
 	const device = await createTestDevice();
 	// redux-persist serialises each slice separately.

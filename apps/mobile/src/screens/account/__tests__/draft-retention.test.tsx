@@ -7,10 +7,12 @@ import {
 } from '@tallyseal/dev/scenarios/accounts';
 import { createDraft } from '@tallyseal/dev/scenarios/elections';
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { navigationRef } from '../../../navigation/navigation-ref';
 import { selectLocalDraft } from '../../../store/drafts-slice';
 import { selectRole } from '../../../store/session-slice';
 import { createTestDevice, navigateTo, renderApp } from '../../../testing';
-import { editDraft } from '../../editor/draft-edits';
+import { editDraft, startDraft } from '../../editor/draft-edits';
+import { syncEditedDrafts } from '../../editor/draft-sync';
 import { signOut, startSession } from '../session-thunks';
 import { expireSession, pressButton, pressDialogButton, submitSignIn } from './interactions';
 import { storeTestSession } from './sign-in-test-device';
@@ -67,6 +69,26 @@ async function joinTeam(account: TestAccount, inviter: TestAccount, role: Role =
 	const invitationRequest = { email: account.email, role };
 	const { id } = await inviter.client.sendInvitation({ invitationRequest });
 	await account.client.acceptInvitation({ invitationId: id });
+}
+
+/** Gives an organiser a draft that no server has, then moves their account to another organisation. */
+async function renderAfterRemoteOrganisationChange() {
+	const { standIn, services } = await createTestDevice();
+	const colleague = await createOrganiser(standIn);
+	const account = await createTeamMember(standIn, colleague, 'organiser');
+	await storeTestSession(services, account);
+	const { store, persistor } = await renderApp(services);
+	await screen.findByText('Create your first election');
+	const { saveDraft } = standIn.routes;
+	standIn.routes.saveDraft = () => Promise.reject(new StandInError(503, 'service_unavailable'));
+	const id = store.dispatch(startDraft());
+	act(() => store.dispatch(editDraft(id, (document) => (document.title = EDITED_TITLE))));
+	await act(() => store.dispatch(syncEditedDrafts()));
+	await colleague.client.removeTeamMember({ accountId: account.accountId });
+	const inviter = await createOrganiser(standIn, { organisationName: 'Harbour Guild' });
+	await joinTeam(account, inviter);
+	standIn.routes.saveDraft = saveDraft;
+	return { services, store, persistor, account, inviter, id };
 }
 
 async function listTitles({ client }: TestAccount) {
@@ -133,6 +155,40 @@ test('another organisation receives retained drafts only on request', async () =
 	await pressButton('Move here');
 
 	await waitFor(async () => expect(await listTitles(inviter)).toEqual([EDITED_TITLE]));
+});
+
+test('a new draft is not sent to an organisation that was joined on another device', async () => {
+	const { store, inviter } = await renderAfterRemoteOrganisationChange();
+
+	await act(() => store.dispatch(syncEditedDrafts()));
+
+	expect(await listTitles(inviter)).toEqual([]);
+	await expectRetainedDraft();
+});
+
+test("the former organisation's screens close when a sync finds the change", async () => {
+	const { store, id } = await renderAfterRemoteOrganisationChange();
+	navigateTo('ElectionEditor', { electionId: id });
+
+	await act(() => store.dispatch(syncEditedDrafts()));
+
+	await screen.findByText('Harbour Guild');
+	expect(navigationRef.getCurrentRoute()?.name).toBe('Elections');
+});
+
+test('a new draft is retained if the keychain lost the former session', async () => {
+	const { services, persistor, account, inviter } = await renderAfterRemoteOrganisationChange();
+	await persistor.flush();
+	screen.unmount();
+	await services.keychain.deleteSecret('session');
+	await renderApp(services);
+	navigateTo('SignIn');
+
+	await submitSignIn(account.email);
+
+	await screen.findByText('Harbour Guild');
+	await expectRetainedDraft();
+	expect(await listTitles(inviter)).toEqual([]);
 });
 
 test('a change of organisation during an expired session retains the drafts', async () => {
