@@ -200,7 +200,8 @@ export function mirrorDrafts(summaries: ElectionSummary[]): AppThunk {
 export function deleteDraft(id: string): AppThunk {
 	return (dispatch, getState) =>
 		enqueueRequest(id, async () => {
-			if (selectLocalDraft(getState(), id)?.baseRevision) {
+			const local = selectLocalDraft(getState(), id);
+			if (local && (local.baseRevision > 0 || local.pendingSave !== null)) {
 				const { error } = await dispatch(
 					api.endpoints.deleteDraft.initiate({ electionId: id }, { track: false }),
 				);

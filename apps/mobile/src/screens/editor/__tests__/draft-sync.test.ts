@@ -6,8 +6,8 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { selectLocalDraft } from '../../../store/drafts-slice';
 import { renderApp } from '../../../testing';
 import { storeTestSession } from '../../account/__tests__/sign-in-test-device';
-import { editDraft } from '../draft-edits';
-import { syncDraft } from '../draft-sync';
+import { copyDraft, editDraft } from '../draft-edits';
+import { deleteDraft, syncDraft } from '../draft-sync';
 import { openDraft } from './open-draft';
 
 type OpenDraft = Awaited<ReturnType<typeof openDraft>>;
@@ -79,6 +79,21 @@ test('a save whose reply was lost does not conflict with later edits', async () 
 	await syncNow(draft);
 
 	expect((await draft.fetchServerDraft()).title).toBe('Second');
+});
+
+test('deleting a draft whose first reply was lost deletes it on the server', async () => {
+	const { standIn, store, account, getLocalDraft } = await openDraft();
+	const saveDraft = standIn.routes.saveDraft!;
+	standIn.routes.saveDraft = async (...request) => {
+		await saveDraft(...request);
+		throw new StandInError(503, 'service_unavailable');
+	};
+	const electionId = store.dispatch(copyDraft(getLocalDraft()!.document));
+	await act(() => store.dispatch(syncDraft(electionId)));
+
+	await act(() => store.dispatch(deleteDraft(electionId)));
+
+	await expect(account.client.getDraft({ electionId })).rejects.toMatchObject({ code: 'not_found' });
 });
 
 test('an unedited draft follows another organiser’s change', async () => {
