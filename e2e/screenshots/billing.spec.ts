@@ -26,13 +26,9 @@ test('billing', async ({ page, stack }) => {
 	await page.getByText('Active').waitFor();
 	await captureScreen(page, 'billing/plan');
 
-	await captureScreen(page, 'billing/invoice', {
-		open: async (t) => {
-			await getButton(page, new RegExp(`^${t('billing:invoice.title')}`)).click();
-			await page.getByTitle(t('billing:invoice.title')).waitFor();
-		},
-		close: (t) => getButton(page, t('common:actions.back')).click(),
-	});
+	await getButton(page, /^Invoice/).click();
+	await page.getByTitle('Invoice').waitFor();
+	await captureScreen(page, 'billing/invoice');
 });
 
 test('a declined offer', async ({ page, stack }) => {

@@ -67,17 +67,10 @@ test('results and certificates', async ({ page, stack }) => {
 	await getRow(page, 'Certificates of Election').click();
 	await getRow(page, 'View the certificate of Noor Haddad').waitFor();
 	await captureScreen(page, 'certificates');
-	await captureScreen(page, 'certificate-pdf', {
-		async open(t) {
-			const label = t('results:certificates.view', {
-				name: 'Noor Haddad',
-				office: 'Repairs Committee',
-			});
-			await getButton(page, label).click();
-			await page.locator('.pdf-view').waitFor();
-		},
-		close: (t) => getButton(page, t('common:actions.back')).click(),
-	});
+	await getRow(page, 'View the certificate of Noor Haddad').click();
+	await page.locator('.pdf-view').waitFor();
+	await captureScreen(page, 'certificate-pdf');
+	await getButton(page, 'Back').click();
 
 	await getButton(page, 'Settle the tie').click();
 	await captureScreen(page, 'settle-tie');

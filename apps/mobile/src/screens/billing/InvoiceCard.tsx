@@ -7,7 +7,7 @@ import { useFormat } from '../../hooks';
 import { useRootNavigation } from '../../navigation/use-root-navigation';
 import { SPACING } from '../../theme';
 import { FileButtons } from '../documents/FileButtons';
-import type { ServerFile } from '../documents/use-server-file';
+import { type PdfDocument, usePdfDocument } from '../documents/use-pdf-document';
 
 export function InvoiceCard({
 	offer,
@@ -19,19 +19,15 @@ export function InvoiceCard({
 	const { t } = useTranslation('billing');
 	const { formatAmount } = useFormat();
 	const navigation = useRootNavigation();
-	const title = t('invoice.title');
-	const file: ServerFile = {
-		path: invoicePdfUrl,
-		name: t('invoice.fileName'),
-		mimeType: 'application/pdf',
-	};
+	const document: PdfDocument = { kind: 'invoice', path: invoicePdfUrl, subject: offer.planName };
+	const { title, file } = usePdfDocument(document);
 	return (
 		<Card style={styles.card}>
 			<ListRow
 				icon="file-pdf"
 				title={title}
 				subtitle={t('invoice.subtitle', { amount: formatAmount(offer.amount, offer.currency) })}
-				onPress={() => navigation.navigate('Pdf', { title, subtitle: offer.planName, file })}
+				onPress={() => navigation.navigate('Pdf', document)}
 			/>
 			<FileButtons file={file} compact />
 		</Card>

@@ -1,13 +1,14 @@
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { ErrorState, Screen, Skeleton } from '../../components';
 import type { ScreenProps } from '../../navigation/types';
 import { type LocalFile, useServices } from '../../services';
 import { FileButtons } from './FileButtons';
+import { usePdfDocument } from './use-pdf-document';
 import { useFileDownload } from './use-server-file';
 
 export function PdfScreen({ route }: ScreenProps<'Pdf'>): ReactElement {
-	const { title, subtitle, file } = route.params;
+	const { title, file } = usePdfDocument(route.params);
 	const { PdfView } = useServices();
 	const downloadFile = useFileDownload();
 	const [attemptCount, setAttemptCount] = useState(0);
@@ -15,12 +16,14 @@ export function PdfScreen({ route }: ScreenProps<'Pdf'>): ReactElement {
 		{},
 	);
 
+	// An event, so that a change of language, which renames `file`, does not download it again.
+	const downloadDocument = useEffectEvent(() => downloadFile(file));
 	useEffect(() => {
-		downloadFile(file).then(
+		downloadDocument().then(
 			(downloadedFile) => setOutcome({ localFile: downloadedFile }),
 			(downloadError: unknown) => setOutcome({ error: downloadError }),
 		);
-	}, [downloadFile, file, attemptCount]);
+	}, [file.path, attemptCount]);
 
 	const retryDownload = (): void => {
 		setOutcome({});
@@ -30,7 +33,7 @@ export function PdfScreen({ route }: ScreenProps<'Pdf'>): ReactElement {
 	return (
 		<Screen
 			title={title}
-			subtitle={subtitle}
+			subtitle={route.params.subject}
 			body={localFile ? 'fixed' : 'scroll'}
 			footer={<FileButtons file={file} />}
 		>

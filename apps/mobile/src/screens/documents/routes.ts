@@ -1,8 +1,8 @@
 import type { RouteTable } from '../../navigation/route-table';
 import { PdfScreen } from './PdfScreen';
-import type { ServerFile } from './use-server-file';
+import type { PdfDocument } from './use-pdf-document';
 
-export type DocumentsParamList = { Pdf: { title: string; subtitle?: string; file: ServerFile } };
+export type DocumentsParamList = { Pdf: PdfDocument };
 
 export const documentsRoutes: RouteTable<DocumentsParamList> = {
 	Pdf: { component: PdfScreen, access: 'signedIn' },

@@ -28,7 +28,7 @@ export function useDraftActions(): DraftActions {
 	return {
 		previewBallot: ({ title, allowWriteIns, randomCandidateOrder, offices }) =>
 			navigation.navigate('BallotPreview', {
-				title: title || t('untitled.election'),
+				title,
 				allowWriteIns,
 				randomCandidateOrder,
 				offices: offices.map((office) => ({

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Avatar, Card, ListRow, Stack, Text } from '../../components';
 import { useRootNavigation } from '../../navigation/use-root-navigation';
 import { FileButtons } from '../documents/FileButtons';
-import type { ServerFile } from '../documents/use-server-file';
+import { type PdfDocument, usePdfDocument } from '../documents/use-pdf-document';
 
 interface CertificateCardProps {
 	certificate: CertificateItem;
@@ -16,11 +16,12 @@ export function CertificateCard({ certificate, photoUri }: CertificateCardProps)
 	const { t } = useTranslation('results');
 	const navigation = useRootNavigation();
 	const { id, electionId, officeTitle, holderName, verifyCode } = certificate;
-	const file: ServerFile = {
+	const document: PdfDocument = {
+		kind: 'certificate',
 		path: `/elections/${electionId}/certificates/${id}/pdf`,
-		name: `${t('certificates.fileName', { name: holderName })}.pdf`,
-		mimeType: 'application/pdf',
+		subject: holderName,
 	};
+	const { file } = usePdfDocument(document);
 	return (
 		<Card role="group" aria-label={holderName}>
 			<Stack gap="xs">
@@ -37,11 +38,7 @@ export function CertificateCard({ certificate, photoUri }: CertificateCardProps)
 					}
 					aria-label={t('certificates.view', { name: holderName, office: officeTitle })}
 					onPress={() =>
-						navigation.navigate('Pdf', {
-							title: t('certificates.single'),
-							subtitle: holderName,
-							file,
-						})
+						navigation.navigate('Pdf', document)
 					}
 				/>
 				<FileButtons compact file={file} />

@@ -20,13 +20,9 @@ export function DocumentRows({ electionId, electionTitle }: DocumentRowsProps): 
 
 	const openReport = (): void =>
 		navigation.navigate('Pdf', {
-			title: t('documents.report'),
-			subtitle: electionTitle,
-			file: {
-				path: `/elections/${electionId}/report.pdf`,
-				name: `${t('documents.reportFileName', { title: electionTitle })}.pdf`,
-				mimeType: 'application/pdf',
-			},
+			kind: 'report',
+			path: `/elections/${electionId}/report.pdf`,
+			subject: electionTitle,
 		});
 
 	return (

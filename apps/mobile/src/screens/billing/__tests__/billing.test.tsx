@@ -1,6 +1,7 @@
 import { StandInError } from '@tallyseal/dev/api-stand-in/route';
 import { addOffer } from '@tallyseal/dev/api-stand-in/routes/billing';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { languageSelected } from '../../../store/language-slice';
 import { createTestDevice, navigateTo, renderApp } from '../../../testing';
 import { signInTestDevice } from '../../account/__tests__/sign-in-test-device';
 
@@ -54,4 +55,18 @@ test('an accepted offer becomes the plan', async () => {
 	fireEvent.press(screen.getAllByText('Accept offer').at(-1));
 
 	expect(await screen.findByText('Active')).toBeOnTheScreen();
+});
+
+test('the title of an open invoice follows a change of language', async () => {
+	const device = await createTestDevice();
+	addOffer(device.standIn);
+	await signInTestDevice(device);
+	const { store } = await renderApp(device.services);
+	navigateTo('Console', { screen: 'Billing' });
+	fireEvent.press(await screen.findByText('Invoice'));
+	await screen.findByRole('heading', { name: 'Invoice' });
+
+	act(() => void store.dispatch(languageSelected('de')));
+
+	expect(await screen.findByRole('heading', { name: 'Rechnung' })).toBeOnTheScreen();
 });

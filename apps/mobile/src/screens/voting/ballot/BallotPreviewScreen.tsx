@@ -48,7 +48,7 @@ export function BallotPreviewScreen({
 	navigation,
 	route,
 }: ScreenProps<'BallotPreview'>): ReactElement {
-	const { t } = useTranslation('voting');
+	const { t } = useTranslation(['voting', 'editor']);
 	const preview = route.params;
 	const [contests] = useState(() =>
 		buildContests({
@@ -80,7 +80,7 @@ export function BallotPreviewScreen({
 	);
 	return (
 		<BallotPages
-			electionTitle={preview.title}
+			electionTitle={preview.title || t('editor:untitled.election')}
 			subtitle={t('preview.label')}
 			contests={contests}
 			photoUris={photoUris}
