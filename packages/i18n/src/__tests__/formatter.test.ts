@@ -16,6 +16,14 @@ test("a zoned time names the city in the formatter's language", () => {
 	);
 });
 
+test('French puts no preposition before the city, which could need elision', () => {
+	const { formatZonedTime } = createFormatter(createI18n('fr'), 'fr');
+
+	expect(formatZonedTime('2027-03-28T16:00:00Z', 'Europe/Amsterdam', 'time')).toBe(
+		'18:00 (fuseau\u00a0: Amsterdam)',
+	);
+});
+
 test.each([
 	{ timeZone: 'UTC', expected: '16:00 UTC' },
 	{ timeZone: 'Etc/GMT+5', expected: '11:00 UTC−05:00' },
