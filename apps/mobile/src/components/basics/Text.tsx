@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode, Ref } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from 'react-native';
 
 import { type ColorName, MONOSPACE_FONT, type TextVariant, TYPOGRAPHY } from '../../theme';
+import { addAddressBreaks } from './address-breaks';
 import { useSurfaceColor } from './header-surface';
 
 export const MAX_FONT_SCALE = 2;
@@ -14,6 +15,15 @@ export interface TextProps extends NativeTextProps {
 	align?: 'left' | 'center' | 'right';
 	monospace?: boolean;
 	ref?: Ref<NativeText>;
+}
+
+/** The screen reader gets the text without the added breaks, and text that can be copied gets none. */
+function getWrappingProps({ children, selectable }: NativeTextProps): NativeTextProps | null {
+	if (typeof children !== 'string' || selectable) {
+		return null;
+	}
+	const breakableText = addAddressBreaks(children);
+	return breakableText === children ? null : { children: breakableText, 'aria-label': children };
 }
 
 export function Text({
@@ -29,6 +39,7 @@ export function Text({
 		<NativeText
 			maxFontSizeMultiplier={Math.min(MAX_FONT_SCALE, MAX_FONT_SIZE / TYPOGRAPHY[variant].fontSize)}
 			{...props}
+			{...getWrappingProps(props)}
 			style={[
 				TYPOGRAPHY[variant],
 				{ color: colorValue, textAlign: align },

@@ -24,6 +24,8 @@ export interface ListRowContentProps {
 	/** Grey text at the end of the row. */
 	value?: string;
 	trailing?: ReactNode;
+	/** Gives the texts the row's full width, for a title such as an email address. */
+	isTrailingBelow?: boolean;
 	showsChevron?: boolean;
 }
 
@@ -37,6 +39,7 @@ export function ListRowContent({
 	leading,
 	value,
 	trailing,
+	isTrailingBelow,
 	showsChevron,
 }: ListRowContentProps): ReactElement {
 	const isStacked = useScaledWidth() < MIN_WIDTH_FOR_ROW;
@@ -45,7 +48,7 @@ export function ListRowContent({
 		<View style={styles.row}>
 			{!isStacked && leadingElement}
 			<View style={styles.content}>
-				<View style={[styles.texts, isStacked && styles.stackedTexts]}>
+				<View style={[styles.texts, (isStacked || isTrailingBelow) && styles.wideTexts]}>
 					{isStacked && <View style={styles.stackedLeading}>{leadingElement}</View>}
 					<Text variant="rowTitle" color={titleColor}>
 						{title}
@@ -127,7 +130,7 @@ const styles = StyleSheet.create({
 		rowGap: SPACING.xs,
 	},
 	texts: { flexGrow: 1, flexShrink: 1, flexBasis: '45%', minWidth: 120 },
-	stackedTexts: { flexBasis: '80%' },
+	wideTexts: { flexBasis: '80%' },
 	stackedLeading: { alignSelf: 'flex-start' },
 	value: { flexShrink: 1 },
 	disabled: { opacity: 0.5 },

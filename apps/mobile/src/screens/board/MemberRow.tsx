@@ -46,6 +46,7 @@ export function MemberRow({ board, member }: MemberRowProps): ReactElement {
 			}
 			title={isSelf ? t('members.self', { name }) : name}
 			subtitle={checkTime && t('members.checkedAt', { time: checkTime })}
+			isTrailingBelow={name === member.email}
 			trailing={
 				isShareUnused ? (
 					<Badge label={t('members.notNeeded')} />

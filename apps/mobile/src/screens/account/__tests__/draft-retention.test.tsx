@@ -212,7 +212,7 @@ test("drafts are hidden from another account, and sent on their own account's re
 	await switchAccount(colleague);
 	allowSync();
 	navigateTo('Account');
-	await screen.findByText(colleague.email);
+	await screen.findByLabelText(colleague.email);
 	expect(screen.queryByText(EDITED_TITLE, { includeHiddenElements: true })).toBeNull();
 
 	await switchAccount(account);
