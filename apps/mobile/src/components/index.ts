@@ -39,6 +39,7 @@ export { Skeleton, Spinner } from './feedback/Skeleton';
 
 export { sanitiseCodeInput } from './forms/code-input';
 export { CodeField } from './forms/CodeField';
+export { FormScreen } from './forms/FormScreen';
 export { FormTextField } from './forms/FormTextField';
 export { PickerField } from './forms/PickerField';
 export { matchesSearch } from './forms/search';
@@ -46,6 +47,7 @@ export { SelectField, type SelectOption, SelectSheet } from './forms/SelectSheet
 export { FormError, useServerErrors } from './forms/server-errors';
 export { SearchField, TextField, type TextFieldProps } from './forms/TextField';
 export { useLeaveConfirmation } from './forms/use-leave-confirmation';
+export { useSubmit } from './forms/use-submit';
 
 export { Card, Divider, Inset, RowGroup } from './layout/Card';
 export { List } from './layout/List';

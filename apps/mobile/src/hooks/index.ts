@@ -1,3 +1,4 @@
+export { useAction } from './use-action';
 export { useDebouncedValue } from './use-debounced-value';
 export { useErrorMessage } from './use-error-message';
 export { useFormat } from './use-format';

@@ -2,14 +2,12 @@ import { useUpdateAccountMutation } from '@tallyseal/api';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Card, useLeaveConfirmation } from '../../components';
+import { Card, FormScreen, useLeaveConfirmation, useSubmit } from '../../components';
 import { useLanguage } from '../../hooks';
 import type { ScreenProps } from '../../navigation/types';
 import { useAppSelector } from '../../store';
 import { selectAccount } from '../../store/session-slice';
 import { AccountField } from './AccountField';
-import { FormScreen } from './FormScreen';
-import { useSubmit } from './use-submit';
 
 export function ChangeNameScreen({ navigation }: ScreenProps<'ChangeName'>): ReactElement {
 	const { t } = useTranslation(['account', 'common']);

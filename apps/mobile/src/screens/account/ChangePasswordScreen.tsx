@@ -2,13 +2,11 @@ import { useChangePasswordMutation } from '@tallyseal/api';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Card, useToast } from '../../components';
+import { Card, FormScreen, useSubmit, useToast } from '../../components';
 import type { ScreenProps } from '../../navigation/types';
 import { useAppDispatch } from '../../store';
 import { AccountField } from './AccountField';
-import { FormScreen } from './FormScreen';
 import { startSession } from './session-thunks';
-import { useSubmit } from './use-submit';
 
 export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword'>): ReactElement {
 	const { t } = useTranslation('account');

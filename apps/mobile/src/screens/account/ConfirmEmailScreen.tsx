@@ -2,16 +2,14 @@ import { hasErrorCode, useVerifyEmailMutation } from '@tallyseal/api';
 import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Card, EmptyState, Text } from '../../components';
+import { Card, EmptyState, FormScreen, Text, useSubmit } from '../../components';
 import type { ScreenProps } from '../../navigation/types';
 import { useAppSelector } from '../../store';
 import { selectStoredSession } from '../../store/session-slice';
 import { AccountField } from './AccountField';
-import { FormScreen } from './FormScreen';
 import { SignedInWarning } from './SignedInWarning';
 import { UnusableLinkScreen } from './UnusableLinkScreen';
 import { useStartSession } from './use-start-session';
-import { useSubmit } from './use-submit';
 
 /** One tap on the phone that signed up. Any other phone needs the sign-up's password. */
 export function ConfirmEmailScreen({ route }: ScreenProps<'ConfirmEmail'>): ReactElement {

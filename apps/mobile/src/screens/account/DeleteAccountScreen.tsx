@@ -7,25 +7,14 @@ import {
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import {
-	Banner,
-	Card,
-	Note,
-	QueryState,
-	Screen,
-	Section,
-	useConfirm,
-	useToast,
-} from '../../components';
+import { Banner, Card, FormScreen, Note, QueryState, Screen, Section, useConfirm, useSubmit, useToast } from '../../components';
 import { useErrorMessage } from '../../hooks';
 import { useRootNavigation } from '../../navigation/use-root-navigation';
 import { useAppDispatch, useAppSelector } from '../../store';
 import { selectLocalOnlyDraftCount } from '../../store/retained-drafts-slice';
 import { selectAccount } from '../../store/session-slice';
 import { AccountField } from './AccountField';
-import { FormScreen } from './FormScreen';
 import { signOut } from './session-thunks';
-import { useSubmit } from './use-submit';
 
 interface DeletionFormProps extends DeletionPlan {
 	account: AccountDetails;

@@ -2,12 +2,10 @@ import { useRequestPasswordResetMutation } from '@tallyseal/api';
 import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Card } from '../../components';
+import { Card, FormScreen, useSubmit } from '../../components';
 import type { ScreenProps } from '../../navigation/types';
 import { AccountField } from './AccountField';
 import { CheckMailScreen } from './CheckMailScreen';
-import { FormScreen } from './FormScreen';
-import { useSubmit } from './use-submit';
 
 export function ForgotPasswordScreen({ route }: ScreenProps<'ForgotPassword'>): ReactElement {
 	const { t } = useTranslation('account');

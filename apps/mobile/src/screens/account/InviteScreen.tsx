@@ -2,18 +2,9 @@ import { type InvitationRequest, useSendInvitationMutation } from '@tallyseal/ap
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import {
-	Card,
-	RadioRow,
-	RowGroup,
-	Section,
-	useLeaveConfirmation,
-	useToast,
-} from '../../components';
+import { Card, FormScreen, RadioRow, RowGroup, Section, useLeaveConfirmation, useSubmit, useToast } from '../../components';
 import type { ScreenProps } from '../../navigation/types';
 import { AccountField } from './AccountField';
-import { FormScreen } from './FormScreen';
-import { useSubmit } from './use-submit';
 
 const ROLES = ['board', 'observer', 'organiser'] as const;
 

@@ -2,16 +2,14 @@ import { useCreateOrganisationMutation, useUpdateOrganisationMutation } from '@t
 import type { ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Card, SelectField, useLeaveConfirmation } from '../../components';
+import { Card, FormScreen, SelectField, useLeaveConfirmation, useSubmit } from '../../components';
 import { useLanguage } from '../../hooks';
 import type { ScreenProps } from '../../navigation/types';
 import { useAppDispatch, useAppSelector } from '../../store';
 import { selectAccount } from '../../store/session-slice';
 import { AccountField } from './AccountField';
-import { FormScreen } from './FormScreen';
 import { LANGUAGE_OPTIONS } from './language-options';
 import { refreshAccount } from './session-thunks';
-import { useSubmit } from './use-submit';
 
 /** Edits the account's organisation, or creates one if it has none. */
 export function OrganisationFormScreen({

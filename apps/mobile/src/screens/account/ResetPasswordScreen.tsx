@@ -2,14 +2,12 @@ import { hasErrorCode, useResetPasswordMutation } from '@tallyseal/api';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Card, useToast } from '../../components';
+import { Card, FormScreen, useSubmit, useToast } from '../../components';
 import type { ScreenProps } from '../../navigation/types';
 import { AccountField } from './AccountField';
-import { FormScreen } from './FormScreen';
 import { SignedInWarning } from './SignedInWarning';
 import { UnusableLinkScreen } from './UnusableLinkScreen';
 import { useStartSession } from './use-start-session';
-import { useSubmit } from './use-submit';
 
 export function ResetPasswordScreen({ route }: ScreenProps<'ResetPassword'>): ReactElement {
 	const { t } = useTranslation('account');

@@ -2,14 +2,12 @@ import { hasErrorCode, useSignInMutation } from '@tallyseal/api';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Banner, Button, Card } from '../../components';
+import { Banner, Button, Card, FormScreen, useSubmit } from '../../components';
 import type { ScreenProps } from '../../navigation/types';
 import { useAppSelector } from '../../store';
 import { selectStoredSession } from '../../store/session-slice';
 import { AccountField } from './AccountField';
-import { FormScreen } from './FormScreen';
 import { useStartSession } from './use-start-session';
-import { useSubmit } from './use-submit';
 
 export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>): ReactElement {
 	const { t } = useTranslation('account');

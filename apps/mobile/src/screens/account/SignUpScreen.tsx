@@ -2,14 +2,12 @@ import { useSignUpMutation } from '@tallyseal/api';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, FormTextField, useLeaveConfirmation } from '../../components';
+import { Button, Card, FormScreen, FormTextField, useLeaveConfirmation, useSubmit } from '../../components';
 import { useLanguage } from '../../hooks';
 import type { ScreenProps } from '../../navigation/types';
 import { useAppDispatch } from '../../store';
 import { signUpStarted } from '../../store/session-slice';
 import { AccountField } from './AccountField';
-import { FormScreen } from './FormScreen';
-import { useSubmit } from './use-submit';
 
 export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>): ReactElement {
 	const { t } = useTranslation('account');

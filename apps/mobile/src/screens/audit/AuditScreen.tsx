@@ -12,7 +12,7 @@ import {
 	Stack,
 	Text,
 } from '../../components';
-import { useFormat, usePagedQuery } from '../../hooks';
+import { useAction, useFormat, usePagedQuery } from '../../hooks';
 import { useRootNavigation } from '../../navigation/use-root-navigation';
 import { useAppDispatch } from '../../store';
 import { ConsoleScreen } from '../account/ConsoleScreen';
@@ -29,25 +29,16 @@ export function AuditScreen(): ReactElement {
 	const navigation = useRootNavigation();
 	const { formatDate } = useFormat();
 	const [verification, setVerification] = useState<ChainVerification | null>(null);
-	const [verificationError, setVerificationError] = useState<unknown>(null);
-	const [isVerifying, setIsVerifying] = useState(false);
 	const [isExportOpen, setIsExportOpen] = useState(false);
 	const [maxSeq, setMaxSeq] = useState<number | undefined>();
 	const entries = usePagedQuery(api.endpoints.listAuditEntries, { maxSeq });
 
-	const runVerification = async (): Promise<void> => {
-		setIsVerifying(true);
+	const chainCheck = useAction(async () => {
 		setVerification(null);
-		setVerificationError(null);
-		try {
-			const result = await dispatch(verifyChain());
-			setVerification(result);
-			setMaxSeq(result.fault ? result.fault.seq + ENTRY_COUNT_ABOVE_FAULT : undefined);
-		} catch (error) {
-			setVerificationError(error);
-		}
-		setIsVerifying(false);
-	};
+		const result = await dispatch(verifyChain());
+		setVerification(result);
+		setMaxSeq(result.fault ? result.fault.seq + ENTRY_COUNT_ABOVE_FAULT : undefined);
+	});
 
 	const getDay = (entry?: AuditEntryDetails): string => (entry ? formatDate(entry.at, 'date') : '');
 	const hidesNewerEntries = maxSeq !== undefined && entries.items[0]?.seq === maxSeq;
@@ -60,8 +51,8 @@ export function AuditScreen(): ReactElement {
 				<Button
 					icon="shield-halved"
 					label={t('verify')}
-					busy={isVerifying}
-					onPress={runVerification}
+					busy={chainCheck.isRunning}
+					onPress={chainCheck.run}
 				/>
 			}
 		>
@@ -72,7 +63,7 @@ export function AuditScreen(): ReactElement {
 				getSectionTitle={getDay}
 				header={
 					<>
-						<ErrorBanner error={verificationError} onRetry={runVerification} />
+						<ErrorBanner error={chainCheck.error} onRetry={chainCheck.run} />
 						{verification && <ChainVerdict {...verification} />}
 						<Row gap="lg">
 							<Stack fill align="flex-start">

@@ -7,20 +7,7 @@ import {
 import type { ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import {
-	Button,
-	Card,
-	FormError,
-	FormTextField,
-	Note,
-	Screen,
-	SelectField,
-	Stack,
-	useConfirm,
-	useLeaveConfirmation,
-	useServerErrors,
-	useToast,
-} from '../../components';
+import { Button, Card, FormScreen, FormTextField, Note, SelectField, Stack, useConfirm, useLeaveConfirmation, useServerErrors, useToast } from '../../components';
 import { useRootNavigation } from '../../navigation/use-root-navigation';
 import { LANGUAGE_OPTIONS } from '../account/language-options';
 import { CustomFieldsSection } from './CustomFieldsSection';
@@ -78,18 +65,10 @@ export function MemberEditor({ title, member, customLabels }: MemberEditorProps)
 	};
 
 	return (
-		<Screen
+		<FormScreen
 			title={title}
-			footer={
-				<Stack>
-					<FormError control={control} />
-					<Button
-						label={t('common:actions.save')}
-						busy={form.formState.isSubmitting}
-						onPress={saveMember}
-					/>
-				</Stack>
-			}
+			control={control}
+			submitButton={{ label: t('common:actions.save'), onPress: saveMember }}
 		>
 			<Card>
 				<Stack gap="lg">
@@ -143,6 +122,6 @@ export function MemberEditor({ title, member, customLabels }: MemberEditorProps)
 					/>
 				</>
 			)}
-		</Screen>
+		</FormScreen>
 	);
 }

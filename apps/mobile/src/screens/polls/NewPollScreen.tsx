@@ -4,19 +4,8 @@ import { startOfHour } from 'date-fns/startOfHour';
 import { type ReactElement, useState } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import {
-	Button,
-	Card,
-	FormTextField,
-	IconButton,
-	Note,
-	Section,
-	Stack,
-	useLeaveConfirmation,
-} from '../../components';
+import { Button, Card, FormScreen, FormTextField, IconButton, Note, Section, Stack, useLeaveConfirmation, useSubmit } from '../../components';
 import type { ScreenProps } from '../../navigation/types';
-import { FormScreen } from '../account/FormScreen';
-import { useSubmit } from '../account/use-submit';
 import { CloseTimeField } from './CloseTimeField';
 
 const MIN_OPTION_COUNT = 2;

@@ -3,17 +3,7 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import {
-	Button,
-	Card,
-	FormError,
-	FormTextField,
-	LinkButton,
-	Note,
-	Screen,
-	useLeaveConfirmation,
-	useServerErrors,
-} from '../../components';
+import { Card, FormScreen, FormTextField, LinkButton, Note, useLeaveConfirmation, useSubmit } from '../../components';
 import { useFormat, useLanguage } from '../../hooks';
 import { useRootNavigation } from '../../navigation/use-root-navigation';
 import { AnswerField, type RegistrationValues } from './AnswerField';
@@ -42,26 +32,24 @@ export function RegistrationFormPage({
 		},
 	});
 	const { control, formState } = form;
-	const showErrors = useServerErrors(form, { already_registered: 'email' });
 	useLeaveConfirmation(formState.isDirty);
 
-	const submitForm = form.handleSubmit((values) =>
-		registerVoter({ electionId, registrationRequest: { ...values, locale } })
-			.unwrap()
-			.then(() => onRegistered(values.email.trim()), showErrors),
+	const submit = useSubmit(
+		form,
+		async (values) => {
+			await registerVoter({ electionId, registrationRequest: { ...values, locale } }).unwrap();
+			onRegistered(values.email.trim());
+		},
+		{ already_registered: 'email' },
 	);
 
 	return (
-		<Screen
+		<FormScreen
 			title={t('register.title')}
 			heading={election.title}
 			description={election.organisationName}
-			footer={
-				<>
-					<FormError control={control} />
-					<Button label={t('register.submit')} busy={formState.isSubmitting} onPress={submitForm} />
-				</>
-			}
+			control={control}
+			submitButton={{ label: t('register.submit'), onPress: submit }}
 		>
 			<Card>
 				<FormTextField
@@ -88,6 +76,6 @@ export function RegistrationFormPage({
 			</Note>
 			<Note icon="lock">{t('register.privacy')}</Note>
 			<LinkButton label={t('register.lostCode')} onPress={() => navigation.navigate('LostCode')} />
-		</Screen>
+		</FormScreen>
 	);
 }

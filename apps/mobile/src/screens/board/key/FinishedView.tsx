@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, Button, ListRow, RowGroup, useConfirm, useToast } from '../../../components';
+import { useAction } from '../../../hooks';
 import { useRootNavigation } from '../../../navigation/use-root-navigation';
 import { BoardErrorBanner } from '../BoardErrorBanner';
 import { BoardHero } from '../BoardHero';
 import type { MemberProps } from '../member-context';
 import { MemberList } from '../MemberRow';
 import { MemberScreen } from '../MemberScreen';
-import { useAction } from '../use-action';
 
 /** The member's share was submitted, or is no longer needed. */
 export function FinishedView({ context }: MemberProps): ReactElement {

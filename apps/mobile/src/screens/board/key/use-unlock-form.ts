@@ -2,8 +2,8 @@ import { BoardError, type PassphraseKey } from '@tallyseal/protocol';
 import { type Control, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useNow } from '../../../components';
+import { useAction } from '../../../hooks';
 import type { MemberContext } from '../member-context';
-import { useAction } from '../use-action';
 import { getLockoutSeconds } from './lockout';
 
 export interface UnlockForm {

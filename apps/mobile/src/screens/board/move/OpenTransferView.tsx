@@ -10,13 +10,13 @@ import {
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, Button, CodeField, Text } from '../../../components';
+import { useAction } from '../../../hooks';
 import { useAppDispatch } from '../../../store';
 import { QrScanner } from '../../verification/QrScanner';
 import { BoardErrorBanner } from '../BoardErrorBanner';
 import type { MemberProps } from '../member-context';
 import { MemberScreen } from '../MemberScreen';
 import { StepCard } from '../StepCard';
-import { useAction } from '../use-action';
 import { useBoardText } from '../use-board-text';
 
 /** Takes the encrypted share by QR or from the relay, and opens it with the typed code. */

@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Banner, Button, Text, VerdictCard } from '../../../components';
+import { useAction } from '../../../hooks';
 import type { ScreenProps } from '../../../navigation/types';
 import { BoardErrorBanner } from '../BoardErrorBanner';
 import { EMPTY_NEW_PASSPHRASE, NewPassphraseFields } from '../key/NewPassphraseFields';
@@ -11,7 +12,6 @@ import type { MemberProps } from '../member-context';
 import { MemberLoader } from '../MemberLoader';
 import { MemberScreen } from '../MemberScreen';
 import { StepCard } from '../StepCard';
-import { useAction } from '../use-action';
 import { OpenTransferView } from './OpenTransferView';
 
 interface StoreShareViewProps extends MemberProps {

@@ -17,12 +17,12 @@ import {
 	useConfirm,
 	useToast,
 } from '../../../components';
+import { useAction } from '../../../hooks';
 import { useAppDispatch } from '../../../store';
 import { BoardErrorBanner } from '../BoardErrorBanner';
 import type { MemberProps } from '../member-context';
 import { MemberScreen } from '../MemberScreen';
 import { StepCard } from '../StepCard';
-import { useAction } from '../use-action';
 
 interface TransferViewProps extends MemberProps {
 	transfer: ShareTransfer;

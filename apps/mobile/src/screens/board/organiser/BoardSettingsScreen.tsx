@@ -19,10 +19,9 @@ import {
 	useConfirm,
 	useLeaveConfirmation,
 } from '../../../components';
-import { useErrorMessage } from '../../../hooks';
+import { useAction, useErrorMessage } from '../../../hooks';
 import type { ScreenProps } from '../../../navigation/types';
 import { useRootNavigation } from '../../../navigation/use-root-navigation';
-import { useAction } from '../use-action';
 import { MIN_THRESHOLD, proposeThreshold } from './board-settings';
 import { MemberPicker } from './MemberPicker';
 

@@ -2,12 +2,12 @@ import { parseQrText, type PassphraseKey } from '@tallyseal/protocol';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, Button, Card, Text, useAnnouncement, useConfirm } from '../../../components';
+import { useAction } from '../../../hooks';
 import { useAppDispatch } from '../../../store';
 import { QrScanner } from '../../verification/QrScanner';
 import { BoardErrorBanner } from '../BoardErrorBanner';
 import { FingerprintCode } from '../key/FingerprintCode';
 import type { MemberProps } from '../member-context';
-import { useAction } from '../use-action';
 import { confirmFingerprint } from './setup-steps';
 import { SetupScreen } from './SetupScreen';
 

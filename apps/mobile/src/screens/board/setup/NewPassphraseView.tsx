@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Banner, Button, Card, Text } from '../../../components';
+import { useAction } from '../../../hooks';
 import { BoardErrorBanner } from '../BoardErrorBanner';
 import { EMPTY_NEW_PASSPHRASE, NewPassphraseFields } from '../key/NewPassphraseFields';
 import type { MemberProps } from '../member-context';
-import { useAction } from '../use-action';
 import { createSetupSecrets } from './setup-steps';
 import { SetupScreen } from './SetupScreen';
 

@@ -2,11 +2,11 @@ import type { PassphraseKey } from '@tallyseal/protocol';
 import { type ReactElement, useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow, RowGroup, Spinner } from '../../../components';
+import { useAction } from '../../../hooks';
 import { useAppDispatch } from '../../../store';
 import type { SetupStage } from '../board-progress';
 import { BoardErrorBanner } from '../BoardErrorBanner';
 import type { MemberProps } from '../member-context';
-import { useAction } from '../use-action';
 import { runSetupStep } from './setup-steps';
 import { SetupScreen } from './SetupScreen';
 

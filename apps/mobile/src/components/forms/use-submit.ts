@@ -1,5 +1,6 @@
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
-import { useServerErrors } from '../../components';
+
+import { useServerErrors } from './server-errors';
 
 /** Returns the submit handler of `form`. If `action` rejects, the error appears in the form. */
 export function useSubmit<Values extends FieldValues>(

@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 
-export interface Action<Arguments extends unknown[]> {
+interface Action<Arguments extends unknown[]> {
 	/** Never rejects, and does nothing while an earlier run is in progress. */
 	run: (...actionArguments: Arguments) => Promise<void>;
 	isRunning: boolean;
@@ -8,7 +8,7 @@ export interface Action<Arguments extends unknown[]> {
 	error: unknown;
 }
 
-/** Tracks work that combines the keychain, cryptography and requests. */
+/** Tracks the progress and the error of asynchronous work that is more than one mutation. */
 export function useAction<Arguments extends unknown[]>(
 	performAction: (...actionArguments: Arguments) => Promise<unknown>,
 ): Action<Arguments> {

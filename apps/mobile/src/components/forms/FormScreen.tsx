@@ -1,12 +1,9 @@
 import type { ReactElement } from 'react';
 import { type Control, type FieldValues, useFormState } from 'react-hook-form';
-import {
-	Button,
-	type ButtonProps,
-	FormError,
-	Screen,
-	type ScreenLayoutProps,
-} from '../../components';
+
+import { Button, type ButtonProps } from '../controls/Button';
+import { Screen, type ScreenLayoutProps } from '../layout/Screen';
+import { FormError } from './server-errors';
 
 interface FormScreenProps<Values extends FieldValues> extends Omit<ScreenLayoutProps, 'footer'> {
 	control: Control<Values>;
