@@ -34,8 +34,9 @@ export { ErrorBanner, ErrorState } from './feedback/ErrorState';
 export { OverlayProvider, useConfirm, useToast } from './feedback/OverlayProvider';
 export { QueryState } from './feedback/QueryState';
 export { Sheet } from './feedback/Sheet';
+export { Skeleton } from './feedback/Skeleton';
+export { Spinner } from './feedback/Spinner';
 export { useOutcomeToast } from './feedback/use-outcome-toast';
-export { Skeleton, Spinner } from './feedback/Skeleton';
 
 export { sanitiseCodeInput } from './forms/code-input';
 export { CodeField } from './forms/CodeField';

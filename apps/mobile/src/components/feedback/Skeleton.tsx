@@ -1,11 +1,9 @@
 import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, Animated, type DimensionValue, StyleSheet, View } from 'react-native';
+import { Animated, type DimensionValue, StyleSheet, View } from 'react-native';
 
 import { RADII, SPACING, useAppTheme } from '../../theme';
 import { useReducedMotion } from '../basics/accessibility';
-import { useSurfaceColor } from '../basics/header-surface';
-import { Text } from '../basics/Text';
 import { Card, RowGroup } from '../layout/Card';
 import { Row, Stack } from '../layout/Stack';
 
@@ -74,26 +72,8 @@ export function Skeleton({
 	);
 }
 
-/** A centred spinner, with `label` beside it if given. */
-export function Spinner({ label }: { label?: string }): ReactElement {
-	const { t } = useTranslation();
-	const color = useSurfaceColor('primary');
-	return (
-		<Row accessible role="progressbar" aria-label={label ?? t('loading')} style={styles.spinner}>
-			<ActivityIndicator aria-hidden size="small" color={color} />
-			{label ? (
-				<Text variant="supporting" style={styles.spinnerLabel}>
-					{label}
-				</Text>
-			) : null}
-		</Row>
-	);
-}
-
 const styles = StyleSheet.create({
 	container: { gap: SPACING.md },
 	block: { borderRadius: RADII.inset },
 	row: { paddingVertical: 14 },
-	spinner: { justifyContent: 'center' },
-	spinnerLabel: { flexShrink: 1 },
 });

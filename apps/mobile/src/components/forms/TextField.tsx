@@ -5,18 +5,23 @@ import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 import { SIZES, SPACING, TYPOGRAPHY, useAppTheme } from '../../theme';
 import { Icon } from '../basics/Icon';
 import type { IconName } from '../basics/icons';
+import { MAX_FONT_SCALE } from '../basics/Text';
 import { IconButton } from '../controls/IconButton';
 import { Field, type FieldProps, InputFrame } from './Field';
 
-const SECRET_PROPS = { autoCapitalize: 'none', autoCorrect: false, spellCheck: false } as const;
+const NO_CORRECTION_PROPS = {
+	autoCapitalize: 'none',
+	autoCorrect: false,
+	spellCheck: false,
+} as const;
 
 const KIND_PROPS = {
 	text: {},
 	name: { autoCapitalize: 'words', autoCorrect: false },
-	email: { ...SECRET_PROPS, inputMode: 'email', autoComplete: 'email' },
+	email: { ...NO_CORRECTION_PROPS, inputMode: 'email', autoComplete: 'email' },
 	number: { inputMode: 'numeric' },
-	password: { ...SECRET_PROPS, autoComplete: 'current-password' },
-	newPassword: { ...SECRET_PROPS, autoComplete: 'new-password' },
+	password: { ...NO_CORRECTION_PROPS, autoComplete: 'current-password' },
+	newPassword: { ...NO_CORRECTION_PROPS, autoComplete: 'new-password' },
 } satisfies Record<string, TextInputProps>;
 
 interface InputProps extends TextInputProps {
@@ -42,7 +47,7 @@ function Input({
 		<InputFrame isFocused={isFocused} isInvalid={isInvalid} isDisabled={props.editable === false}>
 			{icon && <Icon name={icon} size={14} />}
 			<TextInput
-				maxFontSizeMultiplier={2}
+				maxFontSizeMultiplier={MAX_FONT_SCALE}
 				placeholderTextColor={colors.textSecondary}
 				keyboardAppearance={scheme}
 				{...props}
@@ -112,7 +117,7 @@ export function SearchField({ label, value, onChangeText }: SearchFieldProps): R
 	const { t } = useTranslation();
 	return (
 		<Input
-			{...SECRET_PROPS}
+			{...NO_CORRECTION_PROPS}
 			role="searchbox"
 			aria-label={label}
 			placeholder={label}

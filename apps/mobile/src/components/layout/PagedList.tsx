@@ -2,7 +2,8 @@ import type { ReactElement, ReactNode } from 'react';
 
 import type { PagedQuery } from '../../hooks';
 import { ErrorBanner, ErrorState } from '../feedback/ErrorState';
-import { Skeleton, Spinner } from '../feedback/Skeleton';
+import { Skeleton } from '../feedback/Skeleton';
+import { Spinner } from '../feedback/Spinner';
 import { List, type ListProps } from './List';
 
 interface PagedListProps<Item> extends Omit<

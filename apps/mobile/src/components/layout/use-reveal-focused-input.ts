@@ -8,7 +8,8 @@ import {
 } from 'react-native';
 
 /** Vertical space for the hint or error under the field. */
-const CLEARANCE = 40;
+const BOTTOM_MARGIN = 40;
+const LAYOUT_DELAY_MS = 100;
 
 interface RevealFocusedInput {
 	/** For the view that bounds the visible part of the scroller. */
@@ -31,7 +32,7 @@ export function useRevealFocusedInput(
 			}
 			viewport.measureInWindow((_left, viewportTop, _width, viewportHeight) => {
 				input.measureInWindow((_inputLeft, inputTop, _inputWidth, inputHeight) => {
-					const overlap = inputTop + inputHeight + CLEARANCE - (viewportTop + viewportHeight);
+					const overlap = inputTop + inputHeight + BOTTOM_MARGIN - (viewportTop + viewportHeight);
 					if (overlap > 0 && inputHeight < viewportHeight) {
 						scrollToOffset(offsetRef.current + overlap);
 					}
@@ -40,7 +41,7 @@ export function useRevealFocusedInput(
 		};
 		// Android applies the keyboard padding after this event, so measure after the next layout.
 		const subscription = Keyboard.addListener('keyboardDidShow', () =>
-			setTimeout(revealInput, 100),
+			setTimeout(revealInput, LAYOUT_DELAY_MS),
 		);
 		return () => subscription.remove();
 	}, [scrollToOffset]);

@@ -7,7 +7,18 @@ import {
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Banner, Card, FormScreen, Note, QueryState, Screen, Section, useConfirm, useSubmit, useToast } from '../../components';
+import {
+	Banner,
+	Card,
+	FormScreen,
+	Note,
+	QueryState,
+	Screen,
+	Section,
+	useConfirm,
+	useSubmit,
+	useToast,
+} from '../../components';
 import { useErrorMessage } from '../../hooks';
 import { useRootNavigation } from '../../navigation/use-root-navigation';
 import { useAppDispatch, useAppSelector } from '../../store';

@@ -2,7 +2,16 @@ import { type InvitationRequest, useSendInvitationMutation } from '@tallyseal/ap
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Card, FormScreen, RadioRow, RowGroup, Section, useLeaveConfirmation, useSubmit, useToast } from '../../components';
+import {
+	Card,
+	FormScreen,
+	RadioRow,
+	RowGroup,
+	Section,
+	useLeaveConfirmation,
+	useSubmit,
+	useToast,
+} from '../../components';
 import type { ScreenProps } from '../../navigation/types';
 import { AccountField } from './AccountField';
 

@@ -2,7 +2,14 @@ import { useSignUpMutation } from '@tallyseal/api';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, FormScreen, FormTextField, useLeaveConfirmation, useSubmit } from '../../components';
+import {
+	Button,
+	Card,
+	FormScreen,
+	FormTextField,
+	useLeaveConfirmation,
+	useSubmit,
+} from '../../components';
 import { useLanguage } from '../../hooks';
 import type { ScreenProps } from '../../navigation/types';
 import { useAppDispatch } from '../../store';

@@ -1,7 +1,17 @@
-import { type AccountDetails, type AccountSession, api, invalidateServerData } from '@tallyseal/api';
+import {
+	type AccountDetails,
+	type AccountSession,
+	api,
+	invalidateServerData,
+} from '@tallyseal/api';
 import type { AppThunk } from '../../store';
 import { selectStoredSession, sessionStarted, signedOut } from '../../store/session-slice';
-import { deleteAccountDrafts, restoreDrafts, retainDrafts, retainDraftsOfFormerOrganisation } from './draft-retention';
+import {
+	deleteAccountDrafts,
+	restoreDrafts,
+	retainDrafts,
+	retainDraftsOfFormerOrganisation,
+} from './draft-retention';
 
 /** Clears the session, the audit head and cached files. Key shares and receipts stay. */
 function clearSession(): AppThunk {

@@ -19,6 +19,7 @@ import { useAppSelector } from '../../store';
 import { selectAccount } from '../../store/session-slice';
 import type { Tone } from '../../theme';
 import { ConsoleScreen } from '../account/ConsoleScreen';
+import { isBeforeClose } from '../elections/election-state';
 import { getMemberTask, isTaskDue, type MemberTask } from './board-progress';
 import { useBoardText } from './use-board-text';
 
@@ -47,7 +48,6 @@ function BoardElectionCard({ board, accountId, onPress }: BoardElectionCardProps
 	const task = getMemberTask(board, accountId);
 	const [icon, iconTone] = TASK_ICONS[task];
 	const isDue = isTaskDue(board, accountId);
-	const isBeforeClose = board.state === 'published' || board.state === 'open';
 	return (
 		<Card tone={isDue ? 'primary' : undefined} onPress={onPress}>
 			<Stack gap="xs">
@@ -56,7 +56,7 @@ function BoardElectionCard({ board, accountId, onPress }: BoardElectionCardProps
 					{isDue && <Badge tone="primary" dot label={t('members.status.your_turn')} />}
 				</Row>
 				<Text variant="supporting" color="textSecondary">
-					{isBeforeClose ? t('key.closesAt', { time: closeTime }) : summary}
+					{isBeforeClose(board.state) ? t('key.closesAt', { time: closeTime }) : summary}
 				</Text>
 			</Stack>
 			<Divider />

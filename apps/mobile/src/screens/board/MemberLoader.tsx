@@ -20,7 +20,7 @@ interface MemberLoaderProps {
 
 /** Loads a member's board and key, and lets the key remember what the server has published. */
 export function MemberLoader(props: MemberLoaderProps): ReactElement {
-	// A link can change `electionId` on an open screen; the loaded key must not carry over.
+	// The keys that were loaded for one `electionId` must never be used with another.
 	return <ElectionMemberLoader key={props.electionId} {...props} />;
 }
 

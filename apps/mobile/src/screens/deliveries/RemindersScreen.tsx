@@ -23,7 +23,7 @@ import {
 } from '../../components';
 import { useFormat } from '../../hooks';
 import type { ScreenProps } from '../../navigation/types';
-import { isRegistrationPeriod } from '../registration/roll-state';
+import { isBeforeClose } from '../elections/election-state';
 
 interface ReminderCardProps {
 	electionId: string;
@@ -86,7 +86,7 @@ export function RemindersScreen({ navigation, route }: ScreenProps<'Reminders'>)
 	const { electionId } = route.params;
 	const { t } = useTranslation('deliveries');
 	const query = useGetRemindersQuery({ electionId });
-	const canRemind = query.currentData && isRegistrationPeriod(query.currentData.state);
+	const canRemind = query.currentData && isBeforeClose(query.currentData.state);
 
 	function renderReminders({ reminders, timeZone }: ReminderOverview): ReactElement {
 		if (reminders.length === 0) {

@@ -7,7 +7,19 @@ import {
 import type { ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, FormScreen, FormTextField, Note, SelectField, Stack, useConfirm, useLeaveConfirmation, useServerErrors, useToast } from '../../components';
+import {
+	Button,
+	Card,
+	FormScreen,
+	FormTextField,
+	Note,
+	SelectField,
+	Stack,
+	useConfirm,
+	useLeaveConfirmation,
+	useServerErrors,
+	useToast,
+} from '../../components';
 import { useRootNavigation } from '../../navigation/use-root-navigation';
 import { LANGUAGE_OPTIONS } from '../account/language-options';
 import { CustomFieldsSection } from './CustomFieldsSection';

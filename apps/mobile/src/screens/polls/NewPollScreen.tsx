@@ -4,7 +4,18 @@ import { startOfHour } from 'date-fns/startOfHour';
 import { type ReactElement, useState } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, FormScreen, FormTextField, IconButton, Note, Section, Stack, useLeaveConfirmation, useSubmit } from '../../components';
+import {
+	Button,
+	Card,
+	FormScreen,
+	FormTextField,
+	IconButton,
+	Note,
+	Section,
+	Stack,
+	useLeaveConfirmation,
+	useSubmit,
+} from '../../components';
 import type { ScreenProps } from '../../navigation/types';
 import { CloseTimeField } from './CloseTimeField';
 

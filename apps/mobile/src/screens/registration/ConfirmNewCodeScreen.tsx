@@ -6,7 +6,10 @@ import { Button, EmptyState, ErrorBanner, Screen, useAnnouncement } from '../../
 import type { ScreenProps } from '../../navigation/types';
 
 /** Sends nothing until the voter taps, since mail scanners open links. */
-function ConfirmNewCode({ navigation, route }: ScreenProps<'ConfirmNewCode'>): ReactElement {
+export function ConfirmNewCodeScreen({
+	navigation,
+	route,
+}: ScreenProps<'ConfirmNewCode'>): ReactElement {
 	const { t } = useTranslation('registration');
 	const [confirmNewCode, { data: result, error, isLoading }] = useConfirmNewCodeMutation();
 	const isLinkInvalid = hasErrorCode(error, 'new_code_link_invalid');
@@ -69,9 +72,4 @@ function ConfirmNewCode({ navigation, route }: ScreenProps<'ConfirmNewCode'>): R
 			/>
 		</Screen>
 	);
-}
-
-export function ConfirmNewCodeScreen(props: ScreenProps<'ConfirmNewCode'>): ReactElement {
-	// A second link updates the params of the mounted screen.
-	return <ConfirmNewCode key={props.route.params.token} {...props} />;
 }

@@ -3,7 +3,15 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Card, FormScreen, FormTextField, LinkButton, Note, useLeaveConfirmation, useSubmit } from '../../components';
+import {
+	Card,
+	FormScreen,
+	FormTextField,
+	LinkButton,
+	Note,
+	useLeaveConfirmation,
+	useSubmit,
+} from '../../components';
 import { useFormat, useLanguage } from '../../hooks';
 import { useRootNavigation } from '../../navigation/use-root-navigation';
 import { AnswerField, type RegistrationValues } from './AnswerField';

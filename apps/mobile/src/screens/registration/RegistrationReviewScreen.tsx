@@ -13,9 +13,10 @@ import {
 } from '../../components';
 import { useDebouncedValue, usePagedQuery } from '../../hooks';
 import type { ScreenProps } from '../../navigation/types';
+import { isBeforeClose } from '../elections/election-state';
 import { BulkReviewButtons } from './BulkReviewButtons';
 import { RegistrantCard } from './RegistrantCard';
-import { canApproveVoters, canRemoveVoters, isRegistrationPeriod } from './roll-state';
+import { canApproveVoters, canRemoveVoters } from './roll-state';
 import { VoterRow } from './VoterRow';
 
 const STATUSES: RegistrantStatus[] = ['pending', 'approved', 'rejected', 'removed'];
@@ -37,7 +38,7 @@ export function RegistrationReviewScreen({
 
 	const canApprove = summary !== undefined && canApproveVoters(summary.state);
 	const canRemove = summary !== undefined && canRemoveVoters(summary.state);
-	const canShare = summary !== undefined && isRegistrationPeriod(summary.state);
+	const canShare = summary !== undefined && isBeforeClose(summary.state);
 	const isSearchable =
 		searchText !== '' || (summary?.[`${status}Count`] ?? 0) >= MIN_SEARCHABLE_COUNT;
 	// A search hides registrants, and a bulk decision may cover only those who are shown.

@@ -23,7 +23,7 @@ import {
 } from '../../components';
 import type { ScreenProps } from '../../navigation/types';
 import { useServices } from '../../services';
-import { isRegistrationPeriod } from './roll-state';
+import { isBeforeClose } from '../elections/election-state';
 
 function RegistrationLink({ url }: { url: string }): ReactElement {
 	const { t } = useTranslation(['registration', 'common']);
@@ -86,10 +86,10 @@ export function RegistrationShareScreen({ route }: ScreenProps<'RegistrationShar
 	const query = useGetRollSummaryQuery({ electionId });
 	const summary = query.currentData;
 	const isLinkActive =
-		summary !== undefined && isRegistrationPeriod(summary.state) && summary.allowSelfRegistration;
+		summary !== undefined && isBeforeClose(summary.state) && summary.allowSelfRegistration;
 
 	function renderContent(loadedSummary: RollSummary): ReactElement {
-		if (!isRegistrationPeriod(loadedSummary.state)) {
+		if (!isBeforeClose(loadedSummary.state)) {
 			const reason = loadedSummary.state === 'draft' ? 'draft' : 'closed';
 			return (
 				<EmptyState

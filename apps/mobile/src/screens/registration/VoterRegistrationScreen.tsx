@@ -4,11 +4,14 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState, QueryState, Screen } from '../../components';
 import type { ScreenProps } from '../../navigation/types';
+import { isBeforeClose } from '../elections/election-state';
 import { AwaitingApproval } from './AwaitingApproval';
 import { RegistrationFormPage } from './RegistrationFormPage';
-import { isRegistrationPeriod } from './roll-state';
 
-function VoterRegistration({ navigation, route }: ScreenProps<'VoterRegistration'>): ReactElement {
+export function VoterRegistrationScreen({
+	navigation,
+	route,
+}: ScreenProps<'VoterRegistration'>): ReactElement {
 	const { electionId } = route.params;
 	const { t } = useTranslation('registration');
 	const query = useGetRegistrationFormQuery({ electionId });
@@ -33,7 +36,7 @@ function VoterRegistration({ navigation, route }: ScreenProps<'VoterRegistration
 	if (registeredEmail !== undefined) {
 		return <AwaitingApproval election={election} email={registeredEmail} />;
 	}
-	const isInPeriod = isRegistrationPeriod(election.state);
+	const isInPeriod = isBeforeClose(election.state);
 	if (isInPeriod && election.allowSelfRegistration) {
 		return (
 			<RegistrationFormPage
@@ -63,9 +66,4 @@ function VoterRegistration({ navigation, route }: ScreenProps<'VoterRegistration
 			/>
 		</Screen>
 	);
-}
-
-export function VoterRegistrationScreen(props: ScreenProps<'VoterRegistration'>): ReactElement {
-	// A link to another election updates the params of the mounted screen.
-	return <VoterRegistration key={props.route.params.electionId} {...props} />;
 }

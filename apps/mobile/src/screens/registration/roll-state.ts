@@ -1,12 +1,8 @@
 import type { ElectionState } from '@tallyseal/api';
-
-/** True from Publish to close, when people can register and get codes. */
-export function isRegistrationPeriod(state: ElectionState): boolean {
-	return state === 'published' || state === 'open';
-}
+import { isBeforeClose } from '../elections/election-state';
 
 export function canApproveVoters(state: ElectionState): boolean {
-	return state === 'draft' || isRegistrationPeriod(state);
+	return state === 'draft' || isBeforeClose(state);
 }
 
 export function canRemoveVoters(state: ElectionState): boolean {

@@ -37,9 +37,7 @@ export function CertificateCard({ certificate, photoUri }: CertificateCardProps)
 						</>
 					}
 					aria-label={t('certificates.view', { name: holderName, office: officeTitle })}
-					onPress={() =>
-						navigation.navigate('Pdf', document)
-					}
+					onPress={() => navigation.navigate('Pdf', document)}
 				/>
 				<FileButtons compact file={file} />
 			</Stack>

@@ -1,11 +1,11 @@
 import type { RouteTable } from '../../navigation/route-table';
+import type { Receipt } from '../../store/receipts-slice';
 import { BallotPreviewScreen, type PreviewBallot } from './ballot/BallotPreviewScreen';
 import { BallotScreen } from './ballot/BallotScreen';
 import { CredentialEntryScreen } from './credential/CredentialEntryScreen';
 import { CastReceiptScreen } from './receipts/CastReceiptScreen';
 import { ReceiptScreen } from './receipts/ReceiptScreen';
 import { ReceiptsScreen } from './receipts/ReceiptsScreen';
-import type { Receipt } from '../../store/receipts-slice';
 import type { VoterSession } from './voter-session';
 
 // Navigation state is never persisted, so the credential in these params stays in memory.

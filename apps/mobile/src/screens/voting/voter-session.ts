@@ -23,3 +23,12 @@ export function openVoterSession(credential: string, election: VoterElection): V
 		return null;
 	}
 }
+
+type VotingPhase = 'upcoming' | 'open' | 'closed' | 'cancelled';
+
+export function getVotingPhase({ state }: VoterSession): VotingPhase {
+	if (state === 'published') {
+		return 'upcoming';
+	}
+	return state === 'open' || state === 'cancelled' ? state : 'closed';
+}

@@ -93,7 +93,9 @@ test('deleting a draft whose first reply was lost deletes it on the server', asy
 
 	await act(() => store.dispatch(deleteDraft(electionId)));
 
-	await expect(account.client.getDraft({ electionId })).rejects.toMatchObject({ code: 'not_found' });
+	await expect(account.client.getDraft({ electionId })).rejects.toMatchObject({
+		code: 'not_found',
+	});
 });
 
 test('an unedited draft follows another organiser’s change', async () => {

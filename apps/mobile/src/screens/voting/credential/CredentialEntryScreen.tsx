@@ -26,9 +26,9 @@ import { useScreenPrivacy } from '../../../services';
 import { useAppSelector } from '../../../store';
 import { selectReceipts } from '../../../store/receipts-slice';
 import { useReceiptRecovery } from '../receipts/receipt-recovery';
-import type { VoterSession } from '../voter-session';
+import { getVotingPhase, type VoterSession } from '../voter-session';
 import { AmendmentBanners } from './AmendmentBanners';
-import { ElectionCard, getVotingPhase } from './ElectionCard';
+import { ElectionCard } from './ElectionCard';
 import { useCredentialLookup } from './use-credential-lookup';
 
 function extractCredential(text: string): string {

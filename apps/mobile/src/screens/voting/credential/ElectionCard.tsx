@@ -4,9 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { Badge, Card, Countdown, Note, Row, Stack, Text } from '../../../components';
 import { useFormat } from '../../../hooks';
-import type { VoterSession } from '../voter-session';
-
-export type VotingPhase = 'upcoming' | 'open' | 'closed' | 'cancelled';
+import { getVotingPhase, type VoterSession } from '../voter-session';
 
 const PHASE_TONES = {
 	upcoming: 'primary',
@@ -14,13 +12,6 @@ const PHASE_TONES = {
 	closed: 'neutral',
 	cancelled: 'error',
 } as const;
-
-export function getVotingPhase({ state }: VoterSession): VotingPhase {
-	if (state === 'published') {
-		return 'upcoming';
-	}
-	return state === 'open' || state === 'cancelled' ? state : 'closed';
-}
 
 interface ElectionCardProps {
 	session: VoterSession;
