@@ -38,6 +38,5 @@ export function createFakePhotoPicker(): jest.Mocked<PhotoPicker> {
 		}),
 		getPhoto: jest.fn(getPhoto),
 		deletePhoto: jest.fn((_name) => Promise.resolve()),
-		deleteAllPhotos: jest.fn(() => Promise.resolve()),
 	};
 }

@@ -40,10 +40,4 @@ export const photos: PhotoPicker = {
 	},
 	getPhoto,
 	deletePhoto: (name) => Promise.resolve(localStorage.removeItem(KEY_PREFIX + name)),
-	deleteAllPhotos() {
-		Object.keys(localStorage)
-			.filter((key) => key.startsWith(KEY_PREFIX))
-			.forEach((key) => localStorage.removeItem(key));
-		return Promise.resolve();
-	},
 };

@@ -94,5 +94,4 @@ export const photos: PhotoPicker = {
 	},
 	getPhoto,
 	deletePhoto: (name) => deletePath(`${PHOTO_DIRECTORY}/${name}`),
-	deleteAllPhotos: () => deletePath(PHOTO_DIRECTORY),
 };

@@ -52,5 +52,4 @@ export interface PhotoPicker {
 	getPhoto: (name: string) => LocalFile;
 	/** Resolves also if no photo has this `name`. */
 	deletePhoto: (name: string) => Promise<void>;
-	deleteAllPhotos: () => Promise<void>;
 }

@@ -19,7 +19,7 @@ from tallyseal.access.dependencies import Actor
 from tallyseal.access.models import Role
 from tallyseal.console.schemas import ConsoleBadges, ElectionOverview, ElectionSummary
 from tallyseal.core.paging import Page, PageRequest, fetch_page
-from tallyseal.elections.models import Election, ElectionState, Office
+from tallyseal.elections.models import PUBLISHED_STATES_BEFORE_CLOSE, Election, ElectionState, Office
 from tallyseal.notices.models import NEEDS_ATTENTION, Notice
 from tallyseal.participation.models import Participation
 from tallyseal.protocol.configuration import SealedQuorum
@@ -58,7 +58,7 @@ def _build_sort_key() -> list[SQLColumnExpression[Any]]:
     return [group_index, cast(seconds * 1000, BigInteger), Election.id]
 
 
-_IS_BEFORE_CLOSE = Election.state.in_([ElectionState.PUBLISHED, ElectionState.OPEN])
+_IS_BEFORE_CLOSE = Election.state.in_(PUBLISHED_STATES_BEFORE_CLOSE)
 # By reply field: the column that names a row's election, and which rows count.
 _BADGE_COUNTS = {
     "pending_registration_count": (
