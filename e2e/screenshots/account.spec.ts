@@ -5,10 +5,10 @@ import {
 } from '@tallyseal/dev/scenarios/accounts';
 import { createUniqueAddress, waitForLink } from '@tallyseal/dev/scenarios/inbox';
 import { createDraft, createElection } from '@tallyseal/dev/scenarios/elections';
-import { getButton, getField, signIn, signUpInApp } from '../support/accounts';
+import { signIn, signUpInApp } from '../support/accounts';
 import { captureConfirmation } from '../support/dialogs';
-import { getRow } from '../support/elections';
 import { openInApp, test } from '../support/fixtures';
+import { getButton, getField, getRow } from '../support/locators';
 import { captureScreen } from '../support/screenshot';
 
 const LONG_NAME = 'Małgorzata Brzęczyszczykiewicz';

@@ -1,7 +1,7 @@
 import { queryDatabase } from '@tallyseal/dev/stack/database';
-import { getButton } from '../support/accounts';
 import { openAuditTab } from '../support/audit';
 import { test } from '../support/fixtures';
+import { getButton } from '../support/locators';
 import { captureScreen } from '../support/screenshot';
 
 test('audit', async ({ page, stack }) => {

@@ -1,8 +1,9 @@
 import { createOrganiser } from '@tallyseal/dev/scenarios/accounts';
 import { prepareOffer } from '@tallyseal/dev/scenarios/billing';
-import { getButton, signIn } from '../support/accounts';
+import { signIn } from '../support/accounts';
 import { captureConfirmation } from '../support/dialogs';
 import { test } from '../support/fixtures';
+import { getButton } from '../support/locators';
 import { captureScreen } from '../support/screenshot';
 
 test('billing', async ({ page, stack }) => {

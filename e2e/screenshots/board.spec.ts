@@ -9,7 +9,7 @@ import {
 import { publishDraft } from '@tallyseal/dev/scenarios/elections';
 import type { Locator, Page } from '@playwright/test';
 import { TOTALS_SCAN_THRESHOLD, TRANSFER_CODE_LENGTH } from '@tallyseal/protocol';
-import { getButton, getField, signIn } from '../support/accounts';
+import { signIn } from '../support/accounts';
 import {
 	castChairVotes,
 	choosePassphrase,
@@ -17,14 +17,13 @@ import {
 	confirmFingerprint,
 	createBoardElection,
 	enterPassphrase,
-	getFirstText,
 	insertBallots,
 	openBoardElection,
 	scanQrCode,
 	signInWithShare,
 } from '../support/board';
-import { getRow } from '../support/elections';
 import { test } from '../support/fixtures';
+import { getButton, getField, getFirstText, getRow } from '../support/locators';
 import { captureScreen, type Translate } from '../support/screenshot';
 import { CAPTURE_LANGUAGES } from '../support/screenshot-variants';
 

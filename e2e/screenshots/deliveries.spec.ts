@@ -8,8 +8,9 @@ import {
 	registerVoter,
 } from '@tallyseal/dev/scenarios/registration';
 import { queryDatabase } from '@tallyseal/dev/stack/database';
-import { getButton, getField, signIn } from '../support/accounts';
+import { signIn } from '../support/accounts';
 import { test } from '../support/fixtures';
+import { getButton, getField } from '../support/locators';
 import { openElectionScreen, scrollToText } from '../support/registration';
 import { captureScreen, getScreenshotPath } from '../support/screenshot';
 

@@ -4,7 +4,7 @@ import { importMembers } from '@tallyseal/dev/scenarios/directory';
 import { createElection } from '@tallyseal/dev/scenarios/elections';
 import { createVoter } from '@tallyseal/dev/scenarios/registration';
 import { MEMBERS } from '@tallyseal/dev/seed/people';
-import { getButton, signIn } from '../support/accounts';
+import { signIn } from '../support/accounts';
 import {
 	chooseFilterValue,
 	chooseMemberFile,
@@ -12,6 +12,7 @@ import {
 	openDirectory,
 } from '../support/directory';
 import { test } from '../support/fixtures';
+import { getButton } from '../support/locators';
 import { scrollToText } from '../support/registration';
 import { captureScreen } from '../support/screenshot';
 

@@ -12,9 +12,10 @@ import { createVoters, registerVoter } from '@tallyseal/dev/scenarios/registrati
 import { castVotes } from '@tallyseal/dev/scenarios/voting';
 import { buildIllustratedOffice } from '@tallyseal/dev/seed/people';
 import type { Page } from '@playwright/test';
-import { getButton, getField, signIn } from '../support/accounts';
-import { getRow, getText, pickTime } from '../support/elections';
+import { signIn } from '../support/accounts';
+import { pickTime } from '../support/elections';
 import { test } from '../support/fixtures';
+import { getButton, getField, getRow, getText } from '../support/locators';
 import { captureScreen } from '../support/screenshot';
 
 const DAY_MS = 86_400_000;

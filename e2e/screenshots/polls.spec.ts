@@ -1,8 +1,9 @@
 import { createOrganiser } from '@tallyseal/dev/scenarios/accounts';
 import { answerPoll, createPoll } from '@tallyseal/dev/scenarios/polls';
-import { getButton, signIn } from '../support/accounts';
+import { signIn } from '../support/accounts';
 import { captureConfirmation } from '../support/dialogs';
 import { openInApp, test } from '../support/fixtures';
+import { getButton } from '../support/locators';
 import { captureScreen } from '../support/screenshot';
 
 test('polls', async ({ page, stack }) => {

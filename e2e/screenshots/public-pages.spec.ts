@@ -1,10 +1,10 @@
 import { answerPoll, createPoll } from '@tallyseal/dev/scenarios/polls';
 import { createOrganiser } from '@tallyseal/dev/scenarios/accounts';
 import type { Page } from '@playwright/test';
-import { getButton, getField } from '../support/accounts';
 import { alterTally, buildLargeRecord, serveCertificate } from '../support/certificate-records';
 import { test } from '../support/fixtures';
-import { getHeading, serveRecord } from '../support/results';
+import { getButton, getField, getHeading } from '../support/locators';
+import { serveRecord } from '../support/results';
 import { buildCancelledRecord, buildMeetingRecord } from '../support/sample-records';
 import { captureScreen } from '../support/screenshot';
 

@@ -5,8 +5,9 @@ import { buildField, createDraft, createElection } from '@tallyseal/dev/scenario
 import { waitForLink } from '@tallyseal/dev/scenarios/inbox';
 import { createVoter, registerVoter } from '@tallyseal/dev/scenarios/registration';
 import { randomUUID } from 'node:crypto';
-import { getButton, getField, signIn } from '../support/accounts';
+import { signIn } from '../support/accounts';
 import { openInApp, test } from '../support/fixtures';
+import { getButton, getField } from '../support/locators';
 import {
 	approveAllInApp,
 	openElectionScreen,

@@ -3,9 +3,9 @@ import { buildMotion, buildOffice, createElection } from '@tallyseal/dev/scenari
 import { runElection } from '@tallyseal/dev/scenarios/results';
 import { buildIllustratedOffice, MEMBERS } from '@tallyseal/dev/seed/people';
 import { queryDatabase } from '@tallyseal/dev/stack/database';
-import { getButton, getField, signIn } from '../support/accounts';
-import { getRow, getText } from '../support/elections';
+import { signIn } from '../support/accounts';
 import { test } from '../support/fixtures';
+import { getButton, getField, getRow, getText } from '../support/locators';
 import { openResults } from '../support/results';
 import { captureScreen } from '../support/screenshot';
 

@@ -2,9 +2,9 @@ import { createOrganiser } from '@tallyseal/dev/scenarios/accounts';
 import { buildMotion, buildOffice } from '@tallyseal/dev/scenarios/elections';
 import { createElectionWithVoters } from '@tallyseal/dev/scenarios/voter-election';
 import type { Page } from '@playwright/test';
-import { getButton, signIn } from '../support/accounts';
-import { getText } from '../support/elections';
+import { signIn } from '../support/accounts';
 import { openInApp, test } from '../support/fixtures';
+import { getButton, getText } from '../support/locators';
 import { captureScreen } from '../support/screenshot';
 import { castReviewedBallot, getBallotOption, goToNextPage } from '../support/voting';
 

@@ -1,8 +1,7 @@
-import { getButton, getField } from '../support/accounts';
 import { alterTally, buildLargeRecord, serveCertificate } from '../support/certificate-records';
-import { getRow, getText } from '../support/elections';
 import { openInApp, test } from '../support/fixtures';
-import { getHeading, serveRecord } from '../support/results';
+import { getButton, getField, getHeading, getRow, getText } from '../support/locators';
+import { serveRecord } from '../support/results';
 import { buildCancelledRecord, buildMeetingRecord } from '../support/sample-records';
 import { captureScreen } from '../support/screenshot';
 

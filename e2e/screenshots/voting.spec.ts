@@ -4,8 +4,8 @@ import { buildMotion, buildOffice, createElection } from '@tallyseal/dev/scenari
 import { createVoter } from '@tallyseal/dev/scenarios/registration';
 import { createElectionWithVoters } from '@tallyseal/dev/scenarios/voter-election';
 import { buildIllustratedOffice } from '@tallyseal/dev/seed/people';
-import { getButton } from '../support/accounts';
 import { expect, openInApp, test } from '../support/fixtures';
+import { getButton } from '../support/locators';
 import { captureScreen } from '../support/screenshot';
 import { castReviewedBallot, getBallotOption, goToNextPage, openBallot } from '../support/voting';
 

@@ -1,8 +1,9 @@
 import { closeVotingNow } from '@tallyseal/dev/scenarios/closing';
 import { createElectionWithVoters } from '@tallyseal/dev/scenarios/voter-election';
 import { castVotes } from '@tallyseal/dev/scenarios/voting';
-import { getButton, getField, signIn } from '../support/accounts';
+import { signIn } from '../support/accounts';
 import { expect, test } from '../support/fixtures';
+import { getButton, getField } from '../support/locators';
 import { captureScreen } from '../support/screenshot';
 import { openWriteInQueue } from '../support/write-ins';
 

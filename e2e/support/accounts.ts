@@ -1,15 +1,7 @@
-import type { Locator, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 import { TEST_PASSWORD, type TestAccount } from '@tallyseal/dev/scenarios/accounts';
 import type { StackAddresses } from '@tallyseal/dev/stack/test-stack';
-
-export function getButton(page: Page, name: string | RegExp): Locator {
-	return page.getByRole('button', { name, exact: true });
-}
-
-/** Returns the input on the top screen; the screens under it stay in the document. */
-export function getField(page: Page, label: string): Locator {
-	return page.getByLabel(label, { exact: true }).filter({ visible: true });
-}
+import { getButton, getField } from './locators';
 
 /** Opens the app signed in as `account`, by writing its session to the preview's keychain. */
 export async function signIn(

@@ -15,9 +15,9 @@ import { queryDatabase } from '@tallyseal/dev/stack/database';
 import type { StackAddresses } from '@tallyseal/dev/stack/test-stack';
 import { openConfiguration } from '@tallyseal/protocol';
 import { buildTestBallots } from '@tallyseal/protocol/testing';
-import { getButton, getField, signIn } from './accounts';
-import { getText } from './elections';
+import { signIn } from './accounts';
 import { expect, openInApp } from './fixtures';
+import { getButton, getField, getFirstText } from './locators';
 
 export const PASSPHRASE = 'otter lantern gravel plum';
 
@@ -28,10 +28,6 @@ export interface BoardElection {
 	organiser: TestTeamMember;
 	electionId: string;
 	holders: ThreeTuple<ShareHolder<TestTeamMember>>;
-}
-
-export function getFirstText(page: Page, text: string | RegExp): Locator {
-	return getText(page, text).first();
 }
 
 export function openBoardElection(page: Page, electionId: string): Promise<void> {

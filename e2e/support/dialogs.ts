@@ -1,5 +1,5 @@
 import type { Locator, Page } from '@playwright/test';
-import { getButton } from './accounts';
+import { getButton } from './locators';
 import { captureScreen, type Translate } from './screenshot';
 
 /** Captures the confirmation that the button from `getTrigger` opens, and cancels it. */

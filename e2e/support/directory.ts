@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { getButton } from './accounts';
+import { getButton } from './locators';
 
 export async function openDirectory(page: Page): Promise<void> {
 	await page.getByRole('tab', { name: 'Directory' }).click();

@@ -1,16 +1,6 @@
-import type { Locator, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 import { PNG } from 'pngjs';
-import { getButton, getField } from './accounts';
-
-/** Returns text on the top screen; the screens under it stay in the document. */
-export function getText(page: Page, text: string | RegExp): Locator {
-	return page.getByText(text).filter({ visible: true });
-}
-
-/** Returns the row or picker whose accessible name starts with `title`. */
-export function getRow(page: Page, title: string): Locator {
-	return page.getByRole('button', { name: new RegExp(`^${title.replace(/[()]/g, '\\$&')}`) });
-}
+import { getButton, getField, getRow, getText } from './locators';
 
 /** Sets a time field to `localTime`, formatted `YYYY-MM-DDTHH:mm`. */
 export async function pickTime(page: Page, label: string, localTime: string): Promise<void> {

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
-import { getButton, getField } from './accounts';
 import { openInApp } from './fixtures';
+import { getButton, getField } from './locators';
 
 /** From the Console, opens one of the screens that the overview of the election lists. */
 export async function openElectionScreen(

@@ -1,17 +1,14 @@
-import type { Locator, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 import type { TestAccount } from '@tallyseal/dev/scenarios/accounts';
 import { queryDatabase } from '@tallyseal/dev/stack/database';
 import type { StackAddresses } from '@tallyseal/dev/stack/test-stack';
 import type { RecordPageType } from '@tallyseal/protocol';
 import type { TestRecord } from '@tallyseal/protocol/testing';
-import { getButton, signIn } from './accounts';
+import { signIn } from './accounts';
 import { expect } from './fixtures';
+import { getButton, getHeading } from './locators';
 
 export const DESKTOP_VIEWPORT = { width: 1024, height: 900 };
-
-export function getHeading(page: Page, name: string): Locator {
-	return page.getByRole('heading', { name, exact: true });
-}
 
 /** Holds for the app and for the web page. */
 export async function expectFullyVerified(page: Page): Promise<void> {

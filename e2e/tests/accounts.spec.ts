@@ -6,8 +6,9 @@ import {
 import { createApiClient } from '@tallyseal/dev/scenarios/api-client';
 import { createUniqueAddress, waitForLink } from '@tallyseal/dev/scenarios/inbox';
 import { expectAccessible } from '../support/accessibility';
-import { getButton, getField, signIn, signUpInApp, submitSignInForm } from '../support/accounts';
+import { signIn, signUpInApp, submitSignInForm } from '../support/accounts';
 import { expect, openInApp, test } from '../support/fixtures';
+import { getButton, getField } from '../support/locators';
 
 const EMPTY_CONSOLE_TEXT = 'Create your first election';
 const NEW_PASSWORD = 'an altogether new one';

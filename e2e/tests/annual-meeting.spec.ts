@@ -9,10 +9,11 @@ import { ROOT_DIRECTORY } from '@tallyseal/dev/stack/paths';
 import { execFile } from 'node:child_process';
 import { writeFile } from 'node:fs/promises';
 import { promisify } from 'node:util';
-import { getButton, signIn } from '../support/accounts';
+import { signIn } from '../support/accounts';
 import { createBoardElection } from '../support/board';
-import { extendVotingInApp, getRow, getText, withdrawCandidateInApp } from '../support/elections';
+import { extendVotingInApp, withdrawCandidateInApp } from '../support/elections';
 import { expect, openInApp, test } from '../support/fixtures';
+import { getButton, getRow, getText } from '../support/locators';
 import { expectFullyVerified } from '../support/results';
 
 const DAY_MS = 86_400_000;

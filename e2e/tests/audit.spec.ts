@@ -1,8 +1,8 @@
 import { queryDatabase } from '@tallyseal/dev/stack/database';
 import { readFile } from 'node:fs/promises';
-import { getButton } from '../support/accounts';
 import { openAuditTab } from '../support/audit';
 import { expect, test } from '../support/fixtures';
+import { getButton } from '../support/locators';
 
 test('acceptance check 11: Verify chain reports the sequence number of an edited entry', async ({
 	page,

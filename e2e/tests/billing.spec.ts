@@ -1,8 +1,9 @@
 import { createOrganiser } from '@tallyseal/dev/scenarios/accounts';
 import { prepareOffer, SAMPLE_TERMS } from '@tallyseal/dev/scenarios/billing';
 import { readFile } from 'node:fs/promises';
-import { getButton, signIn } from '../support/accounts';
+import { signIn } from '../support/accounts';
 import { expect, test } from '../support/fixtures';
+import { getButton } from '../support/locators';
 
 test('acceptance check 12: Billing shows the terms and shares the invoice as a PDF', async ({
 	page,

@@ -6,7 +6,7 @@ import { publishDraft } from '@tallyseal/dev/scenarios/elections';
 import { formatCode, type SetupSecrets, unsealSecrets } from '@tallyseal/protocol';
 import { readFile } from 'node:fs/promises';
 import type { StoredKeys } from '../../apps/mobile/src/screens/board/key/key-store';
-import { getButton, signIn } from '../support/accounts';
+import { signIn } from '../support/accounts';
 import {
 	castChairVotes,
 	choosePassphrase,
@@ -14,13 +14,13 @@ import {
 	confirmFingerprint,
 	enterPassphrase,
 	finishMove,
-	getFirstText,
 	moveKey,
 	openBoardElection,
 	PASSPHRASE,
 } from '../support/board';
 import { dumpDatabase } from '../support/database';
 import { expect, test } from '../support/fixtures';
+import { getButton, getFirstText } from '../support/locators';
 
 function recordRequests(phone: Page, requests: string[]) {
 	phone.on('request', (request) =>

@@ -7,7 +7,7 @@ import { queryDatabase } from '@tallyseal/dev/stack/database';
 import { type Tally, TOTALS_SCAN_THRESHOLD } from '@tallyseal/protocol';
 import type { Backend } from '@tallyseal/dev/scenarios/backend';
 import { expectAccessible } from '../support/accessibility';
-import { getButton, signIn } from '../support/accounts';
+import { signIn } from '../support/accounts';
 import {
 	castChairVotes,
 	choosePassphrase,
@@ -16,7 +16,6 @@ import {
 	createBoardElection,
 	enterPassphrase,
 	finishMove,
-	getFirstText,
 	insertBallots,
 	moveKey,
 	openBoardElection,
@@ -24,6 +23,7 @@ import {
 	signInWithShare,
 } from '../support/board';
 import { expect, openInApp, test } from '../support/fixtures';
+import { getButton, getFirstText } from '../support/locators';
 import { DESKTOP_VIEWPORT, expectFullyVerified } from '../support/results';
 
 const BALLOT_CHECK_TIMEOUT_MS = 360_000;

@@ -4,8 +4,9 @@ import { buildOffice, createElection } from '@tallyseal/dev/scenarios/elections'
 import { createVoter } from '@tallyseal/dev/scenarios/registration';
 import { castVotes } from '@tallyseal/dev/scenarios/voting';
 import { queryDatabase } from '@tallyseal/dev/stack/database';
-import { getButton, getField, signIn } from '../support/accounts';
+import { signIn } from '../support/accounts';
 import { expect, openInApp, test } from '../support/fixtures';
+import { getButton, getField } from '../support/locators';
 
 test('a certificate still verifies after its organisation is deleted', async ({ page, stack }) => {
 	const organiser = await createOrganiser(stack);

@@ -7,8 +7,9 @@ import {
 	registerVoter,
 	waitForCode,
 } from '@tallyseal/dev/scenarios/registration';
-import { getButton, getField, signIn } from '../support/accounts';
+import { signIn } from '../support/accounts';
 import { expect, test } from '../support/fixtures';
+import { getButton, getField } from '../support/locators';
 import { openElectionScreen } from '../support/registration';
 
 test('acceptance check 9: a credential notice that bounces shows as bounced and raises a Console badge', async ({

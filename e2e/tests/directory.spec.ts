@@ -4,7 +4,7 @@ import { createElection } from '@tallyseal/dev/scenarios/elections';
 import { waitForCode } from '@tallyseal/dev/scenarios/registration';
 import { readFile } from 'node:fs/promises';
 import { expectAccessible } from '../support/accessibility';
-import { getButton, getField, signIn } from '../support/accounts';
+import { signIn } from '../support/accounts';
 import {
 	chooseFilterValue,
 	chooseMemberFile,
@@ -12,6 +12,7 @@ import {
 	openDirectory,
 } from '../support/directory';
 import { expect, test } from '../support/fixtures';
+import { getButton, getField } from '../support/locators';
 
 const GERMAN_FILE = Buffer.from(
 	[

@@ -8,18 +8,17 @@ import {
 import { createVoter, createVoters, registerVoter } from '@tallyseal/dev/scenarios/registration';
 import { castVotes } from '@tallyseal/dev/scenarios/voting';
 import { expectAccessible } from '../support/accessibility';
-import { getButton, getField, signIn } from '../support/accounts';
+import { signIn } from '../support/accounts';
 import {
 	addCandidate,
 	addOffice,
 	extendVotingInApp,
-	getRow,
-	getText,
 	pickTime,
 	pickTimeZone,
 	publishInApp,
 } from '../support/elections';
 import { expect, test } from '../support/fixtures';
+import { getButton, getField, getRow, getText } from '../support/locators';
 
 test('acceptance check 3: an office with 2 seats and 1 candidate blocks Publish', async ({
 	page,

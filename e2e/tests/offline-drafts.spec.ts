@@ -7,9 +7,10 @@ import {
 import { createDraft, editDraft, publishDraft } from '@tallyseal/dev/scenarios/elections';
 import { waitUntil } from '@tallyseal/dev/scenarios/wait-until';
 import type { StackAddresses } from '@tallyseal/dev/stack/test-stack';
-import { getButton, getField, signIn } from '../support/accounts';
-import { addCandidate, getRow, getText } from '../support/elections';
+import { signIn } from '../support/accounts';
+import { addCandidate } from '../support/elections';
 import { expect, test } from '../support/fixtures';
+import { getButton, getField, getRow, getText } from '../support/locators';
 
 async function listTitles({ client }: TestAccount): Promise<string[]> {
 	return (await client.listElections({})).items.map(({ title }) => title).sort();

@@ -1,7 +1,8 @@
 import { createOrganiser } from '@tallyseal/dev/scenarios/accounts';
 import { answerPoll, createPoll } from '@tallyseal/dev/scenarios/polls';
-import { getButton, getField, signIn } from '../support/accounts';
+import { signIn } from '../support/accounts';
 import { expect, openInApp, test } from '../support/fixtures';
+import { getButton, getField } from '../support/locators';
 
 test('an answer from a shared link reaches the organiser live', async ({
 	page,

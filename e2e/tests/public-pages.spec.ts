@@ -6,9 +6,9 @@ import { createVoter, waitForCode } from '@tallyseal/dev/scenarios/registration'
 import { buildTestRecord } from '@tallyseal/protocol/testing';
 import { randomUUID } from 'node:crypto';
 import { expectAccessiblePage } from '../support/accessibility';
-import { getButton, getField } from '../support/accounts';
 import { expect, test } from '../support/fixtures';
-import { expectFullyVerified, getHeading, serveRecord } from '../support/results';
+import { getButton, getField, getHeading } from '../support/locators';
+import { expectFullyVerified, serveRecord } from '../support/results';
 
 const ELECTION_ID = '6f1c2a34-7b8d-4e9f-a012-3456789abcde';
 const APP_LINK_HEADINGS = {

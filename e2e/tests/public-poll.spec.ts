@@ -2,9 +2,8 @@ import type { Page } from '@playwright/test';
 import { createOrganiser } from '@tallyseal/dev/scenarios/accounts';
 import { answerPoll, createPoll } from '@tallyseal/dev/scenarios/polls';
 import { expectAccessiblePage } from '../support/accessibility';
-import { getButton } from '../support/accounts';
 import { expect, test } from '../support/fixtures';
-import { getHeading } from '../support/results';
+import { getButton, getHeading } from '../support/locators';
 
 async function answerSaturday(page: Page): Promise<void> {
 	await page.getByRole('radio', { name: 'Saturday' }).check();

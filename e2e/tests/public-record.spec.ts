@@ -6,8 +6,9 @@ import { splitIntoGroups } from '@tallyseal/theme';
 import { expectAccessiblePage } from '../support/accessibility';
 import { serveCertificate } from '../support/certificate-records';
 import { expect, test } from '../support/fixtures';
+import { getHeading } from '../support/locators';
 import { decodeQrCode } from '../support/qr-codes';
-import { expectFullyVerified, getHeading, serveRecord } from '../support/results';
+import { expectFullyVerified, serveRecord } from '../support/results';
 import { buildCancelledRecord, buildMeetingRecord } from '../support/sample-records';
 
 test.use({ baseURL: ({ stack }, provide) => provide(stack.serverUrl) });

@@ -4,8 +4,9 @@ import { createUniqueAddress, waitForLink } from '@tallyseal/dev/scenarios/inbox
 import { createVoter, waitForCode } from '@tallyseal/dev/scenarios/registration';
 import { castVotes } from '@tallyseal/dev/scenarios/voting';
 import { expectAccessible } from '../support/accessibility';
-import { getButton, getField, signIn } from '../support/accounts';
+import { signIn } from '../support/accounts';
 import { expect, openInApp, test } from '../support/fixtures';
+import { getButton, getField } from '../support/locators';
 import { approveAllInApp, openElectionScreen, registerInApp } from '../support/registration';
 
 const VOTES = { Chair: ['Ann Lee'] };

@@ -3,9 +3,8 @@ import { buildOffice } from '@tallyseal/dev/scenarios/elections';
 import { type FinishedElection, runElection } from '@tallyseal/dev/scenarios/results';
 import { getRunningStack } from '@tallyseal/dev/stack/running-stack';
 import { readFile } from 'node:fs/promises';
-import { getButton, getField } from '../support/accounts';
-import { getRow, getText } from '../support/elections';
 import { expect, openInApp, test } from '../support/fixtures';
+import { getButton, getField, getRow, getText } from '../support/locators';
 import { decodeQrCode, renderPdf } from '../support/qr-codes';
 import { expectFullyVerified, openResults } from '../support/results';
 

@@ -6,10 +6,10 @@ import { getRunningStack } from '@tallyseal/dev/stack/running-stack';
 import { formatVerifyCode } from '@tallyseal/protocol';
 import { COLORS } from '@tallyseal/theme';
 import { PNG } from 'pngjs';
-import { getButton, getField } from '../support/accounts';
 import { expect, openInApp, test } from '../support/fixtures';
+import { getButton, getField, getHeading } from '../support/locators';
 import { decodeQrCode, renderPdf } from '../support/qr-codes';
-import { alterStoredTally, expectFullyVerified, getHeading } from '../support/results';
+import { alterStoredTally, expectFullyVerified } from '../support/results';
 
 const HOLDER_NAME = 'Łukasz Żółć';
 const SCENARIO = {

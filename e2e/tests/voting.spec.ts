@@ -5,8 +5,8 @@ import { castVotes } from '@tallyseal/dev/scenarios/voting';
 import { queryDatabase } from '@tallyseal/dev/stack/database';
 import type { Tally } from '@tallyseal/protocol';
 import { expectAccessible } from '../support/accessibility';
-import { getButton } from '../support/accounts';
 import { expect, openInApp, test } from '../support/fixtures';
+import { getButton } from '../support/locators';
 import {
 	castReviewedBallot,
 	fillBallot,
