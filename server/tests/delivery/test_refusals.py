@@ -83,6 +83,23 @@ def test_acceptance_in_the_domain_of_mail_from_counts_only_for_that_domain(
     assert notice.status is expected_status
 
 
+@pytest.mark.parametrize(
+    ("refused_count", "accepted_count", "expected_status"),
+    [(6, 1, NoticeStatus.QUEUED), (5, 1, NoticeStatus.BOUNCED), (6, 6, NoticeStatus.BOUNCED)],
+)
+def test_many_refusals_stay_queued_if_they_are_most_of_the_batch(
+    session, api, refused_count, accepted_count, expected_status
+):
+    for index in range(accepted_count):
+        create_credential_notice(session, api.election, email=f"staff{index}@office.example.org")
+    replies = {f"voter{index}@example.net": POLICY_REFUSAL for index in range(refused_count)}
+    notices = [create_credential_notice(session, api.election, email=email) for email in replies]
+
+    send_queued_mail(session, replies)
+
+    assert {notice.status for notice in notices} == {expected_status}
+
+
 def test_probe_skips_an_international_address(session, api):
     send_notice(session, api, OTHER_ADDRESS)
     send_notice(session, api, "cy@müller.example.com")

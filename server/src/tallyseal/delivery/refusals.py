@@ -15,9 +15,14 @@ from tallyseal.delivery.return_addresses import build_return_address
 from tallyseal.delivery.smtp import SERVER_FAILURE, Outcome, SmtpPool
 from tallyseal.notices.models import FailureReason, Notice, NoticeStatus
 
+MAX_ISOLATED_REFUSAL_COUNT = 5
 
-def resolve_refusals(pool: SmtpPool, notices: Sequence[Notice]) -> Outcome:
-    """Return the outcome of `notices`, each of which has just had an `AMBIGUOUS_REFUSAL`."""
+
+def resolve_refusals(pool: SmtpPool, notices: Sequence[Notice], batch_size: int) -> Outcome:
+    """Return the outcome of `notices`, those of a batch that had an `AMBIGUOUS_REFUSAL`."""
+    # A probe could not rule out a denied relay: its recipient may be in a domain of the server's.
+    if len(notices) > max(MAX_ISOLATED_REFUSAL_COUNT, batch_size / 2):
+        return SERVER_FAILURE
     recipient = find_probe_recipient([notice.recipient for notice in notices])
     if recipient and pool.probe_recipient(build_return_address(notices[0].id), recipient):
         return Outcome(NoticeStatus.BOUNCED, FailureReason.REFUSED)

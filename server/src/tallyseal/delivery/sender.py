@@ -89,7 +89,7 @@ def send_batch(pool: SmtpPool, lock_session: Session) -> bool:
 
         pool.send_envelopes(envelopes, handle_outcome)
         if unresolved_notices:
-            resolved_outcome = resolve_refusals(pool, unresolved_notices)
+            resolved_outcome = resolve_refusals(pool, unresolved_notices, len(envelopes))
             for notice in unresolved_notices:
                 handle_outcome(notice.id, resolved_outcome)
         for group in groups:
