@@ -41,7 +41,8 @@ def build_folded_text(text: SQLColumnExpression[str]) -> ColumnElement[str]:
 def build_word_search(search: str, folded_column: SQLColumnExpression[str]) -> ColumnElement[bool]:
     """Match rows where `folded_column`, made by `build_folded_text`, has every word of `search`."""
     text = _remove_apostrophes(folded_column)
-    words = (_remove_apostrophes(build_folded_text(literal(word))) for word in _split_words(search))
+    distinct_words = dict.fromkeys(_split_words(search))
+    words = (_remove_apostrophes(build_folded_text(literal(word))) for word in distinct_words)
     # A scalar subquery is evaluated once, also in the generic plan of a prepared statement.
     return and_(true(), *(func.strpos(text, select(word).scalar_subquery()) > 0 for word in words))
 
