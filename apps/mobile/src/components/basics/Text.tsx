@@ -18,12 +18,14 @@ export interface TextProps extends NativeTextProps {
 }
 
 /** The screen reader gets the text without the added breaks, and text that can be copied gets none. */
-function getWrappingProps({ children, selectable }: NativeTextProps): NativeTextProps | null {
+function getWrappingProps(props: NativeTextProps): NativeTextProps | null {
+	const { children, selectable } = props;
 	if (typeof children !== 'string' || selectable) {
 		return null;
 	}
 	const breakableText = addAddressBreaks(children);
-	return breakableText === children ? null : { children: breakableText, 'aria-label': children };
+	const label = props['aria-label'] ?? children;
+	return breakableText === children ? null : { children: breakableText, 'aria-label': label };
 }
 
 export function Text({

@@ -98,7 +98,7 @@ function sendSave(id: string, baseRevision: number, pendingSave: PendingSave): A
 	};
 }
 
-/** The server files a first save or a photo under the account's current organisation, unchecked. */
+/** The server stores a first save or a photo in the account's current organisation, unchecked. */
 function needsMembershipCheck(local: LocalDraft | undefined): boolean {
 	return (
 		local !== undefined && (local.baseRevision === 0 || listPhotoNames(local.document).length > 0)
