@@ -1,9 +1,14 @@
 import pytest
 
-from tallyseal.registration.models import RegistrantAlias
+from tallyseal.registration.models import RegistrantAlias, RegistrantStatus
 from tests.access.factories import create_organisation
-from tests.elections.factories import build_registration_field
-from tests.registration.factories import create_election_api, create_member, create_voter
+from tests.elections.factories import build_registration_field, create_election
+from tests.registration.factories import (
+    create_election_api,
+    create_member,
+    create_registrant,
+    create_voter,
+)
 
 
 @pytest.fixture
@@ -54,6 +59,20 @@ def test_member_on_the_roll_under_another_address_is_flagged(session, api):
     hints = register_and_get_hints(api, "mona@example.org", "AW-9")
 
     assert hints == {"member_already_on_roll": "Mona Field"}
+
+
+def test_same_address_in_another_election_gives_no_hint(session, api):
+    create_voter(session, create_election(session, api.actor.organisation), email="ann@example.org")
+
+    assert register_and_get_hints(api, "ann@example.org", "AW-1") == {}
+
+
+def test_alias_of_a_rejected_registrant_gives_no_hint(session, api):
+    rejected = create_registrant(session, api.election, status=RegistrantStatus.REJECTED)
+    session.add(RegistrantAlias(registrant_id=rejected.id, email="ann@example.org"))
+    session.commit()
+
+    assert register_and_get_hints(api, "ann@example.org", "AW-1") == {}
 
 
 def test_directory_of_another_organisation_gives_no_hint(session, api):

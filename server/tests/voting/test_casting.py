@@ -1,9 +1,12 @@
 from concurrent.futures import ThreadPoolExecutor
 from contextlib import contextmanager
 from datetime import timedelta
+from unittest.mock import Mock
 
 import pytest
 from sqlalchemy import func, select, text
+from sqlalchemy.exc import OperationalError
+from sqlalchemy.orm import Session
 
 from tallyseal.core.errors import ApiError
 from tallyseal.voting.models import Ballot
@@ -111,6 +114,28 @@ def test_twenty_concurrent_casts_with_one_credential_store_one_ballot(
     outcomes = sorted(response.json().get("code", "stored") for response in responses)
     assert outcomes == ["already_voted"] * 19 + ["stored"]
     assert count_stored_ballots(session) == read_ballot_count(session, election) == 1
+
+
+def test_more_concurrent_casts_than_threads_and_connections_are_all_stored(
+    client, session, election
+):
+    bodies = [build_cast_body(election, create_voter(session, election)[1]) for _ in range(80)]
+
+    with ThreadPoolExecutor(len(bodies)) as executor:
+        responses = list(executor.map(lambda body: post_ballot(client, election, body), bodies))
+
+    assert {response.status_code for response in responses} == {201}
+    assert count_stored_ballots(session) == len(bodies)
+
+
+def test_cast_whose_commit_fails_gets_no_receipt(client, election, credential, monkeypatch):
+    body = build_cast_body(election, credential)
+    error = OperationalError("COMMIT", None, OSError())
+    monkeypatch.setattr(Session, "commit", Mock(side_effect=error))
+
+    response = post_ballot(client, election, body)
+
+    assert (response.status_code, response.json()["code"]) == (503, "service_unavailable")
 
 
 def test_cast_one_second_before_close_is_counted(session, election, credential):

@@ -19,7 +19,12 @@ from tallyseal.access.dependencies import Actor
 from tallyseal.access.models import Role
 from tallyseal.console.schemas import ConsoleBadges, ElectionOverview, ElectionSummary
 from tallyseal.core.paging import Page, PageRequest, fetch_page
-from tallyseal.elections.models import PUBLISHED_STATES_BEFORE_CLOSE, Election, ElectionState, Office
+from tallyseal.elections.models import (
+    PUBLISHED_STATES_BEFORE_CLOSE,
+    Election,
+    ElectionState,
+    Office,
+)
 from tallyseal.notices.models import NEEDS_ATTENTION, Notice
 from tallyseal.participation.models import Participation
 from tallyseal.protocol.configuration import SealedQuorum
