@@ -22,6 +22,7 @@ import {
 	scanQrCode,
 	signInWithShare,
 } from '../support/board';
+import { captureConfirmation } from '../support/dialogs';
 import { test } from '../support/fixtures';
 import { getButton, getField, getFirstText, getRow } from '../support/locators';
 import { captureScreen, type Translate } from '../support/screenshot';
@@ -33,13 +34,6 @@ test.use({ deviceScaleFactor: 2 });
 const TITLE = 'Annual Election 2027';
 
 type GetLocator = (t: Translate) => Locator;
-
-function captureConfirmation(page: Page, name: string, getTrigger: GetLocator): Promise<void> {
-	return captureScreen(page, name, {
-		open: (t) => getTrigger(t).click(),
-		close: (t) => getButton(page, t('common:actions.cancel')).click(),
-	});
-}
 
 function captureScrolled(page: Page, name: string, getTarget: GetLocator): Promise<void> {
 	return captureScreen(page, name, { open: (t) => getTarget(t).scrollIntoViewIfNeeded() });

@@ -9,6 +9,7 @@ import {
 } from '@tallyseal/dev/scenarios/registration';
 import { queryDatabase } from '@tallyseal/dev/stack/database';
 import { signIn } from '../support/accounts';
+import { captureConfirmation } from '../support/dialogs';
 import { test } from '../support/fixtures';
 import { getButton, getField } from '../support/locators';
 import { openElectionScreen, scrollToText } from '../support/registration';
@@ -85,10 +86,9 @@ test('reminders', async ({ page, stack }) => {
 	});
 	await getButton(page, 'New reminder').click();
 	await captureScreen(page, 'reminder-new');
-	await captureScreen(page, 'reminder-confirmation', {
-		open: (t) => getButton(page, t('deliveries:newReminder.sendNow')).click(),
-		close: (t) => getButton(page, t('common:actions.cancel')).click(),
-	});
+	await captureConfirmation(page, 'reminder-confirmation', (t) =>
+		getButton(page, t('deliveries:newReminder.sendNow')),
+	);
 	await page.getByRole('switch', { name: 'Send later' }).click();
 	await captureScreen(page, 'reminder-new-invalid', {
 		open: async (t) => {

@@ -5,6 +5,7 @@ import { createElection } from '@tallyseal/dev/scenarios/elections';
 import { createVoter } from '@tallyseal/dev/scenarios/registration';
 import { MEMBERS } from '@tallyseal/dev/seed/people';
 import { signIn } from '../support/accounts';
+import { captureConfirmation } from '../support/dialogs';
 import {
 	chooseFilterValue,
 	chooseMemberFile,
@@ -91,10 +92,9 @@ test('members', async ({ page, stack }) => {
 	await captureScreen(page, 'directory-member-details', {
 		open: (t) => scrollToText(page, t('directory:editor.delete')),
 	});
-	await captureScreen(page, 'directory-member-deletion', {
-		open: (t) => getButton(page, t('directory:editor.delete')).click(),
-		close: (t) => getButton(page, t('common:actions.cancel')).click(),
-	});
+	await captureConfirmation(page, 'directory-member-deletion', (t) =>
+		getButton(page, t('directory:editor.delete')),
+	);
 });
 
 test('add voters', async ({ page, stack }) => {
@@ -114,10 +114,9 @@ test('add voters', async ({ page, stack }) => {
 	await chooseFilterValue(page, 'Building', 'Block B');
 	await getButton(page, 'Add 5 voters').waitFor();
 	await captureScreen(page, 'add-voters-filter');
-	await captureScreen(page, 'add-voters-confirmation', {
-		open: (t) => getButton(page, t('directory:voters.add', { count: 5 })).click(),
-		close: (t) => getButton(page, t('common:actions.cancel')).click(),
-	});
+	await captureConfirmation(page, 'add-voters-confirmation', (t) =>
+		getButton(page, t('directory:voters.add', { count: 5 })),
+	);
 
 	await closeVotingNow(stack.databaseUrl, election.id);
 	await page.getByText('no voters can be added').waitFor();

@@ -13,6 +13,7 @@ import { castVotes } from '@tallyseal/dev/scenarios/voting';
 import { buildIllustratedOffice } from '@tallyseal/dev/seed/people';
 import type { Page } from '@playwright/test';
 import { signIn } from '../support/accounts';
+import { captureConfirmation } from '../support/dialogs';
 import { pickTime } from '../support/elections';
 import { test } from '../support/fixtures';
 import { getButton, getField, getRow, getText } from '../support/locators';
@@ -169,10 +170,9 @@ test('editor', async ({ page, context, stack }) => {
 	await captureScreen(page, 'editor-end', {
 		open: (t) => getButton(page, t('editor:delete.action')).scrollIntoViewIfNeeded(),
 	});
-	await captureScreen(page, 'editor-deletion', {
-		open: (t) => getButton(page, t('editor:delete.action')).click(),
-		close: (t) => getButton(page, t('common:actions.cancel')).click(),
-	});
+	await captureConfirmation(page, 'editor-deletion', (t) =>
+		getButton(page, t('editor:delete.action')),
+	);
 	await getButton(page, 'Preview the ballot').click();
 	await captureScreen(page, 'editor-ballot-preview');
 	await getButton(page, 'Back').click();

@@ -6,6 +6,7 @@ import { waitForLink } from '@tallyseal/dev/scenarios/inbox';
 import { createVoter, registerVoter } from '@tallyseal/dev/scenarios/registration';
 import { randomUUID } from 'node:crypto';
 import { signIn } from '../support/accounts';
+import { captureConfirmation } from '../support/dialogs';
 import { openInApp, test } from '../support/fixtures';
 import { getButton, getField } from '../support/locators';
 import {
@@ -99,14 +100,12 @@ test('registration review', async ({ page, stack }) => {
 				(button) => button.scrollIntoView(),
 			),
 	});
-	await captureScreen(page, 'registration-rejection', {
-		open: (t) => getButton(page, t('registration:review.reject.label', { name: longName })).click(),
-		close: (t) => getButton(page, t('common:actions.cancel')).click(),
-	});
-	await captureScreen(page, 'registration-bulk-approval', {
-		open: (t) => getButton(page, t('registration:review.approveAll.button', { count: 3 })).click(),
-		close: (t) => getButton(page, t('common:actions.cancel')).click(),
-	});
+	await captureConfirmation(page, 'registration-rejection', (t) =>
+		getButton(page, t('registration:review.reject.label', { name: longName })),
+	);
+	await captureConfirmation(page, 'registration-bulk-approval', (t) =>
+		getButton(page, t('registration:review.approveAll.button', { count: 3 })),
+	);
 	await getButton(page, 'Share the registration link').click();
 	await getButton(page, 'Copy link').waitFor();
 	await captureScreen(page, 'registration-share');

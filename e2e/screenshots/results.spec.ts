@@ -4,6 +4,7 @@ import { runElection } from '@tallyseal/dev/scenarios/results';
 import { buildIllustratedOffice, MEMBERS } from '@tallyseal/dev/seed/people';
 import { queryDatabase } from '@tallyseal/dev/stack/database';
 import { signIn } from '../support/accounts';
+import { captureConfirmation } from '../support/dialogs';
 import { test } from '../support/fixtures';
 import { getButton, getField, getRow, getText } from '../support/locators';
 import { openResults } from '../support/results';
@@ -79,10 +80,9 @@ test('results and certificates', async ({ page, stack }) => {
 	});
 	await page.getByRole('radio', { name: /Tom Halloran/ }).click();
 	await getField(page, 'How was it settled?').fill('Lots were drawn in front of both candidates.');
-	await captureScreen(page, 'settle-tie-confirm', {
-		open: (t) => getButton(page, t('results:tie.submit')).click(),
-		close: (t) => getButton(page, t('common:actions.cancel')).click(),
-	});
+	await captureConfirmation(page, 'settle-tie-confirm', (t) =>
+		getButton(page, t('results:tie.submit')),
+	);
 	await getButton(page, 'Record the outcome').click();
 	await getButton(page, 'Record').click();
 	await getRow(page, 'View the certificate of Tom Halloran').waitFor();

@@ -4,6 +4,7 @@ import { buildMotion, buildOffice, createElection } from '@tallyseal/dev/scenari
 import { createVoter } from '@tallyseal/dev/scenarios/registration';
 import { createElectionWithVoters } from '@tallyseal/dev/scenarios/voter-election';
 import { buildIllustratedOffice } from '@tallyseal/dev/seed/people';
+import { captureConfirmation } from '../support/dialogs';
 import { expect, openInApp, test } from '../support/fixtures';
 import { getButton } from '../support/locators';
 import { captureScreen } from '../support/screenshot';
@@ -91,10 +92,9 @@ test('ballot, from the code to the counted receipt', async ({ page, context, sta
 	await page.getByRole('button', { name: 'Annual Election 2027' }).click();
 	await expect(page.getByText('Your ballot was counted', { exact: true })).toBeVisible();
 	await captureScreen(page, 'voting-receipt-counted');
-	await captureScreen(page, 'voting-receipt-deletion', {
-		open: (t) => getButton(page, t('voting:receipt.delete')).click(),
-		close: (t) => getButton(page, t('common:actions.cancel')).click(),
-	});
+	await captureConfirmation(page, 'voting-receipt-deletion', (t) =>
+		getButton(page, t('voting:receipt.delete')),
+	);
 	await getButton(page, 'Back').click();
 	await captureScreen(page, 'voting-receipts');
 	await page.getByRole('button', { name: 'Annual Election 2027' }).click();

@@ -2,6 +2,7 @@ import { closeVotingNow } from '@tallyseal/dev/scenarios/closing';
 import { createElectionWithVoters } from '@tallyseal/dev/scenarios/voter-election';
 import { castVotes } from '@tallyseal/dev/scenarios/voting';
 import { signIn } from '../support/accounts';
+import { captureConfirmation } from '../support/dialogs';
 import { expect, test } from '../support/fixtures';
 import { getButton, getField } from '../support/locators';
 import { captureScreen } from '../support/screenshot';
@@ -25,10 +26,9 @@ test('write-in moderation', async ({ page, stack }) => {
 	await captureScreen(page, 'write-ins-empty');
 
 	await page.getByRole('tab', { name: 'Waiting' }).click();
-	await captureScreen(page, 'write-ins-approve', {
-		open: (t) => getButton(page, t('writeIns:approve.actionFor', { name: LONG_NAME })).click(),
-		close: (t) => getButton(page, t('common:actions.cancel')).click(),
-	});
+	await captureConfirmation(page, 'write-ins-approve', (t) =>
+		getButton(page, t('writeIns:approve.actionFor', { name: LONG_NAME })),
+	);
 	await getButton(page, 'Reject Mickey Mouse').click();
 	await captureScreen(page, 'write-ins-reject', {
 		open: (t) => getButton(page, t('writeIns:reject.confirm')).click(),
