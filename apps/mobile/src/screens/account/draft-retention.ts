@@ -14,7 +14,7 @@ import {
 	retainedDraftsRemoved,
 } from '../../store/retained-drafts-slice';
 import { listPhotoNames } from '../editor/draft-document';
-import { copyDraft } from '../editor/draft-edits';
+import { copyDraft, deletePhotoFiles } from '../editor/draft-edits';
 
 /** Moves the unsynced drafts of `account` out of the editor and the sync, and removes the others. */
 export function retainDrafts({ id: accountId, organisation }: AccountDetails): AppThunk<void> {
@@ -74,12 +74,7 @@ export function moveRetainedDrafts(accountId: string, group: RetainedDraftGroup)
 
 /** `removedDrafts` must already be out of the store. */
 function deletePhotos(removedDrafts: LocalDraft[]): AppThunk {
-	return async (_dispatch, _getState, { services, flushStorage }) => {
-		// Otherwise a restart could restore a draft that names a deleted file.
-		await flushStorage();
-		const photoNames = new Set(removedDrafts.flatMap(({ document }) => listPhotoNames(document)));
-		await Promise.all([...photoNames].map((name) => services.photos.deletePhoto(name)));
-	};
+	return deletePhotoFiles(removedDrafts.flatMap(({ document }) => listPhotoNames(document)));
 }
 
 export function deleteRetainedDrafts(accountId: string, group: RetainedDraftGroup): AppThunk {

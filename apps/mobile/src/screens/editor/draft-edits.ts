@@ -91,17 +91,24 @@ export function removeLocalDraft(id: string): AppThunk {
 	};
 }
 
+/** No draft in the store may use `photoNames` any more. */
+export function deletePhotoFiles(photoNames: string[]): AppThunk {
+	return async (_dispatch, _getState, { services, flushStorage }) => {
+		// Otherwise a restart could restore a draft that names a deleted file.
+		await flushStorage();
+		await Promise.all([...new Set(photoNames)].map((name) => services.photos.deletePhoto(name)));
+	};
+}
+
 /** Deletes the photo files of `previousDocument` that no draft uses any more. */
 function deleteUnusedPhotos(previousDocument: DraftDocument): AppThunk {
-	return async (_dispatch, getState, { services, flushStorage }) => {
+	return async (dispatch, getState) => {
 		const usedNames = new Set(
 			selectLocalDrafts(getState()).flatMap(({ document }) => listPhotoNames(document)),
 		);
 		const unusedNames = listPhotoNames(previousDocument).filter((name) => !usedNames.has(name));
 		if (unusedNames.length > 0) {
-			// Otherwise a restart could restore a draft that names a deleted file.
-			await flushStorage();
-			await Promise.all(unusedNames.map((name) => services.photos.deletePhoto(name)));
+			await dispatch(deletePhotoFiles(unusedNames));
 		}
 	};
 }
