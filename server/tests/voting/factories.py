@@ -31,7 +31,9 @@ def cast_choices(session, election, choices=(), **voter_fields):
     """Add a voter to the roll and cast their ballot. Returns the receipt hash."""
     _, credential = create_voter(session, election, **voter_fields)
     submission = BallotSubmission.model_validate(build_cast_body(election, credential, choices))
-    return cast_ballot(session, election.id, submission, "127.0.0.1")
+    receipt_hash = cast_ballot(session, election.id, submission, "127.0.0.1")
+    session.commit()
+    return receipt_hash
 
 
 def cast_votes(session, election, votes_by_name):

@@ -57,6 +57,7 @@ def cast_at(session, election, credential, instant):
     submission = BallotSubmission.model_validate(build_cast_body(election, credential))
     with freeze_database_clock(session, instant):
         cast_ballot(session, election.id, submission, "127.0.0.1")
+        session.commit()
 
 
 def test_receipt_of_a_cast_ballot_is_reported_as_stored(client, election, credential):

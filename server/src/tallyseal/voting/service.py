@@ -97,8 +97,6 @@ def cast_ballot(
             "A ballot with this receipt hash is already stored",
         )
     queue_proposed_names(session, election_id, ballot.write_ins)
-    # Other casts wait for the participation row, so release it before the reply is built.
-    session.commit()
     return receipt_hash
 
 
