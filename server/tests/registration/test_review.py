@@ -62,15 +62,18 @@ def test_approving_2320_at_once_mails_2320_distinct_codes(session, api):
     assert len({extract_code(mail) for mail in mails}) == 2320
 
 
-@pytest.mark.parametrize("decision", ["approve", "reject"])
-def test_bulk_decision_leaves_a_registrant_who_was_not_shown(session, api, decision):
+@pytest.mark.parametrize(
+    ("decision", "expected"),
+    [("approve", {"count": 2, "duplicateCount": 0}), ("reject", {"count": 2})],
+)
+def test_bulk_decision_leaves_a_registrant_who_was_not_shown(session, api, decision, expected):
     create_pending_registrants(session, api.election, 2)
     shown_count = api.get("roll-summary").json()["registrantCount"]
     late_registrant = create_registrant(session, api.election)
 
     response = api.post(f"registrants/{decision}", registrantCount=shown_count)
 
-    assert response.json()["count"] == 2
+    assert response.json() == expected
     assert [item["email"] for item in api.get("registrants").json()["items"]] == [
         late_registrant.email
     ]
@@ -97,13 +100,17 @@ def test_approve_all_skips_equal_answers_only_for_a_membership_number(
     for email in ("ann@example.org", "bo@example.org"):
         api.post("registrants", name="Ann Lee", email=email, answers={str(field.id): "2"})
 
-    assert api.post("registrants/approve", registrantCount=2).json()["count"] == expected_count
+    result = api.post("registrants/approve", registrantCount=2).json()
+
+    assert result == {"count": expected_count, "duplicateCount": 2 - expected_count}
 
 
 def test_approve_all_does_not_reverse_a_rejection(session, api):
     create_registrant(session, api.election, status=RegistrantStatus.REJECTED)
 
-    assert api.post("registrants/approve", registrantCount=1).json()["count"] == 0
+    result = api.post("registrants/approve", registrantCount=1).json()
+
+    assert result == {"count": 0, "duplicateCount": 0}
 
 
 def test_rejected_registrant_is_told(session, api):
