@@ -19,7 +19,7 @@ MAX_ISOLATED_REFUSAL_COUNT = 5
 
 
 def resolve_refusals(pool: SmtpPool, notices: Sequence[Notice], batch_size: int) -> Outcome:
-    """Return the outcome of `notices`, those of a batch that had an `AMBIGUOUS_REFUSAL`."""
+    """Return the outcome of `notices`, which had an `AMBIGUOUS_REFUSAL` among `batch_size` sent."""
     # A probe could not rule out a denied relay: its recipient may be in a domain of the server's.
     if len(notices) > max(MAX_ISOLATED_REFUSAL_COUNT, batch_size / 2):
         return SERVER_FAILURE
